@@ -1,0 +1,102 @@
+import * as z from "zod";
+import { parseOdometer } from "../inspection/odometer.js";
+import { countPoints } from "../inspection/signature.js";
+import { LIMITS } from "../limits.js";
+import { UNIT_TYPES } from "../units.js";
+import * as field from "./fields.js";
+
+const coordinate = z.number().min(-10_000).max(10_000);
+const padSide = z.number().min(1).max(10_000);
+const kind = field.oneOf(["pre", "post"], "The kind");
+const location = field.requiredText(LIMITS.locationChars, "The place");
+const name = field.requiredText(LIMITS.nameChars, "The name");
+
+const signature = z
+  .object(
+    {
+      width: padSide,
+      height: padSide,
+      strokes: z.array(z.array(z.array(coordinate).length(2)).min(1)),
+    },
+    "A signature is required.",
+  )
+  .refine(({ strokes }) => strokes.some((stroke) => stroke.length > 1), {
+    error: "A dot or an empty pad is not a signature.",
+  })
+  .refine(({ strokes }) => countPoints(strokes) <= LIMITS.signaturePoints, {
+    error: `A signature can have at most ${LIMITS.signaturePoints} points.`,
+  });
+
+const defect = z.object({
+  id: field.uuid,
+  vehicleId: field.reference,
+  itemCode: z.int(),
+  defectId: field.reference,
+  note: field.text(LIMITS.noteChars, "The note").default(""),
+  photoIds: z
+    .array(field.uuid)
+    .max(LIMITS.photosPerDefect, `A defect can have at most ${LIMITS.photosPerDefect} photos.`)
+    .default([]),
+  continuesDefectId: field.uuid.nullish(),
+});
+
+const unitAtSigning = z.object({
+  id: field.reference,
+  type: field.oneOf(UNIT_TYPES, "The type").optional(),
+  unitNumber: field.text(LIMITS.nameChars, "The unit number").optional(),
+  plate: field.plate.optional(),
+  jurisdiction: field.jurisdiction.optional(),
+});
+
+/** The shape of a signed inspection. `sealInspection` checks it against the checklist. */
+export const inspectionSchema = z.object({
+  id: field.uuid,
+  driverId: field.reference.optional(),
+  driverName: name.optional(),
+  operatorName: name.optional(),
+  checklistVersion: z.int().min(1).default(1),
+  vehicleId: field.reference,
+  trailerIds: z
+    .array(field.reference)
+    .max(LIMITS.trailers, `One report covers at most ${LIMITS.trailers} trailers.`)
+    .default([]),
+  units: z
+    .array(unitAtSigning)
+    .max(LIMITS.trailers + 1)
+    .optional(),
+  kind,
+  odometerKm: z.int("The odometer must be in whole km.").min(0).max(LIMITS.odometerKm).nullable(),
+  location,
+  startedAt: field.timestamp,
+  signedAt: field.timestamp,
+  remarks: field.text(LIMITS.remarksChars, "The remarks").default(""),
+  results: z
+    .array(z.object({ itemCode: z.int(), ok: z.boolean(), notFitted: z.boolean().optional() }))
+    .max(200),
+  defects: z.array(defect).max(LIMITS.defectsPerInspection).default([]),
+  signature,
+});
+
+/** A defect found after signing. `sealRoadDefect` checks it against its report. */
+export const roadDefectSchema = defect.extend({
+  driverId: field.reference.optional(),
+  inspectionId: field.uuid,
+  foundAt: field.timestamp,
+});
+
+export const repairSchema = z.object({
+  state: z.literal("repaired", 'The state can only become "repaired".'),
+  repairNote: field.requiredText(LIMITS.noteChars, "The repair note"),
+  // When the admin marked it, for a repair that waited in the queue.
+  repairedAt: field.timestamp.optional(),
+});
+
+const typedOdometer = z.string().transform((typed, context) => {
+  const { km, problem } = parseOdometer(typed);
+  if (problem) context.addIssue(problem);
+  return km;
+});
+
+/** What the driver types before the walk-around. A trailer has no odometer. */
+export const startFormSchema = (hasOdometer) =>
+  z.object({ kind, location, odometerKm: hasOdometer ? typedOdometer : z.transform(() => null) });
