@@ -16,4 +16,8 @@ export const LIMITS = {
   bodyBytes: 512 * 1024,
   phoneHistoryDays: 30,
   offlineAccessDays: 7,
+  reportDays: 186,
+  reportInspections: 500,
+  reportPhotos: 500,
+  reportDriverDays: 1000,
 };
