@@ -1,0 +1,86 @@
+import { HOUR_MS, MINUTE_MS, toIso } from "../time.js";
+import { calendarOf, dateOfDay, instantOf, minuteOf } from "./calendar.js";
+import { declaredMinutes, declaredWork } from "./declared.js";
+import { kindsOf, remainingTime } from "./evaluate.js";
+import { judge } from "./judge.js";
+import { isOnDuty, LAW } from "./law.js";
+import { spansOf } from "./spans.js";
+import { PUNCHED, timelineOf } from "./timeline.js";
+import { assumptionFor, noticesFor } from "./wording.js";
+
+export const HOURS_WARNING_MIN = 30;
+export const OPEN_PUNCH_PROMPT_HOURS = 16;
+
+// The present is judged from a fixed midnight, so that any longer history gives the same figures.
+const JUDGED_DAYS = LAW.dayOffWithinDays + 1;
+
+/** Records that summarizeHours needs: the judged days, today, and a day for what was left running. */
+export const HOURS_LOOKBACK_DAYS = JUDGED_DAYS + 3;
+
+const changesFrom = (changes, horizon) =>
+  changes.map(({ at, status }) => ({ at: Math.max(at, horizon), status }));
+
+const punchedAsDriving = (spans) =>
+  spans.map((span) => (span.status === PUNCHED ? { ...span, status: "driving" } : span));
+
+/**
+ * Punches and declared totals leave things unsaid, so the log is judged twice: flags come from
+ * what the records prove, and the time remaining from the worst that they allow.
+ */
+function judgeBothWays({ spans, byDay, cycle, calendar }) {
+  const judged = (log, worstCase) =>
+    judge({ spans: log, declared: declaredWork(byDay, calendar, { worstCase }), cycle, calendar });
+  const proven = judged(spans, false);
+  const certain = byDay.size === 0 && spans.every(({ status }) => status !== PUNCHED);
+  return { proven, worst: certain ? proven : judged(punchedAsDriving(spans), true) };
+}
+
+/** The punch that is running, and the oldest one whose real out time the driver is asked for. */
+function openPunches(shifts, now) {
+  const open = shifts.filter(({ punch }) => !punch.outAt);
+  const forgotten = open.find(
+    ({ from, to }) => to < Infinity || now - from >= OPEN_PUNCH_PROMPT_HOURS * HOUR_MS,
+  );
+  return {
+    openPunch: open.find(({ to }) => to === Infinity)?.punch ?? null,
+    forgottenPunch: forgotten?.punch ?? null,
+  };
+}
+
+/** A driver's hours as they stand at `now`, from their stored records. */
+export function summarizeHours({ timezone, cycle, now, priorHours = [], ...records }) {
+  const nowMs = instantOf(now, "now");
+  const calendar = calendarOf(timezone);
+  const today = calendar.dayAt(minuteOf(nowMs));
+  const firstDay = today - JUDGED_DAYS;
+  const { entries, shifts, changes } = timelineOf(records, nowMs);
+  const spans = spansOf(changesFrom(changes, calendar.startOf(firstDay) * MINUTE_MS), nowMs);
+  const byDay = new Map(
+    [...declaredMinutes(priorHours, spans, calendar)].filter(([day]) => day >= firstDay),
+  );
+  const { proven, worst } = judgeBothWays({ spans, byDay, cycle, calendar });
+
+  const date = dateOfDay(today);
+  const current = spans[spans.length - 1];
+  const remaining = remainingTime(worst.left);
+  const violationsToday = kindsOf(proven.breaches.filter((breach) => breach.date === date));
+  const assumed = remaining.drivingRemainingMin < remainingTime(proven.left).drivingRemainingMin;
+  const summary = {
+    date,
+    status: current.status === PUNCHED ? "on_not_driving" : current.status,
+    // Null for a status older than the judged days.
+    since: current.start > calendar.startOf(firstDay) ? toIso(current.start * MINUTE_MS) : null,
+    lastLocation: entries.reduce((last, { event }) => event.location || last, ""),
+    ...openPunches(shifts, nowMs),
+    workedToday: proven.today.onDuty > 0 || isOnDuty(current.status),
+    drivingTodayMin: proven.today.driving,
+    onDutyTodayMin: proven.today.onDuty,
+    ...remaining,
+    assumption: assumed ? assumptionFor(remaining.firstLimit) : null,
+    warning: remaining.drivingRemainingMin <= HOURS_WARNING_MIN,
+    exceeded: proven.exceeded,
+    violationsToday,
+    overLimit: proven.exceeded.length > 0 || violationsToday.length > 0,
+  };
+  return { ...summary, notices: noticesFor(summary) };
+}
