@@ -1,15 +1,24 @@
+export { hoursSection } from "../report/hours.js";
+export { dailyLogs } from "./dailyLogs.js";
 export { evaluateHours } from "./evaluate.js";
+export * from "./forms.js";
+export { logGrid } from "./grid.js";
 export { DUTY_STATUSES, isOnDuty, VIOLATION_KINDS } from "./law.js";
 export * from "./summary.js";
+export { parseHours } from "./typed.js";
 export {
   CERTIFICATION_LABELS,
   CERTIFY_STATEMENT,
   CYCLE_NAMES,
   DUTY_STATUS_LABELS,
+  entryMark,
+  forgottenPunchPrompt,
   formatHours,
   HOURS_LIMIT_LABELS,
   NOT_AN_ELD,
   OVER_THE_LIMIT,
+  punchWords,
+  timeOnDay,
   VIOLATION_LABELS,
   violationLine,
 } from "./wording.js";

@@ -1,24 +1,18 @@
 import { HOUR_MS, MINUTE_MS, toIso } from "../time.js";
 import { calendarOf, dateOfDay, instantOf, minuteOf } from "./calendar.js";
-import { declaredMinutes, declaredWork } from "./declared.js";
+import { declaredWork } from "./declared.js";
 import { kindsOf, remainingTime } from "./evaluate.js";
+import { historyFor, JUDGED_DAYS } from "./history.js";
 import { judge } from "./judge.js";
-import { isOnDuty, LAW } from "./law.js";
-import { spansOf } from "./spans.js";
+import { isOnDuty } from "./law.js";
 import { PUNCHED, timelineOf } from "./timeline.js";
 import { assumptionFor, noticesFor } from "./wording.js";
 
 export const HOURS_WARNING_MIN = 30;
 export const OPEN_PUNCH_PROMPT_HOURS = 16;
 
-// The present is judged from a fixed midnight, so that any longer history gives the same figures.
-const JUDGED_DAYS = LAW.dayOffWithinDays + 1;
-
 /** Records that summarizeHours needs: the judged days, today, and a day for what was left running. */
 export const HOURS_LOOKBACK_DAYS = JUDGED_DAYS + 3;
-
-const changesFrom = (changes, horizon) =>
-  changes.map(({ at, status }) => ({ at: Math.max(at, horizon), status }));
 
 const punchedAsDriving = (spans) =>
   spans.map((span) => (span.status === PUNCHED ? { ...span, status: "driving" } : span));
@@ -48,16 +42,12 @@ function openPunches(shifts, now) {
 }
 
 /** A driver's hours as they stand at `now`, from their stored records. */
-export function summarizeHours({ timezone, cycle, now, priorHours = [], ...records }) {
+export function summarizeHours({ timezone, cycle, now, priorHours, ...records }) {
   const nowMs = instantOf(now, "now");
   const calendar = calendarOf(timezone);
   const today = calendar.dayAt(minuteOf(nowMs));
-  const firstDay = today - JUDGED_DAYS;
   const { entries, shifts, changes } = timelineOf(records, nowMs);
-  const spans = spansOf(changesFrom(changes, calendar.startOf(firstDay) * MINUTE_MS), nowMs);
-  const byDay = new Map(
-    [...declaredMinutes(priorHours, spans, calendar)].filter(([day]) => day >= firstDay),
-  );
+  const { start, spans, byDay } = historyFor(today, nowMs, { changes, priorHours, calendar });
   const { proven, worst } = judgeBothWays({ spans, byDay, cycle, calendar });
 
   const date = dateOfDay(today);
@@ -69,7 +59,7 @@ export function summarizeHours({ timezone, cycle, now, priorHours = [], ...recor
     date,
     status: current.status === PUNCHED ? "on_not_driving" : current.status,
     // Null for a status older than the judged days.
-    since: current.start > calendar.startOf(firstDay) ? toIso(current.start * MINUTE_MS) : null,
+    since: current.start > start ? toIso(current.start * MINUTE_MS) : null,
     lastLocation: entries.reduce((last, { event }) => event.location || last, ""),
     ...openPunches(shifts, nowMs),
     workedToday: proven.today.onDuty > 0 || isOnDuty(current.status),

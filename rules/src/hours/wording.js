@@ -1,4 +1,4 @@
-import { formatMinutes, formatTime } from "../time.js";
+import { dateOf, formatDateTime, formatMinutes, formatTime } from "../time.js";
 
 export const NOT_AN_ELD = "This app is not a certified electronic logging device (ELD).";
 
@@ -53,6 +53,33 @@ export function violationLine({ kind, at, minutes }, timezone) {
       : `${formatMinutes(minutes)}, from ${formatTime(at, timezone)}`;
   return `${VIOLATION_LABELS[kind]} (${extent})`;
 }
+
+/** A time as shown on a day of dailyLogs: with its date if it falls on another day. */
+export const timeOnDay = (at, { date, timezone }) =>
+  dateOf(at, timezone) === date ? formatTime(at, timezone) : formatDateTime(at, timezone);
+
+/** One of a day's `punches` in words: `{start, end, total}`. */
+export function punchWords({ punch, state, minutes, minutesInDay }, day) {
+  const noOut = state === "running" ? "Still punched in" : "No out time";
+  const part = minutesInDay < minutes ? ` (${formatHours(minutesInDay)} on this day)` : "";
+  return {
+    start: timeOnDay(punch.inAt, day),
+    end: punch.outAt ? timeOnDay(punch.outAt, day) : noOut,
+    total: `${formatHours(minutes)}${state === "unclosed" ? " assumed" : ""}${part}`,
+  };
+}
+
+/** How one of a day's `entries` came to be, or null for one made at the time. */
+export function entryMark({ event, late, corrected, moved }, { timezone }) {
+  if (!late && !corrected) return null;
+  const recordedAt = event.recordedAt ?? event.receivedAt;
+  const when = recordedAt ? ` ${formatDateTime(recordedAt, timezone)}` : "";
+  if (!corrected) return `Added late${when}`;
+  return `${late ? "Added late, corrected" : "Corrected"}${when}${moved ? ", to another day" : ""}`;
+}
+
+export const forgottenPunchPrompt = ({ inAt }, timezone) =>
+  `You punched in ${formatDateTime(inAt, timezone)} and have not punched out. When did that shift end?`;
 
 const listOf = (kinds) => kinds.map((kind) => HOURS_LIMIT_LABELS[kind]).join("; ");
 

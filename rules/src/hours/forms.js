@@ -1,0 +1,114 @@
+import { LIMITS } from "../limits.js";
+import { RuleError } from "../RuleError.js";
+import { dutyEventSchema } from "../schemas/hours.js";
+import { addDays, dateOf, formatDateTime, formatTime, startOfDate, toIso, toMs } from "../time.js";
+import { calendarOf, dayOfDate, minuteOf } from "./calendar.js";
+import { dailyLogs } from "./dailyLogs.js";
+import { LAW } from "./law.js";
+import { instantsAt, parseHours } from "./typed.js";
+
+// Each check gives `{record}`, which lacks only its ids, or `{errors}`, a message by field name.
+
+const entryFields = dutyEventSchema.pick({ status: true, location: true, note: true });
+
+const outcome = (errors, record) => (Object.keys(errors).length > 0 ? { errors } : { record });
+
+/** An instant as the `{date, time}` of a form, in the fleet's zone. */
+export const dateTimeFields = (at, timezone) => ({
+  date: dateOf(at, timezone),
+  time: formatTime(at, timezone),
+});
+
+/** Runs `choose` on the past instants that the form's date and time can mean. */
+function pastInstant(form, { timezone, now }, choose) {
+  try {
+    const instants = instantsAt(form, timezone);
+    const past = instants.filter((at) => at <= toMs(now));
+    if (past.length > 0) return { at: toIso(choose(past)), errors: {} };
+    const field = dateOf(instants[0], timezone) > dateOf(now, timezone) ? "date" : "time";
+    return { errors: { [field]: `This ${field} is in the future.` } };
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    return { errors: { [error.field]: error.message } };
+  }
+}
+
+function checkEntry(form, context, original) {
+  const { timezone, now } = context;
+  const earliest = startOfDate(addDays(dateOf(now, timezone), -LIMITS.phoneHistoryDays), timezone);
+  const { at, errors } = pastInstant(form, context, (instants) => {
+    // An unchanged time keeps its seconds, and so its place among the entries of that minute.
+    const unchanged = original && instants.map(minuteOf).includes(minuteOf(toMs(original.at)));
+    if (unchanged) return original.at;
+    if (instants[0] >= earliest) return instants[0];
+    throw new RuleError("date", `Enter a date in the last ${LIMITS.phoneHistoryDays} days.`);
+  });
+  const { data, error } = entryFields.safeParse(form);
+  for (const { path, message } of error?.issues ?? []) errors[path[0]] = message;
+  if (errors.status) errors.status = "Choose a duty status.";
+  return { errors, entry: { ...data, at, recordedAt: toIso(now) } };
+}
+
+/** A forgotten status change. `form` is `{status, date, time, location, note}`. */
+export function checkLateEntry(form, { timezone, now }) {
+  const { errors, entry } = checkEntry(form, { timezone, now });
+  return outcome(errors, { ...entry, late: true });
+}
+
+/** A replacement for `original`, the version of an entry that counts now. */
+export function checkCorrection(form, { original, timezone, now }) {
+  const { errors, entry } = checkEntry(form, { timezone, now }, original);
+  const same = (field) => entry[field] === (original[field] ?? "");
+  if (toMs(entry.at) === toMs(original.at) && ["status", "location", "note"].every(same)) {
+    errors.status = "Nothing is changed. Change the status, time, location or note.";
+  }
+  return outcome(errors, { ...entry, editedFrom: original.id, late: false });
+}
+
+/** The real out time of an open punch. `form` is `{date, time}`; the record is the closed punch. */
+export function checkOutTime(form, { punch, timezone, now }) {
+  const { at, errors } = pastInstant(form, { timezone, now }, (instants) => {
+    // Of a repeated hour the later is taken, so that no time on duty goes uncounted.
+    const out = instants[instants.length - 1];
+    if (out > toMs(punch.inAt)) return out;
+    const inTime = formatDateTime(punch.inAt, timezone);
+    throw new RuleError("time", `The out time must be after the in time, ${inTime}.`);
+  });
+  return outcome(errors, { ...punch, outAt: at });
+}
+
+/** The rows of the previous-14-days form, oldest first. A day with recorded work is not asked for. */
+export function priorHoursRows(driver) {
+  const today = dateOf(driver.now, driver.timezone);
+  const range = { from: addDays(today, -LAW.dayOffWithinDays), to: addDays(today, -1) };
+  return dailyLogs({ ...driver, ...range }).map(({ date, onDutyMin, declaredMin }) => ({
+    date,
+    recordedMin: onDutyMin > 0 ? onDutyMin : null,
+    declaredMin,
+  }));
+}
+
+/** `typed` maps each date asked for to its hours as typed; errors come back by date. */
+export function checkPriorHours(typed, { timezone, now }) {
+  const calendar = calendarOf(timezone);
+  const today = calendar.dayAt(minuteOf(toMs(now)));
+  const errors = {};
+  const days = Object.keys(typed)
+    .sort()
+    .map((date) => {
+      const day = dayOfDate(date);
+      const onDutyMin = parseHours(typed[date]);
+      if (!(day < today)) errors[date] = "Only a day that has ended can be entered.";
+      else if (onDutyMin === null)
+        errors[date] = "Enter hours, such as 8.5 or 8:30, or 0 for a day off.";
+      else {
+        const most = Math.min(24 * 60, calendar.startOf(day + 1) - calendar.startOf(day));
+        if (onDutyMin > most) errors[date] = `Enter at most ${most / 60} hours for this day.`;
+      }
+      return { date, onDutyMin };
+    });
+  if (days.length === 0 || days.length > LAW.dayOffWithinDays) {
+    errors.days = `Enter from 1 to ${LAW.dayOffWithinDays} days.`;
+  }
+  return outcome(errors, { recordedAt: toIso(now), days });
+}

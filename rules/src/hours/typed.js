@@ -1,0 +1,56 @@
+import { DateTime } from "luxon";
+import { RuleError } from "../RuleError.js";
+
+const TIME = /^(\d{1,2})(?:[:.,h]?(\d{2})|h)?(?:([ap])\.?m?\.?)?$/;
+const DATE = /^(\d{4})[-/. ]?(\d{1,2})[-/. ](\d{1,2})$|^(\d{4})(\d{2})(\d{2})$/;
+const DECIMAL_HOURS = /^(\d+[.,]?\d*|[.,]\d+) ?(?:h|hrs?|hours?)?$/;
+const HOURS_AND_MINUTES =
+  /^(?:(\d+) ?(?::|h|hrs?|hours?) ?([0-5]?\d) ?(?:m|mins?)?|(\d+) ?(?:m|mins?))$/;
+
+const tidy = (typed) =>
+  String(typed ?? "")
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, " ");
+
+function clockTime(typed) {
+  const [, hours, minutes = 0, half] = TIME.exec(tidy(typed).replaceAll(" ", "")) ?? [];
+  const [hour, minute] = [Number(hours), Number(minutes)];
+  if (!(minute < 60 && (half ? hour >= 1 && hour <= 12 : hour < 24))) {
+    throw new RuleError("time", "Enter a time from 00:00 to 23:59, such as 16:30.");
+  }
+  return { hour: half ? (hour % 12) + (half === "p" ? 12 : 0) : hour, minute };
+}
+
+function calendarDate(typed) {
+  const [year, month, day] = (DATE.exec(tidy(typed)) ?? []).slice(1).filter(Boolean).map(Number);
+  if (!year || !DateTime.utc(year, month, day).isValid) {
+    throw new RuleError("date", "Enter a date as year-month-day, such as 2027-01-11.");
+  }
+  return { year, month, day };
+}
+
+/** The instants (ms, in order) at which the zone's clocks read this: two in the repeated hour. */
+export function instantsAt({ date, time }, timezone) {
+  const wanted = { ...calendarDate(date), ...clockTime(time) };
+  const local = DateTime.fromObject(wanted, { zone: timezone });
+  if (local.hour !== wanted.hour || local.minute !== wanted.minute) {
+    throw new RuleError(
+      "time",
+      "The clocks went forward past this time, so it did not occur that day. Enter a time before or after the change.",
+    );
+  }
+  return local
+    .getPossibleOffsets()
+    .map((each) => each.toMillis())
+    .sort((a, b) => a - b);
+}
+
+/** Minutes from "8", "8.5", "8,5", "8:30", "8 h 30" or "45 min"; null for anything else. */
+export function parseHours(typed) {
+  const text = tidy(typed);
+  const decimal = DECIMAL_HOURS.exec(text);
+  if (decimal) return Math.round(Number(decimal[1].replace(",", ".")) * 60);
+  const [matched, hours = 0, minutes, onlyMinutes] = HOURS_AND_MINUTES.exec(text) ?? [];
+  return matched ? Number(hours) * 60 + Number(minutes ?? onlyMinutes) : null;
+}
