@@ -1,12 +1,16 @@
 export * from "./checklist.js";
+export * from "./inspection/draft.js";
+export * from "./hours/index.js";
 export * from "./inspection/odometer.js";
 export * from "./inspection/seal.js";
+export * from "./inspection/search.js";
 export * from "./inspection/signature.js";
 export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";
 export * from "./jurisdictions.js";
 export * from "./limits.js";
 export * from "./report/inspection.js";
+export * from "./retention.js";
 export * from "./RuleError.js";
 export * from "./schemas/account.js";
 export * as fields from "./schemas/fields.js";

@@ -23,8 +23,7 @@ export function parseOdometer(typed) {
   return { km };
 }
 
-/** Why the driver should look at this reading again, or null. `last` is `{km, at}` or absent. */
-export function odometerDoubt(km, last, now) {
+function doubtAgainst(last, km, now) {
   if (!last) return km > MOST_KM_IN_A_LIFE ? `${formatKm(km)} may have a digit too many.` : null;
   if (km < last.km) return `${formatKm(km)} is below the last reading, ${formatKm(last.km)}.`;
   const days = Math.max(1, Math.ceil((now - toMs(last.at)) / DAY_MS));
@@ -32,4 +31,14 @@ export function odometerDoubt(km, last, now) {
   const tenfold = km >= last.km * 9 && gained > MOST_KM_PER_DAY;
   if (!tenfold && gained <= days * MOST_KM_PER_DAY) return null;
   return `${formatKm(km)} is ${formatKm(gained)} more than the last reading, ${formatKm(last.km)}.`;
+}
+
+/**
+ * Why the driver should look at this reading again, or null. `readings` are `{km, at}`, newest
+ * first. A last reading that was itself out of line is not held against one that fits the one before.
+ */
+export function odometerDoubt(km, [last, before], now) {
+  const lastWasOdd = before && doubtAgainst(before, last.km, toMs(last.at));
+  if (lastWasOdd && !doubtAgainst(before, km, now)) return null;
+  return doubtAgainst(last, km, now);
 }

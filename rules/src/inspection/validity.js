@@ -10,9 +10,9 @@ export const newestFirst = (a, b) => inspectedAt(b) - inspectedAt(a);
 
 export const expiresAt = (inspection) => inspectedAt(inspection) + DAY_MS;
 
-/** Minutes left of the 24 hours, rounded up; 0 once another inspection is required. */
+/** Whole minutes left of the 24 hours; 0 once another inspection is required. */
 export const minutesValid = (inspection, now) =>
-  Math.ceil(Math.min(DAY_MS, Math.max(0, expiresAt(inspection) - now)) / MINUTE_MS);
+  Math.floor(Math.min(DAY_MS, Math.max(0, expiresAt(inspection) - now)) / MINUTE_MS);
 
 export const majorFirst = (a, b) =>
   (b.severity === "major") - (a.severity === "major") || toMs(b.foundAt) - toMs(a.foundAt);
