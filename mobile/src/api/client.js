@@ -1,0 +1,59 @@
+import { request } from "./request.js";
+
+/**
+ * Calls as one signed-in user. A client keeps its own tokens, so a request that is under way when
+ * another driver signs in never goes out in the new driver's name.
+ */
+export function createClient({ server, tokens: firstTokens, onTokens, onOutcome }) {
+  let tokens = firstTokens;
+  let refreshing = null;
+
+  async function refresh() {
+    const { accessToken, refreshToken } = await request(server, {
+      method: "post",
+      url: "/auth/refresh",
+      data: { refreshToken: tokens.refreshToken },
+    });
+    tokens = { accessToken, refreshToken };
+    await onTokens(tokens);
+  }
+
+  async function requestWithRefresh(options) {
+    const token = tokens.accessToken;
+    try {
+      return await request(server, { ...options, token });
+    } catch (error) {
+      if (error.status !== 401) throw error;
+    }
+    if (token === tokens.accessToken) {
+      refreshing ??= refresh().finally(() => (refreshing = null));
+      await refreshing;
+    }
+    return request(server, { ...options, token: tokens.accessToken });
+  }
+
+  async function call(options) {
+    try {
+      const reply = await requestWithRefresh(options);
+      onOutcome(null);
+      return reply;
+    } catch (error) {
+      onOutcome(error);
+      throw error;
+    }
+  }
+
+  return {
+    request: call,
+    get: (url, params) => call({ url, params }),
+    post: (url, data = {}) => call({ method: "post", url, data }),
+    patch: (url, data) => call({ method: "patch", url, data }),
+    logOut: () =>
+      request(server, {
+        method: "post",
+        url: "/auth/logout",
+        token: tokens.accessToken,
+        data: { refreshToken: tokens.refreshToken },
+      }),
+  };
+}

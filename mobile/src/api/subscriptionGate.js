@@ -1,0 +1,12 @@
+// A SubscriptionGate has one method: `check(): Promise<{status, checkedAt}>`.
+
+export const serverGate = ({ api, clock }) => ({
+  async check() {
+    const fleet = await api().get("/fleet");
+    return { status: fleet.subscriptionStatus, checkedAt: clock.now() };
+  },
+});
+
+export const localGate =
+  (status) =>
+  ({ clock }) => ({ check: async () => ({ status, checkedAt: clock.now() }) });

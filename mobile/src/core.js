@@ -1,0 +1,122 @@
+import { MINUTE_MS } from "@tih/rules";
+import { serverGate } from "./api/subscriptionGate.js";
+import { createDraftPhotos } from "./storage/draftPhotos.js";
+import { createDrafts } from "./storage/drafts.js";
+import { createLocalStore } from "./storage/localStore.js";
+import { unusedPhotos } from "./storage/prune.js";
+import { createRecords } from "./storage/records.js";
+import { createAccount, isSignedIn } from "./sync/account.js";
+import { download } from "./sync/download.js";
+import { createQueue } from "./sync/queue.js";
+
+const HEARTBEAT_MS = MINUTE_MS;
+const REFRESH_EVERY_BEATS = 10;
+
+const systemClock = {
+  now: () => Date.now(),
+  setTimeout: (task, ms) => setTimeout(task, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+};
+
+/**
+ * Everything under the screens: storage, drafts, the account and the queue. It has no React and
+ * reaches the device only through `device`, so tests run it as it is against a real server.
+ */
+export function createCore(device, { clock = systemClock, makeGate = serverGate } = {}) {
+  const { keyValue, photoFiles, secrets, camera, newId } = device;
+  const store = createLocalStore(keyValue);
+  const records = createRecords(store, { onAdded: () => queue.flush() });
+  const account = createAccount({ store, secrets, clock, makeGate });
+  const queue = createQueue({ store, records, account, photoFiles, clock });
+  const drafts = createDrafts({ store, records, clock, newId });
+  const photos = createDraftPhotos({ drafts, camera, photoFiles, newId });
+  store.setState({ online: true, sending: false, refreshing: false, refreshError: null });
+
+  let refreshing = null;
+  let heartbeat = null;
+
+  async function checkAndDownload() {
+    const wasOffline = !store.getState().online;
+    store.setState({ refreshing: true });
+    try {
+      await account.checkSubscription();
+      if (wasOffline) queue.flush();
+      if (account.canSend()) await download({ store, records, account });
+      store.setState({ refreshing: false, refreshError: null });
+    } catch (error) {
+      store.setState({ refreshing: false, refreshError: error });
+    }
+  }
+
+  function refresh() {
+    if (!account.isConnected()) return Promise.resolve();
+    refreshing ??= checkAndDownload().finally(() => (refreshing = null));
+    return refreshing;
+  }
+
+  const countOfflineTime = () => isSignedIn(store.getState()) && account.countOfflineTime();
+
+  /** Sends and downloads. It never rejects: what fails is in the store, for the screens. */
+  function sync(options) {
+    countOfflineTime();
+    return Promise.all([queue.flush(options), refresh()]);
+  }
+
+  function beat(count) {
+    heartbeat = clock.setTimeout(() => {
+      countOfflineTime();
+      if (count % REFRESH_EVERY_BEATS === 0 || store.getState().refreshError) refresh();
+      beat(count + 1);
+    }, HEARTBEAT_MS);
+  }
+
+  /** Reads the device. The screens can show as soon as this resolves. */
+  async function open() {
+    await store.load();
+    await account.resume();
+    drafts.dropSigned();
+    countOfflineTime();
+    account.followOtherTabs();
+  }
+
+  async function tidyPhotos() {
+    const unused = unusedPhotos(await photoFiles.list(), store.getState());
+    for (const id of unused) await photoFiles.remove(id);
+    if (isSignedIn(store.getState())) await photos.recover();
+  }
+
+  /** The work that can wait until the first screen is up. */
+  function start() {
+    beat(1);
+    const tidied = tidyPhotos().catch((photoError) => store.setState({ photoError }));
+    return Promise.all([tidied, sync()]);
+  }
+
+  function stop() {
+    clock.clearTimeout(heartbeat);
+    queue.stop();
+  }
+
+  /** Resolves once signed in; `synced` follows. A download for the last user may be under way. */
+  async function signIn(form) {
+    await account.signIn(form);
+    return { synced: Promise.resolve(refreshing).then(() => sync({ evenIfAskedToWait: true })) };
+  }
+
+  return {
+    store,
+    records,
+    account,
+    queue,
+    drafts,
+    photos,
+    clock,
+    newId,
+    open,
+    start,
+    stop,
+    signIn,
+    sync,
+    refresh,
+  };
+}

@@ -1,0 +1,16 @@
+import * as SplashScreen from "expo-splash-screen";
+
+// What differs between the installed app and the page that the server serves.
+
+export const defaultServer = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
+
+export const canChangeServer = true;
+
+/** A phone scales text to the user's setting by itself. */
+export const scalable = (points) => points;
+
+export const linking = undefined;
+
+export const holdLaunchScreen = () => SplashScreen.preventAutoHideAsync();
+
+export const finishLaunch = () => SplashScreen.hideAsync();

@@ -1,0 +1,19 @@
+// An import with no ".js" has a browser twin, and the bundler picks the one for its platform.
+export { randomUUID as newId } from "expo-crypto";
+export { camera } from "./camera.js";
+export { watchConnection } from "./connectivity";
+export { blobToDataUri } from "./dataUri.js";
+export { DateTimeInput } from "./DateTimeInput";
+export { call, tick } from "./feedback.js";
+export {
+  canChangeServer,
+  defaultServer,
+  finishLaunch,
+  holdLaunchScreen,
+  linking,
+  scalable,
+} from "./host";
+export { keyValue } from "./keyValue";
+export { photoFiles } from "./photoFiles";
+export { secrets } from "./secrets";
+export { sharePdf } from "./sharePdf";

@@ -1,0 +1,82 @@
+import { defectsOf, ENTITIES } from "../sync/entities.js";
+import { currentSession, fleetOf, ownerOf } from "./tables.js";
+
+// A record's row holds the record and its `outbox`: the sends still to make, first the record and
+// then each photo. Storing and queueing are therefore one write, with no moment between them.
+
+export const recordKey = (owner, entity, id) => `${owner}|${entity}|${id}`;
+
+export function newRow(session, entity, payload) {
+  const owner = ownerOf(session);
+  const key = recordKey(owner, entity, ENTITIES[entity].localId?.(payload) ?? payload.id);
+  return { key, owner, fleet: fleetOf(session), entity, payload, seq: 0, sentSeq: 0, outbox: [] };
+}
+
+/** The record itself has not reached the server. Its photos are another matter. */
+export const isUnsent = (row) => row.outbox.some((send) => !send.photoOf);
+
+export const rowsOf = (records, session) => {
+  const owner = ownerOf(session);
+  return Object.values(records).filter((row) => row.owner === owner);
+};
+
+function outboxFor(row) {
+  const photos = defectsOf(row).flatMap((defect) =>
+    defect.photoIds.map((id) => ({ id, photoOf: defect.id })),
+  );
+  return [{ id: row.payload.id }, ...photos].map((send) => ({
+    ...send,
+    attempts: 0,
+    lastError: null,
+    refused: false,
+  }));
+}
+
+export function createRecords(store, { onAdded }) {
+  let lastSeq;
+
+  /** Orders what happens on this phone without trusting its clock. */
+  function nextSeq() {
+    const { records, fleets } = store.getState();
+    lastSeq ??= [...Object.values(records), ...Object.values(fleets)].reduce(
+      (most, row) => Math.max(most, row.seq, row.sentSeq ?? 0),
+      0,
+    );
+    lastSeq += 1;
+    return lastSeq;
+  }
+
+  /**
+   * Stores a record of the signed-in user and queues it, together with `otherChanges`. It resolves
+   * once the record is on disk. A record that is already stored is never replaced.
+   */
+  async function add(entity, payload, otherChanges = []) {
+    const session = currentSession(store.getState());
+    const row = newRow(session, entity, payload);
+    await store.commit(({ records }) => {
+      if (records[row.key]) return [];
+      const queued = { ...row, seq: nextSeq(), outbox: outboxFor(row) };
+      return [["records", row.key, queued], ...otherChanges];
+    });
+    onAdded();
+  }
+
+  // Losing one of the changes below costs only a repeated send, which the server recognises.
+  function changeRow(key, change) {
+    const row = store.getState().records[key];
+    if (row) store.stage([["records", key, { ...row, ...change(row) }]]);
+  }
+
+  const markSent = ({ key, id, photoOf }) =>
+    changeRow(key, (row) => ({
+      outbox: row.outbox.filter((send) => send.id !== id),
+      sentSeq: photoOf ? row.sentSeq : nextSeq(),
+    }));
+
+  const changeSend = ({ key, id }, fields) =>
+    changeRow(key, (row) => ({
+      outbox: row.outbox.map((send) => (send.id === id ? { ...send, ...fields } : send)),
+    }));
+
+  return { add, markSent, changeSend, nextSeq };
+}

@@ -1,0 +1,38 @@
+import { ENTITIES } from "../sync/entities.js";
+
+const hasArrays = (value, ...keys) => keys.every((key) => Array.isArray(value?.[key]));
+
+const isInspection = (payload) =>
+  hasArrays(payload, "units", "results", "defects") && hasArrays(payload.signature, "strokes");
+
+/** Each table, with what a row must have for the screens to open it. */
+const ROW_CHECKS = {
+  // One row, "current": who is or was last signed in, and their cached access.
+  session: (row) => row.user?.id && row.fleet?.id && row.access,
+  // One row per signed record, holding its own place in the queue.
+  records: (row) =>
+    row.entity in ENTITIES &&
+    row.payload?.id &&
+    hasArrays(row, "outbox") &&
+    (row.entity !== "inspection" || isInspection(row.payload)),
+  // Per driver: the inspection under way, and a road defect being written.
+  drafts: (row) => row.marks && hasArrays(row, "units", "defects"),
+  // Per driver: the trailers that are hooked.
+  rigs: (row) => hasArrays(row, "trailers"),
+  // Per fleet: the vehicles and open defects as last downloaded.
+  fleets: (row) => hasArrays(row, "vehicles", "openDefects"),
+  // Checklist versions newer than the bundled ones.
+  editions: (row) => hasArrays(row, "checklist", "busChecklist"),
+  // Rows that could not be read, kept as they were found.
+  damaged: (row) => typeof row.text === "string",
+};
+
+export const TABLES = Object.keys(ROW_CHECKS);
+
+export const isReadable = (table, row) => Boolean(ROW_CHECKS[table](row));
+
+export const currentSession = (state) => state.session.current;
+
+/** Local records are keyed by server and user; what every driver may see, by server and fleet. */
+export const ownerOf = (session) => `${session.server}|${session.user.id}`;
+export const fleetOf = (session) => `${session.server}|${session.fleet.id}`;

@@ -1,0 +1,52 @@
+import { findEdition } from "@tih/rules";
+import { pruneChanges } from "../storage/prune.js";
+import { isUnsent, newRow } from "../storage/records.js";
+import { currentSession, fleetOf, ownerOf } from "../storage/tables.js";
+import { ENTITIES } from "./entities.js";
+
+/** The bootstrap's records as `[entity, payload]` pairs. */
+const downloadedRecords = (bootstrap) => [
+  ...bootstrap.inspections.flatMap(({ laterDefects, ...inspection }) => [
+    ["inspection", inspection],
+    ...laterDefects.map((defect) => ["defect", defect]),
+  ]),
+  ...Object.entries(ENTITIES).flatMap(([entity, { downloadedAs }]) =>
+    downloadedAs ? bootstrap[downloadedAs].map((payload) => [entity, payload]) : [],
+  ),
+];
+
+/** The server's copy replaces a record only once that record was sent. */
+const recordChanges = (rows, records) =>
+  rows.flatMap((fresh) => {
+    const { payload } = fresh;
+    const held = records[fresh.key];
+    if (!held) return [["records", fresh.key, fresh]];
+    if (isUnsent(held) || JSON.stringify(held.payload) === JSON.stringify(payload)) return [];
+    return [["records", fresh.key, { ...held, payload }]];
+  });
+
+export async function download({ store, records, account }) {
+  const askedBy = ownerOf(currentSession(store.getState()));
+  // Taken before asking: whatever was sent after this may be missing from the answer.
+  const seq = records.nextSeq();
+  const bootstrap = await account.api().get("/sync/bootstrap");
+  const state = store.getState();
+  const session = currentSession(state);
+  if (ownerOf(session) !== askedBy) return;
+
+  const { user, fleet, vehicles, openDefects, checklistVersion, checklist, busChecklist } =
+    bootstrap;
+  const rows = downloadedRecords(bootstrap).map((record) => newRow(session, ...record));
+  const stillSent = new Set(rows.map((row) => row.key));
+  const changes = [
+    ...recordChanges(rows, state.records),
+    ...pruneChanges(state.records, { session, stillSent, serverTime: bootstrap.serverTime, seq }),
+    ["fleets", fleetOf(session), { vehicles, openDefects, seq }],
+    ["session", "current", { ...session, user, fleet, downloaded: true }],
+  ];
+  if (!findEdition(checklistVersion)) {
+    const edition = { server: session.server, checklistVersion, checklist, busChecklist };
+    changes.unshift(["editions", `${session.server}|${checklistVersion}`, edition]);
+  }
+  await store.stage(changes);
+}
