@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatKm, KIND_LABELS, unitName } from "@tih/rules";
+import { DefectSummaryBadge } from "../record/InspectionRow.js";
+import { Badge } from "../ui/Badge.js";
+import { Button } from "../ui/Button.js";
+import { Card } from "../ui/Card.js";
+import { Fill, Row } from "../ui/Row.js";
+import { Text } from "../ui/Text.js";
+
+/** What is about to be signed, in counts. `defects` are the draft's, described. */
+export function DraftSummary({ draft, defects }) {
+  const navigation = useNavigation();
+  const { units, kind, odometerKm, location, marks } = draft;
+  const count = (answer) => Object.values(marks).filter((mark) => mark?.answer === answer).length;
+  const details = [KIND_LABELS[kind], odometerKm !== null && formatKm(odometerKm), location];
+  return (
+    <Card>
+      <Row wrap>
+        <Fill style={{ flexBasis: 170, flexGrow: 1 }}>
+          <Text variant="heading">{units.map(unitName).join(" + ")}</Text>
+          <Text variant="detail">{details.filter(Boolean).join(" · ")}</Text>
+        </Fill>
+        <Button
+          label="Change"
+          aria-label="Change odometer, place or kind"
+          look="plain"
+          onPress={() => navigation.navigate("StartInspection", { amend: true })}
+        />
+      </Row>
+      <Row wrap>
+        <Badge quiet label={`${count("ok")} OK`} />
+        {count("absent") > 0 && <Badge quiet label={`${count("absent")} not fitted or carried`} />}
+        <DefectSummaryBadge defects={defects} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet } from "react-native";
+import { RADIUS, useColors } from "../../styles/theme.js";
+import { Icon } from "../ui/Icon.js";
+import { Text } from "../ui/Text.js";
+import { Touch } from "../ui/Touch.js";
+
+/** An answer on a checklist row. Chosen, it is filled; with a `suggestion`, it is dashed. */
+export function MarkButton({ label, icon, tone, chosen, wide, suggestion, disabled, ...touch }) {
+  const colors = useColors();
+  const { fill, onFill, tint, ink } = colors[suggestion ? "primary" : tone];
+  const color = chosen ? onFill : ink;
+  const paint = {
+    backgroundColor: chosen ? fill : suggestion ? tint : colors.card,
+    borderColor: chosen || suggestion ? fill : colors.outline,
+    borderStyle: suggestion ? "dashed" : "solid",
+  };
+  return (
+    <Touch
+      role="checkbox"
+      aria-checked={chosen}
+      disabled={disabled}
+      style={[styles.button, wide && styles.wide, paint, disabled && styles.disabled]}
+      {...touch}
+    >
+      <Icon name={icon} color={color} />
+      <Text variant="label" style={{ color }}>
+        {suggestion ? `${label}, ${suggestion}` : label}
+      </Text>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: 64,
+    minHeight: 60,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 6,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.control,
+  },
+  wide: { flexDirection: "row", gap: 6, minHeight: 56 },
+  disabled: { opacity: 0.4 },
+});

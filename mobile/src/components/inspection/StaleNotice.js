@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
+import { useNow } from "../../hooks/useNow.js";
+import { Notice } from "../ui/Notice.js";
+
+/** Expires the draft's marks as they pass an hour, and says so while any awaits the driver. */
+export function StaleNotice() {
+  const actions = useDraftActions("inspection");
+  const now = useNow();
+  useEffect(() => void actions.expireMarks(), [actions, now]);
+  const hasStale = useDraft("inspection", ({ marks }) =>
+    Object.values(marks).some((mark) => mark?.stale),
+  );
+  if (!hasStale) return null;
+  return (
+    <Notice
+      tone="caution"
+      icon="time"
+      title="Some marks are over an hour old"
+      text="Check those items again and confirm them. Your defects and photos are kept."
+    />
+  );
+}

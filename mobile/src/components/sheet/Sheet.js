@@ -1,0 +1,83 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CONTENT_WIDTH, themed } from "../../styles/theme.js";
+import { IconButton } from "../ui/Button.js";
+import { Fill } from "../ui/Row.js";
+import { SaveFailure } from "../ui/SaveFailure.js";
+import { Footer } from "../ui/Screen.js";
+import { Text } from "../ui/Text.js";
+
+/**
+ * Slides up when it is rendered. `flush` leaves out the padding, for rows; `list` fills the height
+ * and leaves the scrolling to its child.
+ */
+export function Sheet({ title, detail, onClose, footer, flush, list, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="slide"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[!list && styles.grow, { minHeight: top + 24 }]}
+        />
+        <View style={[styles.sheet, list && styles.list, !footer && { paddingBottom: bottom }]}>
+          <View style={styles.head}>
+            <Fill>
+              <Text variant="heading">{title}</Text>
+              {detail ? <Text variant="detail">{detail}</Text> : null}
+            </Fill>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <SaveFailure />
+          {list ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={!flush && styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <Footer>{footer}</Footer> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  overlay: { flex: 1, backgroundColor: colors.scrim },
+  grow: { flexGrow: 1 },
+  list: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: "center",
+    overflow: "hidden",
+    backgroundColor: colors.card,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+  },
+  head: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 16,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  content: { padding: 16, gap: 14 },
+}));

@@ -1,0 +1,96 @@
+import {
+  customerTrailer,
+  customerTrailerSchema,
+  RuleError,
+  toUnit,
+  unitName,
+  unitPlate,
+} from "@tih/rules";
+import { useState } from "react";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { useOpenDefects, useVehicles } from "../../hooks/useUnits.js";
+import { defectsOn, hasMajor } from "../../storage/views.js";
+import { FormField } from "../form/FormField.js";
+import { FormFooter } from "../form/FormFooter.js";
+import { JurisdictionField } from "../form/PickerField.js";
+import { SearchList } from "../sheet/SearchSheet.js";
+import { Sheet } from "../sheet/Sheet.js";
+import { DoNotOperateBadge } from "../ui/Badge.js";
+import { Button } from "../ui/Button.js";
+
+export const NO_VEHICLES = "Ask your admin to add a vehicle.";
+
+export const unitOption = (unit, openDefects) => ({
+  key: unit.id,
+  title: unitName(unit),
+  detail: unitPlate(unit),
+  badges: hasMajor(defectsOn(openDefects, [unit])) ? <DoNotOperateBadge /> : null,
+  unit: toUnit(unit),
+});
+
+const isTrailer = (unit) => unit.type === "trailer";
+
+/** Picks a unit of the fleet, or a customer's trailer by its plate. `except` are already taken. */
+export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
+  const vehicles = useVehicles();
+  const openDefects = useOpenDefects();
+  const [typingPlate, setTypingPlate] = useState(false);
+  const isTaken = ({ id }) => except.some((unit) => unit.id === id);
+  const pick = (unit) => {
+    onClose();
+    if (!isTaken(unit)) onPick(unit);
+  };
+  const form = useSchemaForm(customerTrailerSchema, { plate: "", jurisdiction: "ON" }, (typed) => {
+    const ours = vehicles.find(
+      ({ plate, jurisdiction }) => plate === typed.plate && jurisdiction === typed.jurisdiction,
+    );
+    if (ours && !isTrailer(ours)) {
+      throw new RuleError("plate", `This is the plate of ${unitName(ours)}.`);
+    }
+    pick(ours ? toUnit(ours) : customerTrailer(typed));
+  });
+
+  if (typingPlate) {
+    return (
+      <Sheet
+        title="Customer's trailer"
+        onClose={onClose}
+        footer={<FormFooter saveLabel="Use trailer" onSave={form.submit} onCancel={onClose} />}
+      >
+        <FormField
+          form={form}
+          name="plate"
+          label="Plate"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <FormField form={form} name="jurisdiction" as={JurisdictionField} />
+      </Sheet>
+    );
+  }
+
+  const powerUnits = trailersOnly ? [] : vehicles.filter((vehicle) => !isTrailer(vehicle));
+  const offered = [...powerUnits, ...vehicles.filter(isTrailer)].filter((unit) => !isTaken(unit));
+  return (
+    <Sheet
+      list
+      title={trailersOnly ? "Hook a trailer" : "Vehicle"}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Customer's trailer"
+          icon="create-outline"
+          look="outline"
+          onPress={() => setTypingPlate(true)}
+        />
+      }
+    >
+      <SearchList
+        searchLabel="Search by unit or plate"
+        emptyText={trailersOnly ? "The fleet has no other trailer." : NO_VEHICLES}
+        options={offered.map((unit) => unitOption(unit, openDefects))}
+        onPick={(option) => pick(option.unit)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+/**
+ * A form checked by a schema from the rules. `save` gets the parsed values. If it throws, the
+ * message goes to the field that the error names, or else to `error`; what was typed stays.
+ */
+export function useSchemaForm(schema, defaultValues, save) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { errors, isSubmitting, isDirty } = form.formState;
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await save(values);
+    } catch (error) {
+      form.setError(error.field in defaultValues ? error.field : "root", {
+        message: error.message,
+      });
+    }
+  });
+  return { ...form, submit: () => submit(), busy: isSubmitting, isDirty, error: errors.root };
+}

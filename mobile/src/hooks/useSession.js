@@ -1,0 +1,14 @@
+import { useShallow } from "zustand/react/shallow";
+import { useLocal } from "../context/CoreContext.js";
+import { currentSession } from "../storage/tables.js";
+
+/** `{server, user, fleet}` of whoever is or was last signed in. */
+export const useSession = () =>
+  useLocal(
+    useShallow((state) => {
+      const { server, user, fleet } = currentSession(state) ?? {};
+      return { server, user, fleet };
+    }),
+  );
+
+export const useTimezone = () => useLocal((state) => currentSession(state).fleet.timezone);

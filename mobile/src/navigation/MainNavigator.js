@@ -1,0 +1,38 @@
+import { createDrawerNavigator } from "@react-navigation/drawer";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useHasSidebar } from "../hooks/useHasSidebar.js";
+import { useSession } from "../hooks/useSession.js";
+import { DrawerMenu } from "./DrawerMenu.js";
+import { routesFor } from "./routes.js";
+
+const Drawer = createDrawerNavigator();
+const Stack = createNativeStackNavigator();
+
+function Screens() {
+  const { user } = useSession();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {routesFor(user).map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function MainNavigator() {
+  const hasSidebar = useHasSidebar();
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerMenu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: hasSidebar ? "permanent" : "front",
+        drawerStyle: { width: 272, borderRightWidth: 0 },
+        // An edge swipe would fight the back gesture and the signature pad.
+        swipeEnabled: false,
+      }}
+    >
+      <Drawer.Screen name="Screens" component={Screens} />
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+import { useCore } from "../context/CoreContext.js";
+import { linking } from "../device/index.js";
+import { useGate, useMayShowRoadside } from "../hooks/useAccount.js";
+import { useSession } from "../hooks/useSession.js";
+import { BlockedScreen } from "../screens/account/BlockedScreen.js";
+import { FirstPasswordScreen } from "../screens/account/FirstPasswordScreen.js";
+import { SignInScreen } from "../screens/account/SignInScreen.js";
+import { RoadsideScreen } from "../screens/driver/RoadsideScreen.js";
+import { useColors } from "../styles/theme.js";
+import { MainNavigator } from "./MainNavigator.js";
+
+const Root = createNativeStackNavigator();
+
+const GATES = {
+  signIn: { name: "SignIn", component: SignInScreen },
+  password: { name: "FirstPassword", component: FirstPasswordScreen },
+  inactive: { name: "Blocked", component: BlockedScreen },
+  unchecked: { name: "Blocked", component: BlockedScreen },
+  open: { name: "Main", component: MainNavigator },
+};
+
+const only = (name, state) => ({ routes: [{ name, state }] });
+
+/** An app that was killed in the middle of a draft reopens there. */
+function stateToResume(drafts) {
+  const name =
+    (drafts.get("road")?.open && "RoadDefect") || (drafts.get("inspection")?.open && "Checklist");
+  if (!name) return undefined;
+  return only("Main", only("Screens", { index: 1, routes: [{ name: "Home" }, { name }] }));
+}
+
+export function RootNavigator() {
+  const { drafts } = useCore();
+  const colors = useColors();
+  const gate = useGate();
+  const { user } = useSession();
+  const mayShowRoadside = useMayShowRoadside();
+  const [initialState] = useState(() => (gate === "open" ? stateToResume(drafts) : undefined));
+  const base = colors.dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...base,
+        colors: { ...base.colors, background: colors.background, card: colors.card },
+      }}
+    >
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        <Root.Screen {...GATES[gate]} navigationKey={user?.id} />
+        {/* Outside the drawer, so that it outlives a block and leads to no other record. */}
+        {mayShowRoadside && (
+          <Root.Screen name="Roadside" component={RoadsideScreen} navigationKey={user.id} />
+        )}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,94 @@
+import { FlashList } from "@shopify/flash-list";
+import { formatDateTime, plural } from "@tih/rules";
+import { Badge } from "../components/ui/Badge.js";
+import { Button } from "../components/ui/Button.js";
+import { Card } from "../components/ui/Card.js";
+import { EmptyState } from "../components/ui/EmptyState.js";
+import { Notice } from "../components/ui/Notice.js";
+import { Stack } from "../components/ui/Row.js";
+import { Screen } from "../components/ui/Screen.js";
+import { Text } from "../components/ui/Text.js";
+import { useTimezone } from "../hooks/useSession.js";
+import { useDamaged, usePendingCount, useQueue, useSync } from "../hooks/useSync.js";
+import { ENTITIES, timeOf } from "../sync/entities.js";
+
+function QueueCard({ item, onSendAgain }) {
+  const timezone = useTimezone();
+  const { entity, payload, photoOf, attempts, lastError, refused, blocked } = item;
+  const label = ENTITIES[entity].label(payload);
+  return (
+    <Card style={{ marginHorizontal: 12, marginBottom: 12, gap: 4 }}>
+      {refused && (
+        <Badge tone="danger" icon="alert-circle" label="Refused, and kept on this device" />
+      )}
+      <Text variant="strong">{photoOf ? `Photo: ${label}` : label}</Text>
+      <Text variant="detail">
+        {formatDateTime(timeOf(item), timezone)} ·{" "}
+        {blocked ? "follows its record" : plural(attempts, "try", "tries")}
+      </Text>
+      {lastError && <Text tone={refused ? "danger" : "caution"}>{lastError}</Text>}
+      {refused && <Button label="Send again" look="outline" onPress={() => onSendAgain(item)} />}
+    </Card>
+  );
+}
+
+function Status() {
+  const { online, refreshError, launchError } = useSync();
+  const pending = usePendingCount();
+  const damaged = useDamaged();
+  return (
+    <Stack gap={12} style={{ padding: 12 }}>
+      {!online && (
+        <Notice
+          tone="caution"
+          icon="cloud-offline"
+          title="Offline"
+          text="Records wait on this device and go by themselves when the connection is back."
+        />
+      )}
+      {online && refreshError && (
+        <Notice tone="caution" title="The last download failed" text={refreshError.message} />
+      )}
+      {launchError && (
+        <Notice
+          tone="caution"
+          title="This browser may not open the app offline"
+          text={launchError.message}
+        />
+      )}
+      {damaged.total > 0 && (
+        <Notice
+          tone={damaged.unseen > 0 ? "danger" : "neutral"}
+          title={`${plural(damaged.total, "stored item")} could not be read`}
+          text="Set aside, not deleted. What had been sent comes back from the server; tell your admin if a record is missing."
+        >
+          {damaged.unseen > 0 && (
+            <Button label="Understood" look="outline" tone="danger" onPress={damaged.acknowledge} />
+          )}
+        </Notice>
+      )}
+      {pending > 0 && <Text variant="heading">{`${pending} pending`}</Text>}
+    </Stack>
+  );
+}
+
+export function SyncScreen() {
+  const { items, sendAgain } = useQueue();
+  const { busy, sendNow } = useSync();
+  return (
+    <Screen
+      list
+      title="Sync"
+      lead="menu"
+      footer={<Button label="Send now" icon="sync" busy={busy} onPress={sendNow} />}
+    >
+      <FlashList
+        data={items}
+        keyExtractor={(item) => `${item.key} ${item.id}`}
+        renderItem={({ item }) => <QueueCard item={item} onSendAgain={sendAgain} />}
+        ListHeaderComponent={Status}
+        ListEmptyComponent={<EmptyState icon="cloud-done" title="Nothing is waiting to be sent." />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from "@react-navigation/native";
+import { RoadsideButton } from "../../components/account/RoadsideButton.js";
+import { OperatingNotices } from "../../components/defect/DefectNotices.js";
+import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
+import { HoursCard } from "../../components/hours/HoursCard.js";
+import { DraftCard } from "../../components/inspection/DraftCard.js";
+import { Button } from "../../components/ui/Button.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { SyncBanner } from "../../components/ui/SyncBanner.js";
+import { NoVehicles } from "../../components/unit/NoVehicles.js";
+import { RigCard } from "../../components/unit/RigCard.js";
+import { useDraft } from "../../hooks/useDraft.js";
+import { useOpenDefects, useRig, useVehicles } from "../../hooks/useUnits.js";
+import { defectsOn } from "../../storage/views.js";
+
+export function HomeScreen({ navigation }) {
+  const isFocused = useIsFocused();
+  // Home lies under the checklist, where it must not redraw with every tap.
+  const draft = useDraft("inspection", (current) => (isFocused ? current : undefined));
+  const { units } = useRig();
+  const vehicles = useVehicles();
+  const openDefects = useOpenDefects();
+  return (
+    <Screen
+      title="Home"
+      lead="menu"
+      footer={
+        <>
+          <RoadsideButton />
+          <Button
+            label={draft ? "Resume Inspection" : "Start Inspection"}
+            icon="clipboard"
+            style={{ minHeight: 64 }}
+            onPress={() => navigation.navigate(draft ? "Checklist" : "StartInspection")}
+          />
+        </>
+      }
+    >
+      <SyncBanner />
+      <OperatingNotices defects={defectsOn(openDefects, units)} />
+      {draft && <DraftCard draft={draft} />}
+      {vehicles.length + units.length > 0 ? <RigCard canInspect={!draft} /> : <NoVehicles />}
+      <HoursCard />
+      <ReportDefectButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { FlashList } from "@shopify/flash-list";
+import { LIMITS } from "@tih/rules";
+import { InspectionRow } from "../../components/record/InspectionRow.js";
+import { EmptyState } from "../../components/ui/EmptyState.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { useInspections } from "../../hooks/useInspections.js";
+
+export function PastInspectionsScreen({ navigation }) {
+  return (
+    <Screen list title="Inspections" lead="menu">
+      <FlashList
+        data={useInspections()}
+        keyExtractor={(inspection) => inspection.id}
+        renderItem={({ item }) => (
+          <InspectionRow
+            inspection={item}
+            onPress={() => navigation.navigate("Record", { id: item.id })}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="clipboard-outline"
+            title="No inspections yet"
+            text={`Start one from Home. Your last ${LIMITS.phoneHistoryDays} days show here.`}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useMutation } from "@tanstack/react-query";
+import { appliesTo, defectProblem, findItem, unitName } from "@tih/rules";
+import { useState } from "react";
+import { DefectFinder } from "../../components/defect/DefectFinder.js";
+import { DefectForm } from "../../components/defect/DefectForm.js";
+import { DescriptionList } from "../../components/defect/DescriptionList.js";
+import { FormFooter } from "../../components/form/FormFooter.js";
+import { NoDraft } from "../../components/inspection/NoDraft.js";
+import { Sheet } from "../../components/sheet/Sheet.js";
+import { Card } from "../../components/ui/Card.js";
+import { ErrorNotice } from "../../components/ui/Notice.js";
+import { Screen } from "../../components/ui/Screen.js";
+import {
+  useDraft,
+  useDraftActions,
+  useDraftLifecycle,
+  useResumable,
+} from "../../hooks/useDraft.js";
+import { useChecklistOf } from "../../hooks/useInspections.js";
+import { showSignedRecord } from "../../navigation/showSignedRecord.js";
+
+const SLOT = "road";
+
+export function RoadDefectScreen({ navigation }) {
+  useResumable(SLOT);
+  const draft = useDraft(SLOT);
+  const { submitRoadDefect } = useDraftLifecycle();
+  const recording = useMutation({
+    mutationFn: async () => showSignedRecord(navigation, await submitRoadDefect(), "reported"),
+  });
+  if (!draft) return recording.isIdle ? <NoDraft /> : null;
+  return <RoadDefect draft={draft} recording={recording} onLeave={() => navigation.goBack()} />;
+}
+
+function RoadDefect({ draft, recording, onLeave }) {
+  const actions = useDraftActions(SLOT);
+  const unit = draft.units.find(({ id }) => id === draft.unitId);
+  const items = useChecklistOf(draft).filter((item) => appliesTo(item, [unit]));
+  const [listing, setListing] = useState(null);
+  const [triedToSave, setTriedToSave] = useState(false);
+  const [defect] = draft.defects;
+  const title = `Defect on ${unitName(unit)}`;
+
+  function pick({ item, description }) {
+    setListing(description ? null : item);
+    if (!description) return;
+    if (defect) actions.changeDefect(defect.id, { defectId: description.id });
+    else actions.addDefect({ itemCode: item.code, defectId: description.id, vehicleId: unit.id });
+  }
+
+  const descriptions = listing && (
+    <Sheet flush title={listing.title} detail="What is wrong?" onClose={() => setListing(null)}>
+      <DescriptionList
+        descriptions={listing.defects}
+        onPick={(description) => pick({ item: listing, description })}
+      />
+    </Sheet>
+  );
+
+  if (!defect) {
+    return (
+      <Screen list title={title}>
+        <DefectFinder items={items} onPick={pick} />
+        {descriptions}
+      </Screen>
+    );
+  }
+
+  const item = findItem(items, defect.itemCode);
+  const problem = defectProblem(defect, items, draft.units);
+  const discard = () => {
+    onLeave();
+    actions.discard();
+  };
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <ErrorNotice error={recording.error} />
+          <FormFooter
+            cancelLabel="Discard"
+            saveLabel="Record defect"
+            busy={recording.isPending}
+            onCancel={discard}
+            onSave={() => (problem ? setTriedToSave(true) : recording.mutate())}
+          />
+        </>
+      }
+    >
+      <Card title={item.title}>
+        <DefectForm
+          slot={SLOT}
+          item={item}
+          defect={defect}
+          units={[unit]}
+          problem={triedToSave ? problem : null}
+          onChangeDescription={() => setListing(item)}
+        />
+      </Card>
+      {descriptions}
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { useMutation } from "@tanstack/react-query";
+import {
+  describeDefect,
+  draftProgress,
+  defectsToContinue,
+  LIMITS,
+  looksSigned,
+  majorFirst,
+  SIGNED_STATEMENT,
+} from "@tih/rules";
+import { useRef, useState } from "react";
+import { DefectList } from "../../components/defect/DefectList.js";
+import { OperatingNotices } from "../../components/defect/DefectNotices.js";
+import { StillThereButton } from "../../components/defect/StillThereButton.js";
+import { TextField } from "../../components/form/TextField.js";
+import { DraftSummary } from "../../components/inspection/DraftSummary.js";
+import { NoDraft } from "../../components/inspection/NoDraft.js";
+import { StaleNotice } from "../../components/inspection/StaleNotice.js";
+import { SignaturePad } from "../../components/record/SignaturePad.js";
+import { Button, ButtonRow, share } from "../../components/ui/Button.js";
+import { Card } from "../../components/ui/Card.js";
+import { ErrorNotice } from "../../components/ui/Notice.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { Text } from "../../components/ui/Text.js";
+import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
+import { useChecklistOf } from "../../hooks/useInspections.js";
+import { useOpenDefects, useRig } from "../../hooks/useUnits.js";
+import { showSignedRecord } from "../../navigation/showSignedRecord.js";
+import { defectsOn } from "../../storage/views.js";
+
+export function SignScreen({ navigation }) {
+  const draft = useDraft("inspection");
+  const { sign } = useDraftLifecycle();
+  const { trailers } = useRig();
+  const signing = useMutation({
+    async mutationFn(signature) {
+      if (!looksSigned(signature.strokes)) {
+        throw new Error("Sign in the signature box. A dot or an empty box is not a signature.");
+      }
+      showSignedRecord(navigation, await sign(signature, trailers), "signed");
+    },
+  });
+  if (!draft) return signing.isIdle ? <NoDraft /> : null;
+  return <SignForm draft={draft} signing={signing} onBack={() => navigation.goBack()} />;
+}
+
+function SignForm({ draft, signing, onBack }) {
+  const actions = useDraftActions("inspection");
+  const items = useChecklistOf(draft);
+  const openDefects = defectsOn(useOpenDefects(), draft.units);
+  const pad = useRef(null);
+  const scroll = useRef(null);
+  const [drawing, setDrawing] = useState(false);
+  const defects = draft.defects
+    .map((defect) => describeDefect(defect, items, draft.units))
+    .sort(majorFirst);
+
+  if (!draftProgress(draft, items).canSign) {
+    return (
+      <Screen title="Sign" footer={<Button label="Back to the checklist" onPress={onBack} />}>
+        <StaleNotice />
+        <Text>Every item must be marked before you sign.</Text>
+      </Screen>
+    );
+  }
+
+  const submit = () =>
+    signing.mutate(pad.current.read(), { onError: () => scroll.current?.scrollToEnd() });
+
+  return (
+    <Screen
+      title="Sign"
+      scrollRef={scroll}
+      scrollEnabled={!drawing}
+      footer={
+        <>
+          <ErrorNotice error={signing.error} />
+          <ButtonRow>
+            <Button
+              label="Clear"
+              aria-label="Clear signature"
+              look="outline"
+              tone="neutral"
+              onPress={() => pad.current.clear()}
+            />
+            <Button
+              label="Submit"
+              icon="lock-closed"
+              busy={signing.isPending}
+              style={[share, { minHeight: 64 }]}
+              onPress={submit}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <StaleNotice />
+      <OperatingNotices defects={[...defects, ...openDefects]} />
+      <DraftSummary draft={draft} defects={defects} />
+      <DefectList localOnly title="Defects on this report" defects={defects} />
+      <DefectList
+        timed
+        title="Open, and not on this report"
+        defects={defectsToContinue(draft, items, openDefects)}
+        below={(defect) => <StillThereButton defect={defect} />}
+      />
+      <Card>
+        <TextField
+          label="Remarks (optional)"
+          maxLength={LIMITS.remarksChars}
+          multiline
+          style={{ minHeight: 56 }}
+          value={draft.remarks}
+          onChange={(remarks) => actions.set({ remarks })}
+        />
+        <Text>{SIGNED_STATEMENT}</Text>
+        <SignaturePad ref={pad} onDrawing={setDrawing} />
+        <Text variant="detail">Sign above. A submitted report cannot be changed.</Text>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { join, resolve } from "node:path";
+import { exportWeb } from "./export-web.js";
+import { ROOT, unlessFresh } from "./run.js";
+
+// Builds the browser app if its sources have changed, into mobile/dist or else TIH_WEB_ROOT.
+
+const folder = resolve(process.env.TIH_WEB_ROOT ?? join(ROOT, "mobile/dist"));
+const SOURCES = [
+  "mobile/app.json",
+  "mobile/index.js",
+  "mobile/public",
+  "mobile/src",
+  "package-lock.json",
+  "rules/data",
+  "rules/src",
+  "scripts/export-web.js",
+];
+
+await unlessFresh(join(folder, ".built"), SOURCES, () => exportWeb(join(ROOT, "mobile"), folder));

@@ -1,0 +1,8 @@
+import { installPackages, run } from "./run.js";
+
+await installPackages();
+run("node", ["scripts/build-web.js"]);
+
+// In this process, so that Ctrl-C and SIGTERM reach the server itself.
+process.argv.splice(2, 0, "serve", "--demo");
+await import("../server/src/cli/tih.js");
