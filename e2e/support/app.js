@@ -1,0 +1,135 @@
+import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { setTimeout as sleep } from "node:timers/promises";
+
+export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
+export const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
+
+const TIMEOUT_MS = 20_000;
+
+/** Polls until `check` stops throwing. */
+export async function eventually(check) {
+  const deadline = Date.now() + TIMEOUT_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await sleep(50);
+    }
+  }
+}
+
+/**
+ * The built app in a browser profile of its own, driven as a user would: by what is on screen.
+ * `time` starts a clock that `page.clock` controls. Other options are Playwright's for a context.
+ */
+export async function openApp(browser, url, { time, ...options } = {}) {
+  // Far from Ontario, to show up any use of the device's zone.
+  const context = await browser.newContext({ timezoneId: "Asia/Tokyo", ...PHONE, ...options });
+  context.setDefaultTimeout(TIMEOUT_MS);
+  if (time) await context.clock.install({ time });
+  const page = await context.newPage();
+  const errors = [];
+  page.on("pageerror", (error) => errors.push(error));
+  await page.goto(url);
+
+  const visible = (locator) => locator.filter({ visible: true });
+  // A string must be the whole name; the last match is the one in the topmost sheet.
+  const control = (name) =>
+    ["button", "checkbox", "radio"]
+      .map((role) => page.getByRole(role, { name, exact: true }))
+      .reduce((all, next) => all.or(next))
+      .last();
+
+  const app = {
+    page,
+    context,
+    errors,
+    taps: 0,
+    control,
+    field: (label) => visible(page.getByLabel(label, { exact: true })).last(),
+    see: (text) => visible(page.getByText(text)).first().waitFor(),
+    gone: (text) => visible(page.getByText(text)).first().waitFor({ state: "hidden" }),
+    count: (text) => visible(page.getByText(text)).count(),
+    fill: (label, value) => app.field(label).fill(value),
+    setOffline: (offline) => context.setOffline(offline),
+
+    async tap(name) {
+      app.taps += 1;
+      await control(name).click();
+    },
+
+    async signIn({ email, password }) {
+      await app.fill("E-mail", email);
+      await app.fill("Password", password);
+      await app.tap("Sign in");
+    },
+
+    /** Opens an entry of the drawer, or of the sidebar at a desk. */
+    async menu(entry) {
+      if (page.viewportSize().width < 900) await app.tap("Menu");
+      await page.getByRole("navigation").getByRole("button", { name: entry, exact: true }).click();
+    },
+
+    /** Waits until the app can start with no network. */
+    installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+
+    /** Starts the app afresh, as after a kill. A read of IndexedDB waits for the writes before it. */
+    async restart() {
+      await app.storedRows();
+      await app.storedRows();
+      await page.goto(url);
+    },
+
+    /** Everything in the app's key-value storage, as `[key, text]` pairs. */
+    storedRows: () =>
+      page.evaluate(async () => {
+        const done = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const store = (await done(indexedDB.open("tih"))).transaction("rows").objectStore("rows");
+        const [keys, texts] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+        return keys.map((key, index) => [key, texts[index]]);
+      }),
+
+    /** The HTML that `action` sends to the print dialog. */
+    async printed(action) {
+      await page.evaluate(() => {
+        window.printedHtml = null;
+        document.addEventListener(
+          "load",
+          ({ target }) =>
+            target.contentWindow &&
+            (target.contentWindow.print = () => (window.printedHtml = target.srcdoc)),
+          true,
+        );
+      });
+      await action();
+      return (await page.waitForFunction(() => window.printedHtml)).jsonValue();
+    },
+
+    /** Fails on any finding of axe on what is now shown. */
+    async assertAccessible() {
+      await page.evaluate(() =>
+        Promise.all(
+          document
+            .getAnimations()
+            .filter((animation) => animation.effect.getTiming().iterations === 1)
+            .map((animation) => animation.finished),
+        ),
+      );
+      await page.evaluate(
+        await readFile(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8"),
+      );
+      const { violations } = await page.evaluate(() => window.axe.run());
+      assert.deepEqual(
+        violations.map(
+          ({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join("\n")}`,
+        ),
+        [],
+      );
+    },
+  };
+  return app;
+}
