@@ -13,6 +13,7 @@ export const LIMITS = {
   photoLongSidePx: 1600,
   photoQuality: 0.85,
   photoBytes: 5 * 1024 * 1024,
+  photoPixels: 25_000_000,
   bodyBytes: 512 * 1024,
   phoneHistoryDays: 30,
   offlineAccessDays: 7,

@@ -1,0 +1,126 @@
+import { MINUTE_MS, orderingTime, toMs, unitName } from "@tih/rules";
+import { readPage } from "../database/paging.js";
+import { precompiled, whereGiven } from "../database/queries.js";
+import { searchText, whereWords } from "../database/search.js";
+import { listDefectsOf, toDefectRow } from "./defects.js";
+
+/** The rows that hold a sealed inspection: `{inspection, trailers, defects}`. */
+export function toInspectionRows({ results, signature, defects, ...record }, contentHash) {
+  const { id, units, receivedAt } = record;
+  const orderedAt = orderingTime(record.signedAt, receivedAt);
+  return {
+    inspection: {
+      id,
+      fleetId: record.fleetId,
+      driverId: record.driverId,
+      vehicleId: record.vehicleId,
+      odometerKm: record.odometerKm,
+      orderedAt,
+      receivedAt,
+      contentHash,
+      search: searchText(record.driverName, ...units.map((it) => `${unitName(it)} ${it.plate}`)),
+      content: JSON.stringify(record),
+      results: JSON.stringify(results),
+      signature: JSON.stringify(signature),
+    },
+    trailers: record.trailerIds.map((trailerId) => ({ inspectionId: id, trailerId, orderedAt })),
+    defects: defects.map((defect, position) => toDefectRow(defect, record, { position })),
+  };
+}
+
+/** Adds the inspections whose ids are free, and returns those ids. */
+export async function insertNewInspections(db, rows) {
+  const inserted = await db
+    .insertInto("inspections")
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("id")
+    .execute();
+  return new Set(inserted.map((row) => row.id));
+}
+
+export const insertTrailers = (db, rows) =>
+  db.insertInto("inspectionTrailers").values(rows).execute();
+
+async function toInspections(db, rows) {
+  const defectsOf = await listDefectsOf(
+    db,
+    rows.map((row) => row.id),
+  );
+  return rows.map(({ id, content, results, signature }) => {
+    const record = JSON.parse(content);
+    const aheadMs = Math.max(0, toMs(record.signedAt) - toMs(record.receivedAt));
+    return Object.assign(record, {
+      ...(results && { results: JSON.parse(results), signature: JSON.parse(signature) }),
+      status: "synced",
+      signatureUri: `/inspections/${id}/signature`,
+      clockAheadMin: Math.round(aheadMs / MINUTE_MS),
+      defects: defectsOf.get(id).filter((defect) => !defect.onRoad),
+      laterDefects: defectsOf.get(id).filter((defect) => defect.onRoad),
+    });
+  });
+}
+
+const SUMMARY = ["id", "orderedAt", "content"];
+const WHOLE = [...SUMMARY, "results", "signature"];
+
+function between(query, { from, before }) {
+  const since = from ? query.where("orderedAt", ">=", from) : query;
+  return before ? since.where("orderedAt", "<", before) : since;
+}
+
+function idsWithUnit(db, vehicleIds, period) {
+  const leading = db.selectFrom("inspections").select("id").where("vehicleId", "in", vehicleIds);
+  const towed = db
+    .selectFrom("inspectionTrailers")
+    .select("inspectionId as id")
+    .where("trailerId", "in", vehicleIds);
+  return between(leading, period).unionAll(between(towed, period));
+}
+
+/** `filter` is `{fleetId, driverIds?, vehicleIds?, from?, before?}`. */
+function matching(db, { fleetId, driverIds, vehicleIds, ...period }) {
+  let query = between(db.selectFrom("inspections"), period);
+  if (driverIds) query = query.where("driverId", "in", driverIds);
+  if (vehicleIds) query = query.where("id", "in", idsWithUnit(db, vehicleIds, period));
+  // Hidden in an expression, the fleet cannot draw the engine to an index of all its reports.
+  const narrowed = driverIds || vehicleIds;
+  return query.where(narrowed ? (eb) => eb("fleetId", "||", "") : "fleetId", "=", fleetId);
+}
+
+export async function pageOfInspections(db, filter, { q, ...page }) {
+  const query = whereWords(matching(db, filter), q).select(SUMMARY);
+  const order = { keys: ["orderedAt", "id"], direction: "desc" };
+  const { rows, next } = await readPage(query, order, page);
+  return { items: await toInspections(db, rows), next };
+}
+
+/** Whole inspections, oldest first. */
+export async function listInspections(db, filter) {
+  const query = matching(db, filter).select(WHOLE).orderBy("orderedAt").orderBy("id");
+  return toInspections(db, await query.execute());
+}
+
+/** Whether more than `most` match, without counting them all. */
+export async function hasMoreInspections(db, filter, most) {
+  return Boolean(await matching(db, filter).select("id").limit(1).offset(most).executeTakeFirst());
+}
+
+/** `scope` is `{fleetId, driverId?}`. */
+export async function findInspection(db, scope, id) {
+  const query = whereGiven(db.selectFrom("inspections").select(WHOLE), { id, ...scope });
+  const [inspection] = await toInspections(db, await query.execute());
+  return inspection;
+}
+
+const latestRows = precompiled((db, { driverId }) =>
+  db
+    .selectFrom("inspections")
+    .select("orderedAt")
+    .where("driverId", "=", driverId)
+    .orderBy("orderedAt", "desc")
+    .limit(1),
+);
+
+export const lastInspectedAt = async (db, driverId) =>
+  (await latestRows(db, { driverId }))[0]?.orderedAt ?? null;

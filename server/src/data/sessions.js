@@ -1,0 +1,43 @@
+import { precompiled } from "../database/queries.js";
+
+// The id of a session or an access token is the hash of the token that its holder has.
+
+export const insertSession = (db, session) => db.insertInto("sessions").values(session).execute();
+
+export const insertAccessToken = (db, token) =>
+  db.insertInto("accessTokens").values(token).execute();
+
+/** Moves the expiry of a session that is still alive, and returns it. */
+export const extendSession = (db, id, now, expiresAt) =>
+  db
+    .updateTable("sessions")
+    .set({ expiresAt })
+    .where("id", "=", id)
+    .where("expiresAt", ">", now)
+    .returningAll()
+    .executeTakeFirst();
+
+const callerRows = precompiled((db, { id, now }) =>
+  db
+    .selectFrom("accessTokens")
+    .innerJoin("sessions", "sessions.id", "accessTokens.sessionId")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .innerJoin("fleets", "fleets.id", "users.fleetId")
+    .select(["users.id", "users.name", "fleetId", "role", "active", "mustChangePassword"])
+    .select(["sessionId", "fleets.name as fleetName", "timezone", "subscriptionStatus"])
+    .where("accessTokens.id", "=", id)
+    .where("accessTokens.expiresAt", ">", now),
+);
+
+/** Who holds this access token, with what every request needs to know of them and their fleet. */
+export const findCaller = async (db, id, now) => (await callerRows(db, { id, now }))[0];
+
+export const deleteSession = (db, id) => db.deleteFrom("sessions").where("id", "=", id).execute();
+
+export const deleteSessionsOf = (db, userId, { except = "" } = {}) =>
+  db.deleteFrom("sessions").where("userId", "=", userId).where("id", "!=", except).execute();
+
+export async function deleteExpiredSessions(db, now) {
+  await db.deleteFrom("accessTokens").where("expiresAt", "<=", now).execute();
+  await db.deleteFrom("sessions").where("expiresAt", "<=", now).execute();
+}

@@ -1,0 +1,29 @@
+import { errors } from "../errors.js";
+import { identify } from "../services/auth.js";
+
+/**
+ * Guards every route of a scope. A route's `config` says who may call it: `access` is "public",
+ * "user" or "admin"; `whileUnpaid` and `withTemporaryPassword` lift those two blocks.
+ */
+export function guardRoutes(app, context) {
+  app.decorateRequest("caller", null);
+
+  app.addHook("onRoute", (route) => {
+    const { access, whileUnpaid, withTemporaryPassword } = route.config ?? {};
+    if (!["public", "user", "admin"].includes(access)) {
+      throw new Error(`${route.method} ${route.url} does not say who may call it.`);
+    }
+    if (access === "public") return;
+
+    route.onRequest = async (request) => {
+      const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
+      const caller = await identify(context, token);
+      if (caller.mustChangePassword && !withTemporaryPassword)
+        throw errors.passwordChangeRequired();
+      if (caller.subscriptionStatus !== "active" && !whileUnpaid)
+        throw errors.subscriptionInactive();
+      if (access === "admin" && caller.role !== "admin") throw errors.forbidden();
+      request.caller = caller;
+    };
+  });
+}

@@ -1,0 +1,49 @@
+import rateLimit from "@fastify/rate-limit";
+import { MINUTE_MS } from "@tih/rules";
+import { errors } from "../errors.js";
+
+export const DEFAULT_SIGN_IN_LIMIT = 10;
+
+const isWrongPassword = (error) =>
+  error.code === "invalid_credentials" || error.details?.field === "currentPassword";
+
+/**
+ * Returns `limited(request, check)`, which counts the wrong passwords that `check` meets. No
+ * address is ever shut out as a whole, since a yard's drivers share one: an address that guesses
+ * at many accounts gets fewer tries at each.
+ */
+export async function limitPasswordAttempts(app, limit) {
+  await app.register(rateLimit, { global: false });
+  const counter = (max, keyGenerator) =>
+    app.createRateLimit({ max, keyGenerator, timeWindow: 15 * MINUTE_MS, cache: 100_000 });
+  const account = (request) => request.caller?.id ?? request.body.email;
+  const address = (request) => rateLimit.normalizeIP(request.ip, 64);
+
+  const ofAddress = counter(limit * 10, address);
+  const triesLeftHere = async (request) =>
+    (await ofAddress(request, { increment: false })).isExceeded ? Math.ceil(limit / 5) : limit;
+  const blocking = [
+    counter(triesLeftHere, (request) => `${address(request)} ${account(request)}`),
+    counter(limit * 10, account),
+  ];
+
+  return async function limited(request, check) {
+    // Counted before the check and given back after, so that guesses sent at once all count.
+    const taken = [];
+    let wasWrong = false;
+    try {
+      for (const count of blocking) {
+        taken.push(count);
+        const { isExceeded, ttlInSeconds } = await count(request);
+        if (isExceeded) throw errors.tooManyAttempts(ttlInSeconds);
+      }
+      return await check();
+    } catch (error) {
+      wasWrong = isWrongPassword(error);
+      throw error;
+    } finally {
+      if (wasWrong) await ofAddress(request);
+      else for (const count of taken) await count(request, { refund: true });
+    }
+  };
+}

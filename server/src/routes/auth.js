@@ -1,0 +1,51 @@
+import { loginSchema, passwordChangeSchema } from "@tih/rules";
+import * as z from "zod";
+import { limitPasswordAttempts } from "../http/passwordAttempts.js";
+import { changePassword, refresh, signIn, signOut } from "../services/auth.js";
+import { nothing, session, user } from "./replies.js";
+
+const tokenBody = z.object({ refreshToken: z.string("The refresh token is required.") });
+
+export async function authRoutes(app, { context, signInLimit }) {
+  const limited = await limitPasswordAttempts(app, signInLimit);
+  const config = { access: "public" };
+
+  app.post(
+    "/auth/login",
+    { config, schema: { summary: "Sign in", body: loginSchema, replies: { 200: session } } },
+    (request) => limited(request, () => signIn(context, request.body)),
+  );
+
+  app.post(
+    "/auth/refresh",
+    {
+      config,
+      schema: { summary: "Get a new access token", body: tokenBody, replies: { 200: session } },
+    },
+    ({ body }) => refresh(context, body.refreshToken),
+  );
+
+  app.post(
+    "/auth/logout",
+    { config, schema: { summary: "End a session", body: tokenBody, replies: { 204: nothing } } },
+    async ({ body }, reply) => {
+      await signOut(context, body.refreshToken);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    "/auth/password",
+    {
+      config: { access: "user", whileUnpaid: true, withTemporaryPassword: true },
+      schema: {
+        summary: "Change the caller's password, and end their other sessions",
+        body: passwordChangeSchema,
+        replies: { 200: z.object({ user }) },
+      },
+    },
+    async (request) => ({
+      user: await limited(request, () => changePassword(context, request.caller, request.body)),
+    }),
+  );
+}

@@ -1,0 +1,13 @@
+import { readDashboard } from "../services/dashboard.js";
+import { dashboard } from "./replies.js";
+
+export async function dashboardRoutes(app, { context }) {
+  app.get(
+    "/dashboard",
+    {
+      config: { access: "admin" },
+      schema: { summary: "The fleet's compliance today", replies: { 200: dashboard } },
+    },
+    ({ caller }) => readDashboard(context, caller),
+  );
+}

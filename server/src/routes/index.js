@@ -1,0 +1,29 @@
+import { authRoutes } from "./auth.js";
+import { bootstrapRoutes } from "./bootstrap.js";
+import { dashboardRoutes } from "./dashboard.js";
+import { defectRoutes } from "./defects.js";
+import { deletionRequestRoutes } from "./deletionRequests.js";
+import { fleetRoutes } from "./fleets.js";
+import { hoursRoutes } from "./hours.js";
+import { inspectionRoutes } from "./inspections.js";
+import { photoRoutes } from "./photos.js";
+import { reportRoutes } from "./reports.js";
+import { statusRoutes } from "./status.js";
+import { userRoutes } from "./users.js";
+import { vehicleRoutes } from "./vehicles.js";
+
+export const routes = [
+  statusRoutes,
+  authRoutes,
+  fleetRoutes,
+  bootstrapRoutes,
+  inspectionRoutes,
+  defectRoutes,
+  photoRoutes,
+  hoursRoutes,
+  userRoutes,
+  vehicleRoutes,
+  dashboardRoutes,
+  reportRoutes,
+  deletionRequestRoutes,
+];

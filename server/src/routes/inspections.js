@@ -1,0 +1,65 @@
+import { fields, inspectionSchema, signatureSvg } from "@tih/rules";
+import * as z from "zod";
+import { addInspection, getInspection, searchInspections } from "../services/inspections.js";
+import { day, idParams, listQuery, searchWords } from "./inputs.js";
+import { file, inspection, inspectionSummary, page } from "./replies.js";
+import { uploadRoute } from "./uploads.js";
+
+const bound = z.union([day, fields.timestamp], "Give a date, or an ISO 8601 time with an offset.");
+
+export async function inspectionRoutes(app, { context }) {
+  const config = { access: "user" };
+
+  uploadRoute(app, context, {
+    url: "/inspections",
+    summary: "Store a signed inspection with its defects",
+    schema: inspectionSchema,
+    table: "inspections",
+    add: addInspection,
+  });
+
+  app.get(
+    "/inspections",
+    {
+      config,
+      schema: {
+        summary: "Inspections, newest first. A driver gets only their own",
+        querystring: listQuery({
+          vehicleId: fields.reference,
+          driverId: fields.reference,
+          from: bound,
+          to: bound,
+          q: searchWords,
+        }),
+        replies: { 200: page(inspectionSummary) },
+      },
+    },
+    async ({ caller, query }) => searchInspections(context, caller, query),
+  );
+
+  app.get(
+    "/inspections/:id",
+    {
+      config,
+      schema: { summary: "One inspection", params: idParams, replies: { 200: inspection } },
+    },
+    ({ caller, params }) => getInspection(context, caller, params.id),
+  );
+
+  app.get(
+    "/inspections/:id/signature",
+    {
+      config,
+      schema: {
+        summary: "Its signature",
+        params: idParams,
+        replies: { 200: file("image/svg+xml") },
+      },
+    },
+    async ({ caller, params }, reply) => {
+      const { signature } = await getInspection(context, caller, params.id);
+      reply.type("image/svg+xml");
+      return signatureSvg(signature);
+    },
+  );
+}

@@ -1,0 +1,72 @@
+import multipart from "@fastify/multipart";
+import { fields, LIMITS } from "@tih/rules";
+import * as z from "zod";
+import { errors } from "../errors.js";
+import { parse } from "../http/validation.js";
+import { addPhoto, getPhoto } from "../services/photos.js";
+import { idParams, pathId, queryOf } from "./inputs.js";
+import { file } from "./replies.js";
+import { uploadOptions } from "./uploads.js";
+
+const form = z.object({
+  id: fields.uuid,
+  photo: z.instanceof(Buffer, { error: "Attach the photo as a file." }).meta({
+    type: "string",
+    format: "binary",
+  }),
+});
+
+async function readForm(request) {
+  const values = new Map();
+  try {
+    for await (const part of request.parts()) {
+      values.set(part.fieldname, part.file ? await part.toBuffer() : part.value);
+    }
+  } catch (error) {
+    if (error.code === "FST_REQ_FILE_TOO_LARGE") throw errors.photoTooLarge();
+    throw errors.malformed(`Send a multipart form with an id and one photo: ${error.message}.`);
+  }
+  return parse(form, Object.fromEntries(values));
+}
+
+export async function photoRoutes(app, { context }) {
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024, parts: 9 },
+  });
+
+  app.post(
+    "/defects/:id/photos",
+    uploadOptions({
+      summary: "Store a JPEG for one of the caller's defects",
+      params: idParams,
+      consumes: ["multipart/form-data"],
+      upload: form,
+    }),
+    async (request, reply) => {
+      const { id, photo } = await readForm(request);
+      reply.code(201);
+      return addPhoto(context, request.caller, request.params.id, { id, bytes: photo });
+    },
+  );
+
+  app.get(
+    "/defects/:id/photos/:photoId",
+    {
+      config: { access: "user" },
+      compress: false,
+      schema: {
+        summary: "One photo, or its thumbnail",
+        params: idParams.extend({ photoId: pathId }),
+        querystring: queryOf(
+          z.object({ size: fields.oneOf(["thumb", "full"], "The size").optional() }),
+        ),
+        replies: { 200: file("image/jpeg") },
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      const bytes = await getPhoto(context, caller, params.id, params.photoId, query.size);
+      reply.type("image/jpeg");
+      return bytes;
+    },
+  );
+}

@@ -1,0 +1,47 @@
+import { findEdition, sealRoadDefect } from "@tih/rules";
+import { findDefectRow, listDefectsOfAlert, toDefectRow, toDefects } from "../data/defects.js";
+import { withFleetLock } from "../data/fleets.js";
+import { findInspection } from "../data/inspections.js";
+import { isUniqueViolation } from "../database/queries.js";
+import { errors } from "../errors.js";
+import { addDefects, repairAlert } from "./alerts.js";
+import { scopeOf } from "./records.js";
+
+/** The row of a defect that the caller may read. */
+export async function getDefectRow(db, caller, id) {
+  const row = await findDefectRow(db, id);
+  const { fleetId, driverId = row?.driverId } = scopeOf(caller);
+  if (row?.fleetId !== fleetId || row.driverId !== driverId) throw errors.notFound("defect");
+  return row;
+}
+
+/** Stores a defect found after signing. Returns nothing if its id is taken. */
+export async function addRoadDefect({ db, now }, caller, defect, contentHash) {
+  const { fleetId } = caller;
+  const report = await findInspection(db, { fleetId, driverId: caller.id }, defect.inspectionId);
+  if (!report) throw errors.invalid("inspectionId", "The server has no such inspection of yours.");
+  const edition = findEdition(report.checklistVersion);
+  const sealed = sealRoadDefect(defect, { edition, units: report.units });
+  const row = toDefectRow(sealed, { ...report, receivedAt: now() }, { contentHash });
+  try {
+    await withFleetLock(db, fleetId, (trx) => addDefects(trx, [row]));
+  } catch (error) {
+    if (isUniqueViolation(error)) return undefined;
+    throw error;
+  }
+  return { id: row.id, receivedAt: row.receivedAt, severity: row.severity };
+}
+
+export async function getDefectWithReports({ db }, caller, id) {
+  const row = await getDefectRow(db, caller, id);
+  const [defect] = await toDefects(db, [row]);
+  return { ...defect, reports: await listDefectsOfAlert(db, row.alertId) };
+}
+
+export const repairDefect = ({ db, now }, admin, id, repair) =>
+  withFleetLock(db, admin.fleetId, async (trx) => {
+    const row = await getDefectRow(trx, admin, id);
+    if (row.state === "open") await repairAlert(trx, row, admin, repair, now());
+    const [defect] = await toDefects(trx, [await findDefectRow(trx, id)]);
+    return defect;
+  });

@@ -1,0 +1,53 @@
+import { randomUUID } from "node:crypto";
+import * as requests from "../data/deletionRequests.js";
+import { withFleetLock } from "../data/fleets.js";
+import { deleteSessionsOf } from "../data/sessions.js";
+import { saveUser, setPassword } from "../data/users.js";
+import { errors } from "../errors.js";
+import { scopeOf } from "./records.js";
+import { forecastErasure } from "./retention.js";
+import { checkNotLastAdmin, getUser } from "./users.js";
+
+const withForecast = async (context, { timezone }, request) => ({
+  ...request,
+  ...(await forecastErasure(context, request.userId, timezone)),
+});
+
+export async function requestDeletion(context, caller) {
+  const { db, now } = context;
+  const whose = { fleetId: caller.fleetId, userId: caller.id };
+  await requests.insertDeletionRequest(db, { id: randomUUID(), ...whose, requestedAt: now() });
+  return withForecast(context, caller, await requests.findDeletionRequest(db, whose));
+}
+
+export async function listDeletionRequests(context, caller, page) {
+  const { fleetId, driverId: userId } = scopeOf(caller);
+  const { rows, next } = await requests.pageOfDeletionRequests(
+    context.db,
+    { fleetId, userId },
+    page,
+  );
+  return { items: await Promise.all(rows.map((row) => withForecast(context, caller, row))), next };
+}
+
+async function closeAccount(trx, user, closedAt) {
+  await checkNotLastAdmin(trx, user, "id");
+  const erased = { email: null, licenceNumber: null, assignedVehicleId: null };
+  await saveUser(trx, { ...user, ...erased, active: false, closedAt });
+  await setPassword(trx, user.id, { passwordHash: null, temporary: false });
+  await deleteSessionsOf(trx, user.id);
+}
+
+export async function completeDeletion(context, admin, id) {
+  const { fleetId } = admin;
+  const completed = await withFleetLock(context.db, fleetId, async (trx) => {
+    const request = await requests.findDeletionRequest(trx, { id, fleetId });
+    if (!request) throw errors.notFound("deletion request");
+    if (request.completedAt) return request;
+    const completedAt = context.now();
+    await closeAccount(trx, await getUser(trx, fleetId, request.userId), completedAt);
+    await requests.updateDeletionRequest(trx, id, { completedAt });
+    return { ...request, completedAt };
+  });
+  return withForecast(context, admin, completed);
+}

@@ -1,0 +1,70 @@
+import {
+  addDays,
+  findEdition,
+  resolveUnits,
+  sealInspection,
+  startOfDate,
+  toIso,
+  toMs,
+} from "@tih/rules";
+import { findInspection, pageOfInspections, toInspectionRows } from "../data/inspections.js";
+import { findUnit } from "../data/vehicles.js";
+import { isUniqueViolation } from "../database/queries.js";
+import { errors } from "../errors.js";
+import { scopeOf } from "./records.js";
+
+/** Checks and stores a signed inspection. Returns nothing if its id is taken. */
+export async function addInspection({ db, now, intake }, caller, record, contentHash) {
+  const edition = findEdition(record.checklistVersion);
+  if (!edition) {
+    throw errors.invalid("checklistVersion", "The server is too old for this checklist version.");
+  }
+  const vehicles = new Map();
+  for (const id of [record.vehicleId, ...record.trailerIds]) {
+    vehicles.set(id, await findUnit(db, caller.fleetId, id));
+  }
+  const units = resolveUnits(record, (id) => vehicles.get(id));
+  const sealed = Object.assign(sealInspection(record, { edition, units }), {
+    fleetId: caller.fleetId,
+    driverId: caller.id,
+    driverName: record.driverName ?? caller.name,
+    operatorName: record.operatorName ?? caller.fleetName,
+    receivedAt: now(),
+  });
+  try {
+    if (!(await intake.store(toInspectionRows(sealed, contentHash)))) return undefined;
+  } catch (error) {
+    throw isUniqueViolation(error) ? errors.idConflict("defects") : error;
+  }
+  return { id: sealed.id, receivedAt: sealed.receivedAt, hasMajor: sealed.hasMajor };
+}
+
+export async function getInspection({ db }, caller, id) {
+  const inspection = await findInspection(db, scopeOf(caller), id);
+  if (!inspection) throw errors.notFound("inspection");
+  return inspection;
+}
+
+const isDate = (text) => !text.includes("T");
+
+/** `{from, before}` for two inclusive bounds, each a timestamp or one of the fleet's days. */
+export function periodOf({ from, to }, timezone) {
+  const midnight = (date) => toIso(startOfDate(date, timezone));
+  return {
+    from: from && (isDate(from) ? midnight(from) : from),
+    before: to && (isDate(to) ? midnight(addDays(to, 1)) : toIso(toMs(to) + 1)),
+  };
+}
+
+export function searchInspections({ db }, caller, { driverId, vehicleId, from, to, ...page }) {
+  const scope = scopeOf(caller);
+  if (scope.driverId && driverId && driverId !== scope.driverId) return { items: [], next: null };
+  const onlyDriver = scope.driverId ?? driverId;
+  const filter = {
+    fleetId: scope.fleetId,
+    driverIds: onlyDriver && [onlyDriver],
+    vehicleIds: vehicleId && [vehicleId],
+    ...periodOf({ from, to }, caller.timezone),
+  };
+  return pageOfInspections(db, filter, page);
+}

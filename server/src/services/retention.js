@@ -1,0 +1,55 @@
+import { DAY_MS, dateOf, keptUntil, toMs } from "@tih/rules";
+import { listUnfinishedErasures, updateDeletionRequest } from "../data/deletionRequests.js";
+import { withFleetLock } from "../data/fleets.js";
+import * as retention from "../data/retention.js";
+import { deleteExpiredSessions } from "../data/sessions.js";
+import { findUser, saveUser } from "../data/users.js";
+import { inChunks } from "../database/queries.js";
+import { regroup } from "./alerts.js";
+
+export const SWEEP_INTERVAL_MS = DAY_MS;
+
+const latest = (times) => times.sort().at(-1);
+
+function reportKeptUntil({ orderedAt, lastRepairedAt }) {
+  const asReport = keptUntil("inspections", orderedAt);
+  return lastRepairedAt ? latest([asReport, keptUntil("repairs", lastRepairedAt)]) : asReport;
+}
+
+/** The days by which a user's present records will be gone, once their account is closed. */
+export async function forecastErasure({ db, now }, userId, timezone) {
+  const reports = await retention.listReportAges(db, userId);
+  const settled = reports.filter((report) => report.openDefects === 0);
+  const sweptBy = (ends) =>
+    ends.length === 0 ? null : dateOf(toMs(latest([...ends, now()])) + SWEEP_INTERVAL_MS, timezone);
+  return {
+    inspectionsErasedBy: sweptBy(settled.filter((it) => !it.lastRepairedAt).map(reportKeptUntil)),
+    hoursErasedBy: sweptBy(await retention.listHoursKeptUntil(db, userId)),
+    repairsErasedBy: sweptBy(settled.filter((it) => it.lastRepairedAt).map(reportKeptUntil)),
+    openDefects: reports.reduce((sum, report) => sum + report.openDefects, 0),
+  };
+}
+
+async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
+  const reports = await retention.listReportAges(trx, userId);
+  const due = reports.filter((it) => it.openDefects === 0 && reportKeptUntil(it) <= now);
+  for (const ids of inChunks(due.map((report) => report.id))) {
+    // Other drivers' reports of the same defect stay, and one of them now stands for the alert.
+    for (const alert of await retention.eraseInspections(trx, ids)) await regroup(trx, alert);
+  }
+  await retention.eraseExpiredHours(trx, userId, now);
+
+  const hoursLeft = await retention.listHoursKeptUntil(trx, userId);
+  if (due.length < reports.length || hoursLeft.length > 0) return;
+  const user = await findUser(trx, fleetId, userId);
+  await saveUser(trx, { ...user, name: "Deleted user", homeTerminal: "" });
+  await updateDeletionRequest(trx, id, { erasedAt: now });
+}
+
+/** Erases what closed accounts need no longer keep, and expired tokens. */
+export async function sweep({ db, now }) {
+  await deleteExpiredSessions(db, now());
+  for (const request of await listUnfinishedErasures(db)) {
+    await withFleetLock(db, request.fleetId, (trx) => eraseWhatIsDue(trx, request, now()));
+  }
+}

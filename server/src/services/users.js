@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+import { withFleetLock } from "../data/fleets.js";
+import { deleteSessionsOf } from "../data/sessions.js";
+import { findUser, insertUser, listUsers, saveUser } from "../data/users.js";
+import { findVehicles } from "../data/vehicles.js";
+import { isUniqueViolation } from "../database/queries.js";
+import { errors } from "../errors.js";
+import { randomPassword } from "./passwords.js";
+
+export async function getUser(db, fleetId, id) {
+  const user = await findUser(db, fleetId, id);
+  if (!user) throw errors.notFound("user");
+  return user;
+}
+
+function explainTakenEmail(error) {
+  if (!isUniqueViolation(error)) throw error;
+  throw errors.duplicate("email", "Someone already has this e-mail address.");
+}
+
+async function checkAssignment(db, { fleetId, assignedVehicleId }) {
+  if (assignedVehicleId === null) return;
+  const [vehicle] = await findVehicles(db, fleetId, [assignedVehicleId]);
+  if (!vehicle?.active) {
+    throw errors.invalid("assignedVehicleId", "Choose one of the fleet's vehicles in service.");
+  }
+}
+
+/** Refuses to leave a fleet with nobody to run it. Call it under the fleet's lock. */
+export async function checkNotLastAdmin(trx, user, field) {
+  const admins = await listUsers(trx, user.fleetId, { role: "admin", active: true });
+  if (admins.length === 1 && admins[0].id === user.id) throw errors.lastAdmin(field);
+}
+
+export async function addUser({ db, now, passwords }, fleetId, fields) {
+  const temporaryPassword = randomPassword();
+  const passwordHash = await passwords.hash(temporaryPassword);
+  const user = {
+    id: randomUUID(),
+    fleetId,
+    ...fields,
+    active: true,
+    mustChangePassword: true,
+    createdAt: now(),
+    closedAt: null,
+  };
+  await withFleetLock(db, fleetId, async (trx) => {
+    await checkAssignment(trx, user);
+    await insertUser(trx, user, passwordHash).catch(explainTakenEmail);
+  });
+  return { ...user, temporaryPassword };
+}
+
+export const changeUser = ({ db }, fleetId, id, changes) =>
+  withFleetLock(db, fleetId, async (trx) => {
+    const before = await getUser(trx, fleetId, id);
+    if (before.closedAt)
+      throw errors.invalid("id", "This account is closed and cannot be changed.");
+    const user = { ...before, ...changes };
+    if (!user.active) await checkNotLastAdmin(trx, before, "active");
+    if (user.role !== "admin") await checkNotLastAdmin(trx, before, "role");
+    await checkAssignment(trx, user);
+    await saveUser(trx, user).catch(explainTakenEmail);
+    // Old tokens are kept while deactivated only to say so. A lost phone must not get back in.
+    if (user.active && !before.active) await deleteSessionsOf(trx, id);
+    return user;
+  });
