@@ -1,0 +1,46 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { useSync } from "../../hooks/useSync.js";
+import { FormFooter } from "../form/FormFooter.js";
+import { Sheet } from "../sheet/Sheet.js";
+import { ErrorNotice, Notice } from "../ui/Notice.js";
+import { Text } from "../ui/Text.js";
+
+/**
+ * A form of `useSchemaForm` that asks before it drops what was typed. It says that saving needs a
+ * connection, unless the save is `queued`. `error` is shown beside the Save button.
+ */
+export function FormSheet({ form, saveLabel, queued, error, onClose, children, ...sheet }) {
+  const { online } = useSync();
+  const [asking, setAsking] = useState(false);
+  usePreventRemove(form.isDirty, () => setAsking(true));
+  const close = () => (form.isDirty ? setAsking(true) : onClose());
+
+  const footer = asking ? (
+    <>
+      <Text role="alert" variant="strong">
+        Discard what you typed?
+      </Text>
+      <FormFooter
+        cancelLabel="Keep editing"
+        saveLabel="Discard"
+        tone="danger"
+        onCancel={() => setAsking(false)}
+        onSave={onClose}
+      />
+    </>
+  ) : (
+    <>
+      <ErrorNotice error={error} />
+      <FormFooter saveLabel={saveLabel} busy={form.busy} onCancel={close} onSave={form.submit} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} onClose={close} footer={footer}>
+      {!online && !queued && (
+        <Notice tone="caution" icon="cloud-offline" text="Offline. Saving needs a connection." />
+      )}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { useIsFocused } from "@react-navigation/native";
+import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
+import { MINUTE_MS } from "@tih/rules";
+import { useCallback, useEffect, useState } from "react";
+import { ApiError } from "../../api/ApiError.js";
+import { useCore } from "../../context/CoreContext.js";
+
+const SERVER = "server";
+const TYPING_PAUSE_MS = 250;
+
+/** A screen asks again whenever it comes back into view, and each minute while it stays there. */
+const useLive = (wanted = true) => ({
+  enabled: useIsFocused() && wanted,
+  refetchInterval: MINUTE_MS,
+});
+
+/** With no `path`, nothing is asked. */
+export function useServerQuery(path, params) {
+  const { account } = useCore();
+  return useQuery({
+    queryKey: [SERVER, path, params],
+    queryFn: () => account.api().get(path, params),
+    ...useLive(Boolean(path)),
+  });
+}
+
+/** What PagedList shows: `{query, items, search, setSearch}`. */
+export function useServerList(path, filters) {
+  const { account } = useCore();
+  const [search, setSearch] = useState("");
+  const [q, setQ] = useState("");
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(search.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
+
+  const listKey = hashKey([path, filters]);
+  const query = useInfiniteQuery({
+    queryKey: [SERVER, listKey, q],
+    queryFn: ({ pageParam: after }) => account.api().get(path, { ...filters, q, after }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    // Rows stay while a search is typed, but never under another filter's name.
+    placeholderData: (shown, last) => (last?.queryKey[1] === listKey ? shown : undefined),
+    ...useLive(),
+  });
+  return { query, items: query.data?.pages.flatMap((page) => page.items), search, setSearch };
+}
+
+/** Reads anew both what is on screen and this device's own copy of the fleet. */
+export function useReload() {
+  const { refresh } = useCore();
+  const queryClient = useQueryClient();
+  return useCallback(() => {
+    refresh();
+    return queryClient.invalidateQueries({ queryKey: [SERVER] });
+  }, [refresh, queryClient]);
+}
+
+/** A function that makes a change which cannot wait in the queue. */
+export function useServerChange() {
+  const { account } = useCore();
+  const reload = useReload();
+  return async (method, url, data = {}) => {
+    try {
+      return await account.api().request({ method, url, data });
+    } catch (error) {
+      if (error.kind !== "unreachable") throw error;
+      throw new ApiError(error.kind, "This change needs a connection. Try again when it is back.", {
+        cause: error,
+      });
+    } finally {
+      // After a failure too: only the reply may have been lost.
+      reload();
+    }
+  };
+}
