@@ -47,6 +47,7 @@ export function buildApp(context, options = {}) {
     trustProxy: options.trustProxy ?? false,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 5 * MINUTE_MS,
+    return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   app.setErrorHandler(replyWithError);

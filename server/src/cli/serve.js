@@ -33,8 +33,8 @@ function startSweeping(context, log) {
   };
 }
 
-async function greeting(context, demo) {
-  const lines = isAppBuilt(DEFAULT_WEB_ROOT) ? [] : [errors.appNotBuilt().message];
+async function greeting(context, { demo, webRoot }) {
+  const lines = isAppBuilt(webRoot) ? [] : [errors.appNotBuilt().message];
   if (demo) {
     const signIns = await prepareSampleFleet(context);
     const row = ({ label, email, password }) =>
@@ -49,19 +49,22 @@ export async function serve(settings, { demo }) {
   // With its log on a full disk, the server has nowhere to report that, and must still answer.
   process.stderr.on("error", () => {});
   const context = await openFromSettings(settings, { create: true });
-  const app = buildApp(context, { trustProxy: settings.trustProxy, log: process.stderr });
+  const { trustProxy, webRoot = DEFAULT_WEB_ROOT } = settings;
+  const app = buildApp(context, { trustProxy, webRoot, log: process.stderr });
 
   await app.ready();
 
   // One transaction, so that a start that finds its port busy leaves the sample passwords alone.
   const { lines, url } = await transact(context.db, async (db) => ({
-    lines: await greeting({ ...context, db }, demo),
+    lines: await greeting({ ...context, db }, { demo, webRoot }),
     url: await listen(app, settings),
   }));
   const stopSweeping = startSweeping(context, app.log);
 
   let stopping;
   async function stop() {
+    // A connection that was busy at the signal would otherwise stay open for its next request.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     await app.close();
     await stopSweeping();

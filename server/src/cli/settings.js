@@ -9,7 +9,8 @@ Settings, from the environment:
   HOST          the address to listen on (127.0.0.1)
   TIH_DATA      the folder of the SQLite database (./data)
   DATABASE_URL  a postgres:// URL, to use PostgreSQL instead
-  TRUST_PROXY   the addresses or ranges of your reverse proxies, with commas (none)`;
+  TRUST_PROXY   the addresses or ranges of your reverse proxies, with commas (none)
+  TIH_WEB_ROOT  the folder of the built browser app (the one that came with tih)`;
 
 const PORT_RULE = "must be a whole number from 0 to 65535";
 
@@ -27,6 +28,7 @@ const settings = z.object({
     .default(8080),
   HOST: z.string().default("127.0.0.1"),
   TIH_DATA: z.string().default("data"),
+  TIH_WEB_ROOT: z.string().optional(),
   DATABASE_URL: z.string().refine(isPostgresUrl, "must start with postgres://").optional(),
   TRUST_PROXY: z
     .string()
@@ -47,6 +49,7 @@ export function readSettings(environment) {
     port: data.PORT,
     host: data.HOST,
     trustProxy: data.TRUST_PROXY,
+    webRoot: data.TIH_WEB_ROOT && path.resolve(data.TIH_WEB_ROOT),
     database: data.DATABASE_URL ?? path.resolve(data.TIH_DATA, "tih.sqlite"),
   };
 }

@@ -1,0 +1,167 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { describe, it } from "node:test";
+import { toIso } from "@tih/rules";
+import { sampleDefect, sampleInspection } from "@tih/rules/samples";
+import * as z from "zod";
+import { makeJpeg } from "../support/index.js";
+import { inspect, serverForSuite, upload } from "../support/suite.js";
+
+const server = await serverForSuite();
+const openapi = await server.anonymous.read("/openapi.json");
+const jpeg = await makeJpeg();
+const now = toIso(Date.now());
+const today = now.slice(0, 10);
+
+/** Two fleets, and one of every record, all the first driver's. */
+async function newWorld() {
+  const fleet = await server.createFleet({ drivers: 4 });
+  const other = await server.createFleet({ drivers: 1, vehicles: 0 });
+  const [driver, colleague, deactivated, newcomer] = fleet.drivers;
+  const photoId = randomUUID();
+  const inspection = await inspect(fleet, { defects: [{ photoIds: [photoId] }] });
+  const [defect] = inspection.defects;
+  await driver.client.uploadPhoto(defect.id, photoId, jpeg);
+  await upload(driver, "/duty-events", { status: "driving", at: now });
+  await upload(driver, "/shift-punches", { inAt: now });
+  const deletion = await driver.client.must("POST", "/deletion-requests");
+  await fleet.admin.client.must("PATCH", `/users/${deactivated.id}`, { active: false });
+  const reset = await fleet.admin.client.must("POST", `/users/${newcomer.id}/password-reset`);
+  newcomer.password = reset.temporaryPassword;
+  await newcomer.client.signIn(newcomer);
+  const nobody = { email: "nobody@example.com", password: "none", client: server.anonymous };
+  const people = { nobody, driver, colleague, admin: fleet.admin, outsider: other.driver };
+  Object.assign(people, { outsideAdmin: other.admin, deactivated, newcomer });
+  return { fleet, driver, people, inspection, defect, photoId, deletion };
+}
+
+const own =
+  (fields) =>
+  ({ driver }) => ({ id: randomUUID(), driverId: driver.id, ...fields });
+const token = (_, { client }) => ({ refreshToken: client.session?.refreshToken ?? "none" });
+
+function photoForm() {
+  const form = new FormData();
+  form.append("id", randomUUID());
+  form.append("photo", new Blob([jpeg]), "photo.jpg");
+  return form;
+}
+
+// The status that each caller gets when they ask about the driver's records. "Colleague" is another
+// driver, "outsiders" are of another fleet, and "newcomer" still has a temporary password. The
+// last column is the rightful caller's status once the subscription has lapsed.
+const COLUMNS = [
+  "nobody",
+  "driver",
+  "colleague",
+  "admin",
+  "outsider",
+  "outsideAdmin",
+  "deactivated",
+  "newcomer",
+];
+// prettier-ignore
+const TABLE = [
+  ["GET /health",                           "200 200 200 200 200 200 200 200  200"],
+  ["GET /openapi.json",                     "200 200 200 200 200 200 200 200  200"],
+  ["POST /auth/login",                      "401 200 200 200 200 200 403 200  200", (_, { email, password }) => ({ email, password })],
+  ["POST /auth/refresh",                    "401 200 200 200 200 200 403 200  200", token],
+  ["POST /auth/logout",                     "204 204 204 204 204 204 204 204  204", token],
+  ["POST /auth/password",                   "401 200 200 200 200 200 403 200  200", (_, { password }) => ({ currentPassword: password, newPassword: "another password" })],
+  ["GET /fleet",                            "401 200 200 200 200 200 403 200  200"],
+  ["PATCH /fleet",                          "401 403 403 200 403 200 403 403  402", () => ({ dispatchPhone: "905 555 0100" })],
+  ["GET /sync/bootstrap",                   "401 200 200 200 200 200 403 403  402"],
+  ["POST /inspections",                     "401 201 422 422 422 422 403 403  201", ({ fleet, driver }) => sampleInspection({ vehicleId: fleet.truck.id, driverId: driver.id })],
+  ["GET /inspections",                      "401 200 200 200 200 200 403 403  402"],
+  ["GET /inspections/{id}",                 "401 200 404 200 404 404 403 403  402"],
+  ["GET /inspections/{id}/signature",       "401 200 404 200 404 404 403 403  402"],
+  ["POST /defects",                         "401 201 422 422 422 422 403 403  201", ({ fleet, inspection }) => sampleDefect({ vehicleId: fleet.truck.id, inspectionId: inspection.id, foundAt: now })],
+  ["GET /defects",                          "401 403 403 200 403 200 403 403  402"],
+  ["GET /defects/{id}",                     "401 403 403 200 403 404 403 403  402"],
+  ["PATCH /defects/{id}",                   "401 403 403 200 403 404 403 403  402", () => ({ state: "repaired", repairNote: "Done" })],
+  ["POST /defects/{id}/photos",             "401 201 404 403 404 404 403 403  201", photoForm],
+  ["GET /defects/{id}/photos/{photoId}",    "401 200 404 200 404 404 403 403  402"],
+  ["POST /duty-events",                     "401 201 422 422 422 422 403 403  201", own({ status: "off", at: now })],
+  ["POST /shift-punches",                   "401 201 422 422 422 422 403 403  201", own({ inAt: now })],
+  ["POST /day-certifications",              "401 201 422 422 422 422 403 403  201", own({ date: today, certifiedAt: now })],
+  ["POST /prior-hours",                     "401 201 422 422 422 422 403 403  201", own({ recordedAt: now, days: [{ date: today, onDutyMin: 0 }] })],
+  ["GET /users",                            "401 403 403 200 403 200 403 403  402"],
+  ["POST /users",                           "401 403 403 201 403 201 403 403  402", () => ({ name: "Sample", email: `${randomUUID()}@example.com` })],
+  ["GET /users/{id}",                       "401 403 403 200 403 404 403 403  402"],
+  ["PATCH /users/{id}",                     "401 403 403 200 403 404 403 403  402", () => ({ role: "admin" })],
+  ["POST /users/{id}/password-reset",       "401 403 403 200 403 404 403 403  402"],
+  ["GET /vehicles",                         "401 200 200 200 200 200 403 403  402"],
+  ["POST /vehicles",                        "401 403 403 201 403 201 403 403  402", () => ({ unitNumber: "7", plate: "ZZ7", vin: "7".repeat(17), type: "bus" })],
+  ["GET /vehicles/{id}",                    "401 200 200 200 404 404 403 403  402"],
+  ["PATCH /vehicles/{id}",                  "401 403 403 200 403 404 403 403  402", () => ({ active: false })],
+  ["GET /dashboard",                        "401 403 403 200 403 200 403 403  402"],
+  ["GET /reports",                          "401 403 403 200 403 422 403 403  402"],
+  ["POST /deletion-requests",               "401 201 201 201 201 201 403 403  201"],
+  ["GET /deletion-requests",                "401 200 200 200 200 200 403 403  200"],
+  ["POST /deletion-requests/{id}/complete", "401 403 403 200 403 404 403 403  200"],
+];
+
+function pathIn({ fleet, driver, inspection, defect, photoId, deletion }, template) {
+  const byNoun = { inspections: inspection, defects: defect, users: driver, vehicles: fleet.truck };
+  const { id } = byNoun[template.split("/")[1]] ?? deletion;
+  const path = template.replace("{id}", id).replace("{photoId}", photoId);
+  return path === "/reports" ? `${path}?from=${today}&to=${today}&driverIds=${driver.id}` : path;
+}
+
+function assertDocumented(method, template, { status, body }) {
+  const { responses } = openapi.paths[template][method.toLowerCase()];
+  const { content } = responses[status < 300 ? status : "default"];
+  if (Buffer.isBuffer(body)) return;
+  const schema = z.fromJSONSchema(content["application/json"].schema, {
+    defaultTarget: "openapi-3.0",
+  });
+  assert.ifError(schema.safeParse(body).error);
+}
+
+describe("access", () => {
+  it("has a row for every route", () => {
+    const routes = Object.entries(openapi.paths).flatMap(([path, methods]) =>
+      Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+    );
+    assert.deepEqual(TABLE.map(([route]) => route).sort(), routes.sort());
+  });
+
+  for (const [route, row, bodyOf] of TABLE) {
+    const [method, template] = route.split(" ");
+    const statuses = row.split(/ +/).map(Number);
+    const call = (world, person) =>
+      person.client.request(method, pathIn(world, template), bodyOf?.(world, person));
+
+    it(`to ${route} is as the table says, and its replies are as documented`, async () => {
+      const world = await newWorld();
+      // The admin goes last, since what they are allowed to do changes things for the others.
+      for (const name of [...COLUMNS.filter((it) => it !== "admin"), "admin"]) {
+        const reply = await call(world, world.people[name]);
+        assert.equal(reply.status, statuses[COLUMNS.indexOf(name)], name);
+        assertDocumented(method, template, reply);
+        if (["driver", "admin"].includes(name)) continue;
+        const secrets = [world.driver.id, world.driver.email, world.inspection.id];
+        if (name.startsWith("outside"))
+          secrets.push(world.fleet.id, world.fleet.truck.id, world.defect.id);
+        assert.ok(
+          !secrets.some((secret) => JSON.stringify(reply.body).includes(secret)),
+          `${name} saw too much`,
+        );
+      }
+    });
+
+    it(`to ${route} answers ${statuses.at(-1)} when the subscription is inactive`, async () => {
+      const world = await newWorld();
+      await world.fleet.setSubscription("past_due");
+      const rightful = statuses[COLUMNS.indexOf("driver")] < 300 ? "driver" : "admin";
+      assert.equal((await call(world, world.people[rightful])).status, statuses.at(-1));
+    });
+  }
+
+  it("to another driver's inspections is not opened by asking for them", async () => {
+    const { people, driver } = await newWorld();
+    for (const { client } of [people.colleague, people.outsideAdmin]) {
+      assert.deepEqual(await client.readAll(`/inspections?driverId=${driver.id}`), []);
+    }
+  });
+});

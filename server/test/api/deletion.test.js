@@ -1,0 +1,180 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { describe, it } from "node:test";
+import { makeJpeg } from "../support/index.js";
+import {
+  assertFields,
+  assertReply,
+  idsOf,
+  inspect,
+  repair,
+  serverWithClock,
+  upload,
+} from "../support/suite.js";
+
+// These years are past, since the database goes by its own clock when it lets a record be erased.
+const START = "2020-01-15T17:00:00.000Z";
+const server = await serverWithClock(START);
+
+async function newFleet() {
+  await server.travelTo(START);
+  return server.createFleet();
+}
+
+async function close({ admin }, user) {
+  const { id } = await user.client.must("POST", "/deletion-requests");
+  return admin.client.must("POST", `/deletion-requests/${id}/complete`);
+}
+
+async function sweepAt(fleet, time) {
+  await server.travelTo(time, fleet.admin);
+  await server.sweep();
+}
+
+const signed = (fleet, fields) => inspect(fleet, { signedAt: START, ...fields });
+const reportsLeft = async ({ admin }) => idsOf(await admin.client.readAll("/inspections"));
+const rowsOf = (table, column, value) =>
+  server.db.selectFrom(table).select("id").where(column, "=", value).execute();
+
+describe("a deletion request", () => {
+  it("says which records go when, and asking twice gives the same request", async () => {
+    const fleet = await newFleet();
+    await signed(fleet);
+    await repair(fleet, (await signed(fleet, { defects: [{}] })).defects[0].id);
+    await signed(fleet, { defects: [{}] });
+    await upload(fleet.driver, "/duty-events", { status: "off", at: "2020-01-10T17:00:00Z" });
+    const request = await fleet.driver.client.must("POST", "/deletion-requests");
+    assertFields(request, {
+      userName: fleet.driver.name,
+      completedAt: null,
+      inspectionsErasedBy: "2020-07-16",
+      hoursErasedBy: "2020-07-11",
+      repairsErasedBy: "2022-01-16",
+      openDefects: 1,
+    });
+    assert.deepEqual(await fleet.driver.client.must("POST", "/deletion-requests"), request);
+    assert.deepEqual(await fleet.admin.client.readAll("/deletion-requests"), [request]);
+  });
+
+  it("once carried out closes the account for good, and frees its e-mail address", async () => {
+    const fleet = await newFleet();
+    const { admin } = fleet;
+    const driver = await fleet.addDriver({ licenceNumber: "S1234" });
+    const request = await close(fleet, driver);
+    assertFields(request, { completedAt: START, inspectionsErasedBy: null });
+    assert.deepEqual(
+      await admin.client.must("POST", `/deletion-requests/${request.id}/complete`),
+      request,
+    );
+    const row = await server.db
+      .selectFrom("users")
+      .selectAll()
+      .where("id", "=", driver.id)
+      .executeTakeFirst();
+    assertFields(row, { email: null, passwordHash: null, licenceNumber: null, closedAt: START });
+    assert.doesNotMatch(JSON.stringify(row), /s1234|example\.com/i);
+    assert.deepEqual(await rowsOf("sessions", "userId", driver.id), []);
+    assertReply(await driver.client.get("/fleet"), 401);
+    assertReply(await admin.client.patch(`/users/${driver.id}`, { active: true }), 422);
+    assertReply(await admin.client.post(`/users/${driver.id}/password-reset`), 422);
+    assertReply(await admin.client.post("/users", { name: "Sample", email: driver.email }), 201);
+  });
+
+  it("of the last admin cannot be carried out", async () => {
+    const { admin } = await newFleet();
+    const { id } = await admin.client.must("POST", "/deletion-requests");
+    assertReply(await admin.client.post(`/deletion-requests/${id}/complete`), 422, {
+      code: "last_admin",
+    });
+  });
+});
+
+describe("the sweep", () => {
+  it("erases reports after 6 months, repairs after 2 years, and then the name", async () => {
+    const fleet = await newFleet();
+    const { driver, admin } = fleet;
+    const plain = await signed(fleet, { trailerIds: ["customer:ON:GONE1"] });
+    const repaired = await signed(fleet, { defects: [{}], signedAt: "2020-01-14T17:00:00Z" });
+    const [defect] = repaired.defects;
+    await driver.client.uploadPhoto(defect.id, randomUUID(), await makeJpeg());
+    await repair(fleet, defect.id);
+    await close(fleet, driver);
+    const name = async () => (await admin.client.read(`/users/${driver.id}`)).name;
+
+    await sweepAt(fleet, "2020-07-15T16:59:00Z");
+    assert.deepEqual(await reportsLeft(fleet), [plain.id, repaired.id]);
+    await sweepAt(fleet, "2020-07-15T17:00:00Z");
+    assert.deepEqual(await reportsLeft(fleet), [repaired.id]);
+    await sweepAt(fleet, "2022-01-15T16:59:00Z");
+    assert.deepEqual([await reportsLeft(fleet), await name()], [[repaired.id], driver.name]);
+    await sweepAt(fleet, "2022-01-15T17:00:00Z");
+    assert.deepEqual([await reportsLeft(fleet), await name()], [[], "Deleted user"]);
+    assert.deepEqual(
+      [await rowsOf("defects", "id", defect.id), await rowsOf("photos", "defectId", defect.id)],
+      [[], []],
+    );
+  });
+
+  it("erases hours after 6 months, and an event only with its corrections", async () => {
+    const fleet = await newFleet();
+    const { driver } = fleet;
+    const at = "2020-01-02T17:00:00Z";
+    const original = await upload(driver, "/duty-events", { status: "off", at });
+    await upload(driver, "/duty-events", { status: "driving", at });
+    await upload(driver, "/duty-events", {
+      status: "sleeper",
+      at,
+      editedFrom: original.id,
+      recordedAt: START,
+    });
+    await upload(driver, "/shift-punches", { inAt: at });
+    await upload(driver, "/day-certifications", { date: "2020-01-01", certifiedAt: at });
+    await upload(driver, "/prior-hours", {
+      recordedAt: at,
+      days: [{ date: "2020-01-01", onDutyMin: 60 }],
+    });
+    await close(fleet, driver);
+    const tables = ["dutyEvents", "shiftPunches", "dayCertifications", "priorHours"];
+    for (const [date, counts] of [
+      ["07-01", [3, 1, 1, 1]],
+      ["07-03", [2, 0, 0, 0]],
+      ["07-16", [0, 0, 0, 0]],
+    ]) {
+      await sweepAt(fleet, `2020-${date}T17:00:00Z`);
+      const left = await Promise.all(tables.map((table) => rowsOf(table, "driverId", driver.id)));
+      assert.deepEqual(
+        left.map((rows) => rows.length),
+        counts,
+        date,
+      );
+    }
+  });
+
+  it("keeps an open defect, and the records of those whose account is not closed", async () => {
+    const fleet = await newFleet();
+    const kept = [
+      await signed(fleet, { defects: [{}] }),
+      await signed(fleet, { driver: fleet.drivers[1] }),
+    ];
+    await fleet.drivers[1].client.must("POST", "/deletion-requests");
+    await close(fleet, fleet.driver);
+    await sweepAt(fleet, "2025-01-01T00:00:00Z");
+    assert.deepEqual((await reportsLeft(fleet)).sort(), idsOf(kept).sort());
+  });
+
+  it("leaves an alert to the other drivers who reported it", async () => {
+    const fleet = await newFleet();
+    const [first] = (await signed(fleet, { defects: [{}] })).defects;
+    const again = await signed(fleet, {
+      driver: fleet.drivers[1],
+      defects: [{ continuesDefectId: first.id }],
+    });
+    await repair(fleet, first.id);
+    await close(fleet, fleet.driver);
+    await sweepAt(fleet, "2023-01-01T00:00:00Z");
+    assert.deepEqual(
+      idsOf(await fleet.admin.client.readAll("/defects?state=repaired")),
+      idsOf(again.defects),
+    );
+  });
+});
