@@ -6,11 +6,14 @@ import {
   checkLateEntry,
   checkOutTime,
   checkPriorHours,
+  checkStatusChange,
   dateTimeFields,
   dutyEventSchema,
+  isNewDriver,
   parseHours,
   priorHoursRows,
   priorHoursSchema,
+  punchedOut,
 } from "../src/index.js";
 import { entry, FLEET, jan, punch, statement } from "./support/hoursLogs.js";
 
@@ -51,7 +54,7 @@ test("a time that the spring clock change skips is refused; a repeated one is th
 });
 
 test("a correction names its original, keeps an unchanged time, and must change something", () => {
-  const original = entry("15 06:00:42", "driving");
+  const original = entry("15 06:00:42", "driving", { location: "Barrie" });
   const unchanged = { ...original, ...dateTimeFields(original.at, FLEET.timezone) };
   const { record } = checkCorrection({ ...unchanged, status: "off" }, { ...context, original });
   assert.deepEqual(
@@ -102,4 +105,28 @@ test("the previous 14 days ask for each day without recorded work", () => {
     context,
   );
   assert.match(Object.values(errors).join(), /0 for a day off.*at most 24 hours.*has ended/);
+});
+
+test("a change of status is timed now, and like any entry it needs a location", () => {
+  const { record } = checkStatusChange({ status: "sleeper", location: " Barrie " }, context);
+  assert.deepEqual([record.at, record.location, record.late], [context.now, "Barrie", false]);
+  const blank = { status: "sleeper", location: "  " };
+  for (const { errors } of [checkStatusChange(blank, context), late(blank)]) {
+    assert.deepEqual(errors, { location: "Enter the town or the highway location." });
+  }
+});
+
+test("a punch out is never before its punch in, even if the clock went back", () => {
+  const open = { inAt: jan("15 06:00:40") };
+  assert.equal(punchedOut(open, jan("15 16:30")).outAt, jan("15 16:30"));
+  assert.equal(punchedOut(open, jan("15 06:00:10")).outAt, open.inAt);
+});
+
+test("a driver is new until a record reaches the first of the previous 14 days", () => {
+  const isNew = (records) =>
+    isNewDriver({ ...context, dutyEvents: [], shiftPunches: [], ...records });
+  assert.equal(isNew({}), true);
+  assert.equal(isNew({ dutyEvents: [entry("02 00:00", "driving")] }), true);
+  assert.equal(isNew({ dutyEvents: [entry("01 23:59", "driving")] }), false);
+  assert.equal(isNew({ shiftPunches: [{ inAt: jan("01 06:00") }] }), false);
 });

@@ -33,6 +33,14 @@ function pastInstant(form, { timezone, now }, choose) {
   }
 }
 
+function entryAt(at, form, now, errors) {
+  const { data, error } = entryFields.safeParse(form);
+  for (const { path, message } of error?.issues ?? []) errors[path[0]] = message;
+  if (errors.status) errors.status = "Choose a duty status.";
+  if (!form.location?.trim()) errors.location = "Enter the town or the highway location.";
+  return { errors, entry: { ...data, at, recordedAt: toIso(now) } };
+}
+
 function checkEntry(form, context, original) {
   const { timezone, now } = context;
   const earliest = startOfDate(addDays(dateOf(now, timezone), -LIMITS.phoneHistoryDays), timezone);
@@ -43,10 +51,13 @@ function checkEntry(form, context, original) {
     if (instants[0] >= earliest) return instants[0];
     throw new RuleError("date", `Enter a date in the last ${LIMITS.phoneHistoryDays} days.`);
   });
-  const { data, error } = entryFields.safeParse(form);
-  for (const { path, message } of error?.issues ?? []) errors[path[0]] = message;
-  if (errors.status) errors.status = "Choose a duty status.";
-  return { errors, entry: { ...data, at, recordedAt: toIso(now) } };
+  return entryAt(at, form, now, errors);
+}
+
+/** A change of status made as it happens. `form` is `{status, location}`. */
+export function checkStatusChange(form, { now }) {
+  const { errors, entry } = entryAt(toIso(now), form, now, {});
+  return outcome(errors, { ...entry, late: false });
 }
 
 /** A forgotten status change. `form` is `{status, date, time, location, note}`. */
@@ -75,6 +86,19 @@ export function checkOutTime(form, { punch, timezone, now }) {
     throw new RuleError("time", `The out time must be after the in time, ${inTime}.`);
   });
   return outcome(errors, { ...punch, outAt: at });
+}
+
+/** Punch Out closes the punch now, and never before it began, whatever the clock did since. */
+export const punchedOut = (punch, now) => ({
+  ...punch,
+  outAt: toIso(Math.max(toMs(now), toMs(punch.inAt))),
+});
+
+/** True until the driver's own records reach back over the previous 14 days. */
+export function isNewDriver({ dutyEvents, shiftPunches, timezone, now }) {
+  const secondDay = startOfDate(addDays(dateOf(now, timezone), 1 - LAW.dayOffWithinDays), timezone);
+  const times = [...dutyEvents.map(({ at }) => at), ...shiftPunches.map(({ inAt }) => inAt)];
+  return times.every((at) => toMs(at) >= secondDay);
 }
 
 /** The rows of the previous-14-days form, oldest first. A day with recorded work is not asked for. */

@@ -3,12 +3,13 @@ export { dailyLogs } from "./dailyLogs.js";
 export { evaluateHours } from "./evaluate.js";
 export * from "./forms.js";
 export { logGrid } from "./grid.js";
-export { DUTY_STATUSES, isOnDuty, VIOLATION_KINDS } from "./law.js";
+export { DUTY_STATUSES, isOnDuty, PREVIOUS_DAYS, VIOLATION_KINDS } from "./law.js";
 export * from "./summary.js";
 export { parseHours } from "./typed.js";
 export {
   CERTIFICATION_LABELS,
   CERTIFY_STATEMENT,
+  clockChangeNote,
   CYCLE_NAMES,
   DUTY_STATUS_LABELS,
   entryMark,
@@ -16,6 +17,7 @@ export {
   formatHours,
   HOURS_LIMIT_LABELS,
   NOT_AN_ELD,
+  originalWords,
   OVER_THE_LIMIT,
   punchWords,
   timeOnDay,

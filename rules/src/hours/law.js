@@ -19,6 +19,9 @@ export const LAW = {
   dayOffWithinDays: 14,
 };
 
+/** With today, the days that a driver must be able to show. */
+export const PREVIOUS_DAYS = LAW.dayOffWithinDays;
+
 export const CYCLE_RULES = {
   c1_70_7: { onDuty: hours(70), days: 7, reset: hours(36) },
   c2_120_14: { onDuty: hours(120), days: 14, reset: hours(72), betweenDaysOff: hours(70) },

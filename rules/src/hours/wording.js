@@ -78,6 +78,13 @@ export function entryMark({ event, late, corrected, moved }, { timezone }) {
   return `${late ? "Added late, corrected" : "Corrected"}${when}${moved ? ", to another day" : ""}`;
 }
 
+/** A version of an entry that a correction replaced. */
+export const originalWords = ({ at, status, location, note }, day) =>
+  `Was: ${[timeOnDay(at, day), DUTY_STATUS_LABELS[status], location, note].filter(Boolean).join(", ")}`;
+
+export const clockChangeNote = ({ lengthMin }) =>
+  lengthMin === 24 * 60 ? null : `The clocks changed: this day has ${lengthMin / 60} hours.`;
+
 export const forgottenPunchPrompt = ({ inAt }, timezone) =>
   `You punched in ${formatDateTime(inAt, timezone)} and have not punched out. When did that shift end?`;
 

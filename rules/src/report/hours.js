@@ -2,11 +2,13 @@ import { dailyLogs } from "../hours/dailyLogs.js";
 import { logGrid } from "../hours/grid.js";
 import {
   CERTIFICATION_LABELS,
+  clockChangeNote,
   CYCLE_NAMES,
   DUTY_STATUS_LABELS,
   entryMark,
   formatHours,
   NOT_AN_ELD,
+  originalWords,
   punchWords,
   timeOnDay,
   violationLine,
@@ -38,10 +40,8 @@ const table = (columns, rows) =>
     ${rows}
   </table>`;
 
-const originalLine = ({ at, status, location, note }, day) =>
-  html`<div class="muted">
-    Was: ${[timeOnDay(at, day), DUTY_STATUS_LABELS[status], location, note].filter(Boolean).join(", ")}
-  </div>`;
+const originalLine = (original, day) =>
+  html`<div class="muted">${originalWords(original, day)}</div>`;
 
 function entryRow(entry, day) {
   const { at, status, location, note } = entry.event;
@@ -83,7 +83,7 @@ const logDay = (day, user) =>
     ${gridSvg(day)}
     <p>
       On duty ${formatMinutes(day.onDutyMin)}.
-      ${day.lengthMin !== 24 * 60 && `The clocks changed: this day has ${day.lengthMin / 60} hours.`}
+      ${clockChangeNote(day)}
       <span class="${day.needsCertifying ? "alarm" : ""}">${certificationLine(day)}.</span>
     </p>
     ${violationLines(day)} ${punchLines(day)}
