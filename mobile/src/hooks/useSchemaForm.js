@@ -5,8 +5,12 @@ import { useForm } from "react-hook-form";
  * A form checked by a schema from the rules. `save` gets the parsed values. If it throws, the
  * message goes to the field that the error names, or else to `error`; what was typed stays.
  */
-export function useSchemaForm(schema, defaultValues, save) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+export const useSchemaForm = (schema, defaultValues, save) =>
+  useResolvedForm(zodResolver(schema), defaultValues, save);
+
+/** The same, for a check that is not a schema. */
+export function useResolvedForm(resolver, defaultValues, save) {
+  const form = useForm({ resolver, defaultValues });
   const { errors, isSubmitting, isDirty } = form.formState;
   const submit = form.handleSubmit(async (values) => {
     try {
