@@ -1,1 +1,69 @@
-export const OnDutyPrompt = () => null;
+import { useMutation } from "@tanstack/react-query";
+import { isOnDuty } from "@tih/rules";
+import { isExempt, useHoursSummary } from "../../hooks/useHours.js";
+import { useHoursActions } from "../../hooks/useHoursActions.js";
+import { useSession } from "../../hooks/useSession.js";
+import { TARGET } from "../../styles/theme.js";
+import { Button } from "../ui/Button.js";
+import { Card } from "../ui/Card.js";
+import { Icon } from "../ui/Icon.js";
+import { ErrorNotice } from "../ui/Notice.js";
+import { Fill, Row } from "../ui/Row.js";
+import { Text } from "../ui/Text.js";
+import { OutTimeButton } from "./ForgottenPunch.js";
+import { PresentState } from "./HoursLeft.js";
+
+const Prompt = ({ error, children }) => (
+  <Card style={{ paddingVertical: 8 }}>
+    <Row wrap style={{ minHeight: TARGET }}>
+      {children}
+    </Row>
+    <ErrorNotice error={error} />
+  </Card>
+);
+
+const Reason = ({ children }) => (
+  <Fill style={{ minWidth: 110 }}>
+    <Text variant="label">{children}</Text>
+  </Fill>
+);
+
+/** Inspecting is on-duty time. The row stays after its tap, so that the form below does not jump. */
+export function OnDutyPrompt() {
+  const { user } = useSession();
+  const summary = useHoursSummary();
+  const { punchIn, changeStatus } = useHoursActions();
+  const { status, location, openPunch, runningPunch } = summary;
+  const exempt = isExempt(user);
+  const starting = useMutation({
+    mutationFn: () => (exempt ? punchIn() : changeStatus({ status: "on_not_driving", location })),
+  });
+
+  if (openPunch && !runningPunch) {
+    return (
+      <Prompt>
+        <Reason>Your last shift is still open.</Reason>
+        <OutTimeButton punch={openPunch} look="outline" />
+      </Prompt>
+    );
+  }
+  if (exempt ? !openPunch : !isOnDuty(status)) {
+    return (
+      <Prompt error={starting.error}>
+        <Reason>{exempt ? "You are punched out." : "You are off duty."} Inspecting is work.</Reason>
+        <Button
+          label={exempt ? "Punch In" : "Go on duty"}
+          look="outline"
+          onPress={() => starting.mutate()}
+        />
+      </Prompt>
+    );
+  }
+  if (starting.isIdle) return null;
+  return (
+    <Prompt>
+      <Icon name="checkmark-circle" tone="good" />
+      <PresentState summary={summary} />
+    </Prompt>
+  );
+}

@@ -1,0 +1,16 @@
+import { View } from "react-native";
+import { Notice } from "../ui/Notice.js";
+
+const LOOKS = {
+  over: { tone: "danger", icon: "hand-left", loud: true },
+  violation: { tone: "danger", icon: "flag" },
+  warning: { tone: "caution" },
+};
+
+/** They come with no tap, so a screen reader announces the warning as it does a danger. */
+export const HoursNotices = ({ notices }) =>
+  notices.map(({ level, title, detail }) => (
+    <View key={level} role={level === "warning" ? "alert" : undefined}>
+      <Notice {...LOOKS[level]} title={title} text={detail} />
+    </View>
+  ));
