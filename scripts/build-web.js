@@ -7,6 +7,7 @@ import { ROOT, unlessFresh } from "./run.js";
 const folder = resolve(process.env.TIH_WEB_ROOT ?? join(ROOT, "mobile/dist"));
 const SOURCES = [
   "mobile/app.json",
+  "mobile/assets",
   "mobile/index.js",
   "mobile/public",
   "mobile/src",

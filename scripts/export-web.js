@@ -16,7 +16,6 @@ export async function exportWeb(project, folder) {
     swDest: join(folder, "sw.js"),
     inlineWorkboxRuntime: true,
     sourcemap: false,
-    ignoreURLParametersMatching: [/^screen$/],
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     clientsClaim: true,
     skipWaiting: true,

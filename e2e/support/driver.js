@@ -7,7 +7,7 @@ export async function beginWalkAround(app, odometer = "412330") {
   await app.see(/^Stop 1 of/);
 }
 
-export const goToStop = (app, section) => app.tap(new RegExp(`^${section}: (not )?done`));
+export const goToStop = (app, section) => app.tap(new RegExp(`^Stop \\d ${section}: `));
 
 /** Taps the section's button until the Sign screen shows. */
 export async function finishWalkAround(app) {

@@ -2,6 +2,8 @@ import * as SplashScreen from "expo-splash-screen";
 
 // What differs between the installed app and the page that the server serves.
 
+export { randomUUID as newId } from "expo-crypto";
+
 export const defaultServer = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 
 export const canChangeServer = true;
@@ -9,7 +11,8 @@ export const canChangeServer = true;
 /** A phone scales text to the user's setting by itself. */
 export const scalable = (points) => points;
 
-export const linking = undefined;
+/** React Navigation follows Android's back button by itself. */
+export const followBackButton = () => {};
 
 export const holdLaunchScreen = () => SplashScreen.preventAutoHideAsync();
 

@@ -1,4 +1,5 @@
-import { findFocusedRoute } from "@react-navigation/native";
+// expo-crypto makes uuids in a browser only over HTTPS or on localhost.
+export { v4 as newId } from "uuid";
 
 export const defaultServer = window.location.origin;
 
@@ -8,12 +9,21 @@ export const canChangeServer = false;
 /** In rem, so that text follows the browser's font size. */
 export const scalable = (points) => `${points / 16}rem`;
 
-/** Gives each screen a history entry, so that the browser's Back button stays in the app. */
-export const linking = {
-  prefixes: [],
-  getPathFromState: (state) => `/?screen=${findFocusedRoute(state)?.name}`,
-  getStateFromPath: () => undefined,
-};
+/** Makes the browser's Back button work as Android's does, with one spare history entry. */
+export function followBackButton(navigation) {
+  const { history } = window;
+  const keepSpareEntry = () => {
+    if (navigation.canGoBack() && !history.state?.spare) history.pushState({ spare: true }, "");
+  };
+  navigation.addListener("state", keepSpareEntry);
+  keepSpareEntry();
+  window.onpopstate = ({ state }) => {
+    if (state?.spare) return;
+    if (navigation.canGoBack()) navigation.goBack();
+    else history.back();
+    keepSpareEntry();
+  };
+}
 
 export const holdLaunchScreen = async () => {};
 

@@ -1,5 +1,4 @@
 // An import with no ".js" has a browser twin, and the bundler picks the one for its platform.
-export { randomUUID as newId } from "expo-crypto";
 export { camera } from "./camera.js";
 export { watchConnection } from "./connectivity";
 export { blobToDataUri } from "./dataUri.js";
@@ -9,8 +8,9 @@ export {
   canChangeServer,
   defaultServer,
   finishLaunch,
+  followBackButton,
   holdLaunchScreen,
-  linking,
+  newId,
   scalable,
 } from "./host";
 export { keyValue } from "./keyValue";

@@ -1,8 +1,13 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { useCore } from "../context/CoreContext.js";
-import { linking } from "../device/index.js";
+import { followBackButton } from "../device/index.js";
 import { useGate, useMayShowRoadside } from "../hooks/useAccount.js";
 import { useSession } from "../hooks/useSession.js";
 import { BlockedScreen } from "../screens/account/BlockedScreen.js";
@@ -34,6 +39,7 @@ function stateToResume(drafts) {
 
 export function RootNavigator() {
   const { drafts } = useCore();
+  const navigation = useNavigationContainerRef();
   const colors = useColors();
   const gate = useGate();
   const { user } = useSession();
@@ -42,7 +48,8 @@ export function RootNavigator() {
   const base = colors.dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
-      linking={linking}
+      ref={navigation}
+      onReady={() => followBackButton(navigation)}
       initialState={initialState}
       documentTitle={{ enabled: false }}
       theme={{

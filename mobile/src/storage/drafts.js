@@ -92,7 +92,8 @@ export function createDrafts({ store, records, clock, newId }) {
     const defect = roadDefectSchema.parse({
       ...draft.defects[0],
       inspectionId: draft.inspectionId,
-      foundAt: toIso(clock.now()),
+      // When the driver picked it, however long the note and photos then took.
+      foundAt: toIso(draft.marks[draft.defects[0].itemCode].at),
     });
     const sealed = sealRoadDefect(defect, {
       edition: editionOf(draft, editions()),
@@ -104,7 +105,7 @@ export function createDrafts({ store, records, clock, newId }) {
     return draft.inspectionId;
   }
 
-  /** Where storage has no transactions, a kill can leave a draft beside the record that it became. */
+  /** A kill between two writes can leave a draft beside the record that it became. */
   function dropSigned() {
     const state = store.getState();
     for (const [key, draft] of Object.entries(state.drafts)) {

@@ -9,6 +9,7 @@ import { formatKm } from "./odometer.js";
 export const KIND_LABELS = { pre: "Pre-trip", post: "Post-trip" };
 export const SEVERITY_LABELS = { minor: "Minor", major: "Major" };
 export const MUST_NOT_OPERATE = "Vehicle must not be operated";
+export const DO_NOT_OPERATE = "Do not operate";
 export const NO_DEFECTS = "No defects found";
 export const SIGNED_STATEMENT =
   "I inspected each vehicle on this report in accordance with Ontario Regulation 199/07.";

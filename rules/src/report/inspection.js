@@ -1,5 +1,6 @@
 import { checklistFor } from "../checklist.js";
 import { signatureSvg } from "../inspection/signature.js";
+import { majorFirst } from "../inspection/validity.js";
 import {
   defectPlace,
   MUST_NOT_OPERATE,
@@ -39,7 +40,7 @@ function defectRow(defect, { timezone, photos }) {
 
 const defectTable = (defects, context) =>
   html`<table>
-    ${defects.map((defect) => defectRow(defect, context))}
+    ${[...defects].sort(majorFirst).map((defect) => defectRow(defect, context))}
   </table>`;
 
 const resultItem = ({ code, title, ok, answer }) =>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMayShowRoadside } from "../../hooks/useAccount.js";
 import { Button } from "../ui/Button.js";
 
-export function RoadsideButton() {
+export function RoadsideButton(button) {
   const navigation = useNavigation();
   if (!useMayShowRoadside()) return null;
   return (
@@ -11,6 +11,7 @@ export function RoadsideButton() {
       icon="shield-checkmark"
       look="outline"
       onPress={() => navigation.navigate("Roadside")}
+      {...button}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { majorFirst } from "@tih/rules";
 import { Fragment } from "react";
 import { Card, Divider } from "../ui/Card.js";
 import { DefectLine } from "./DefectLine.js";
@@ -7,7 +8,7 @@ export function DefectList({ title, defects, below, ...line }) {
   if (defects.length === 0) return null;
   return (
     <Card title={title}>
-      {defects.map((defect, index) => (
+      {[...defects].sort(majorFirst).map((defect, index) => (
         <Fragment key={defect.id}>
           {index > 0 && <Divider />}
           <DefectLine defect={defect} {...line}>

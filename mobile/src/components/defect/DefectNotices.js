@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { MUST_NOT_OPERATE, unitName } from "@tih/rules";
+import { DO_NOT_OPERATE, MUST_NOT_OPERATE, unitName } from "@tih/rules";
 import { call } from "../../device/index.js";
 import { useSession } from "../../hooks/useSession.js";
 import { Button } from "../ui/Button.js";
@@ -20,7 +20,7 @@ export function OperatingNotices({ defects }) {
           tone="danger"
           icon="hand-left"
           title={MUST_NOT_OPERATE}
-          text={`Do not operate: major defect on ${unitNames(majors)}.`}
+          text={`${DO_NOT_OPERATE}: major defect on ${unitNames(majors)}.`}
         />
       )}
       {[...warnings].map((warning) => (
@@ -44,7 +44,7 @@ export function ReportNowNotice() {
       tone="caution"
       icon="call"
       title="Report the defect to your operator now"
-      text="Phone it in. Nobody may see this record right away."
+      text="Phone it in: this record may not be read right away."
     >
       {dispatchPhone ? (
         <Button

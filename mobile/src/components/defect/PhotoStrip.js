@@ -13,7 +13,9 @@ function Thumbnail({ defectId, photoId, label, localOnly, onPress }) {
   const photo = usePhoto(defectId, photoId, { size: "thumb", localOnly });
   return (
     <Touch aria-label={label} onPress={onPress} style={styles.thumbnail}>
-      {photo.data && <Image source={photo.data} alt={label} style={StyleSheet.absoluteFill} />}
+      {photo.data && (
+        <Image source={photo.data} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+      )}
       {photo.isPending && <ActivityIndicator aria-label="Loading" />}
       {!photo.isPending && !photo.data && <Icon name="cloud-offline" />}
     </Touch>

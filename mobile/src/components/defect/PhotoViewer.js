@@ -1,11 +1,12 @@
 import { Image } from "expo-image";
 import { useRef, useState } from "react";
-import { Modal, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ResumableZoom } from "react-native-zoom-toolkit";
 import { usePhoto } from "../../hooks/usePhotos.js";
 import { themed } from "../../styles/theme.js";
+import { Overlay } from "../sheet/Overlay.js";
 import { Button, ButtonRow, share } from "../ui/Button.js";
 import { EmptyState, Loading } from "../ui/EmptyState.js";
 import { Footer } from "../ui/Screen.js";
@@ -22,12 +23,7 @@ export function PhotoViewer({ defectId, photoId, label, localOnly, onRemove, onC
   const toggleZoom = () =>
     zoom.current?.getState().scale > 1 ? zoom.current.reset() : zoom.current?.zoom(BUTTON_ZOOM);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay animationType="fade" label={label} onClose={onClose}>
       {/* On Android a modal is a window of its own, which needs its own gesture root. */}
       <GestureHandlerRootView style={[styles.viewer, { paddingTop: top }]}>
         <View style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -36,7 +32,7 @@ export function PhotoViewer({ defectId, photoId, label, localOnly, onRemove, onC
             <ResumableZoom ref={zoom} maxScale={6}>
               <Image
                 source={photo.data}
-                alt={label}
+                accessibilityLabel={label}
                 contentFit="contain"
                 style={{ width: size.width, height: size.height }}
               />
@@ -66,7 +62,7 @@ export function PhotoViewer({ defectId, photoId, label, localOnly, onRemove, onC
           </ButtonRow>
         </Footer>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -6,7 +6,7 @@ import { useInspections } from "../../hooks/useInspections.js";
 import { useRig } from "../../hooks/useUnits.js";
 import { latestFor } from "../../storage/views.js";
 import { Sheet } from "../sheet/Sheet.js";
-import { Button } from "../ui/Button.js";
+import { Button, share } from "../ui/Button.js";
 import { ListRow } from "../ui/ListRow.js";
 
 /** A defect found on the road goes under a signed report, so its unit must have one. */
@@ -35,8 +35,8 @@ export function ReportDefectButton() {
     <>
       <Button
         label="Report a defect"
-        detail={unfinished && "One is started but not yet recorded"}
-        icon="warning"
+        detail={unfinished && "Started, not yet recorded"}
+        style={share}
         look={unfinished ? "filled" : "outline"}
         tone="caution"
         onPress={press}

@@ -7,13 +7,15 @@ import { Text } from "../ui/Text.js";
 import { Touch } from "../ui/Touch.js";
 import { Field, useInputStyles } from "./Field.js";
 
-/** Looks like an input, and opens something. `option` is `{title, detail?, badges?}` or absent. */
+/** Looks like an input, and opens something. `option` is `{title, detail?, badges?, badgeText?}` or absent. */
 export function PickerButton({ label, hint, error, option, placeholder = "Choose", onPress }) {
   const styles = useInputStyles();
   return (
     <Field label={label} hint={hint} error={error}>
       <Touch
-        aria-label={`${label}: ${option?.title ?? placeholder}`}
+        aria-label={[`${label}:`, option?.title ?? placeholder, option?.detail, option?.badgeText]
+          .filter(Boolean)
+          .join(" ")}
         onPress={onPress}
         style={[styles.box, { justifyContent: "center" }, error && styles.wrong]}
       >

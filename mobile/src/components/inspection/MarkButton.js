@@ -40,6 +40,14 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
-  wide: { flexDirection: "row", gap: 6, minHeight: 56 },
+  wide: {
+    flexDirection: "row",
+    alignSelf: "flex-end",
+    gap: 6,
+    minWidth: 136,
+    maxWidth: "100%",
+    minHeight: 56,
+    paddingHorizontal: 10,
+  },
   disabled: { opacity: 0.4 },
 });

@@ -14,12 +14,14 @@ import { Text } from "../ui/Text.js";
 // A glove often lands twice, and the second tap would pass a section that nobody has looked at.
 const SETTLE_MS = 350;
 
+/** False for a moment after the section changes or a sheet closes over the button. */
 function useSettled(section) {
+  const view = useDraft("inspection", ({ editing }) => (editing ? "sheet" : section));
   const [settledOn, setSettledOn] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledOn(section), SETTLE_MS);
+    const timer = setTimeout(() => setSettledOn(view), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [section]);
+  }, [view]);
   return settledOn === section;
 }
 

@@ -1,4 +1,4 @@
-import { capitalize, isItemDone } from "@tih/rules";
+import { isItemDone } from "@tih/rules";
 import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
@@ -42,7 +42,7 @@ const Stop = memo(function Stop({ section, index, current }) {
   const state = [done ? "done" : "not done", hasDefect && "has defects", current && "you are here"];
   return (
     <Touch
-      aria-label={`${capitalize(section.name)}: ${state.filter(Boolean).join(", ")}`}
+      aria-label={`Stop ${index + 1} ${label}: ${state.filter(Boolean).join(", ")}`}
       onPress={() => actions.set({ section: index })}
       style={[styles.stop, { left, top }, top === 0 && styles.above]}
     >

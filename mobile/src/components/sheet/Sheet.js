@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, themed } from "../../styles/theme.js";
 import { IconButton } from "../ui/Button.js";
@@ -6,6 +6,7 @@ import { Fill } from "../ui/Row.js";
 import { SaveFailure } from "../ui/SaveFailure.js";
 import { Footer } from "../ui/Screen.js";
 import { Text } from "../ui/Text.js";
+import { Overlay } from "./Overlay.js";
 
 /**
  * Slides up when it is rendered. `flush` leaves out the padding, for rows; `list` fills the height
@@ -15,14 +16,7 @@ export function Sheet({ title, detail, onClose, footer, flush, list, children })
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent animationType="slide" label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <Pressable
           aria-hidden
@@ -53,7 +47,7 @@ export function Sheet({ title, detail, onClose, footer, flush, list, children })
           {footer ? <Footer>{footer}</Footer> : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

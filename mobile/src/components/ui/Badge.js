@@ -1,4 +1,4 @@
-import { SEVERITY_LABELS } from "@tih/rules";
+import { DO_NOT_OPERATE, SEVERITY_LABELS } from "@tih/rules";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "../../styles/theme.js";
 import { Icon } from "./Icon.js";
@@ -26,7 +26,7 @@ export const SeverityBadge = ({ severity }) => (
 );
 
 export const DoNotOperateBadge = () => (
-  <Badge label="Do not operate" tone="danger" icon="hand-left" />
+  <Badge label={DO_NOT_OPERATE} tone="danger" icon="hand-left" />
 );
 
 const styles = StyleSheet.create({

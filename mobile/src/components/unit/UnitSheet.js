@@ -1,6 +1,7 @@
 import {
   customerTrailer,
   customerTrailerSchema,
+  DO_NOT_OPERATE,
   RuleError,
   toUnit,
   unitName,
@@ -24,7 +25,10 @@ export const unitOption = (unit, openDefects) => ({
   key: unit.id,
   title: unitName(unit),
   detail: unitPlate(unit),
-  badges: hasMajor(defectsOn(openDefects, [unit])) ? <DoNotOperateBadge /> : null,
+  ...(hasMajor(defectsOn(openDefects, [unit])) && {
+    badges: <DoNotOperateBadge />,
+    badgeText: DO_NOT_OPERATE,
+  }),
   unit: toUnit(unit),
 });
 

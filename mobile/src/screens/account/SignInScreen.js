@@ -1,13 +1,15 @@
 import { plural, signInFormSchema } from "@tih/rules";
+import { Image } from "expo-image";
+import logo from "../../../assets/logo.png";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { FormField } from "../../components/form/FormField.js";
 import { PasswordField } from "../../components/form/PasswordField.js";
-import { VehicleDrawing } from "../../components/inspection/VehicleDrawing.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
 import { Stack } from "../../components/ui/Row.js";
 import { Screen } from "../../components/ui/Screen.js";
+import { Text } from "../../components/ui/Text.js";
 import { canChangeServer, defaultServer } from "../../device/index.js";
 import { useAccount, useEndReason } from "../../hooks/useAccount.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
@@ -32,8 +34,15 @@ export function SignInScreen() {
   return (
     <Screen title="Truck Inspection Hours" lead="none">
       <Stack gap={12} style={{ width: "100%", maxWidth: 440, alignSelf: "center" }}>
-        <Stack style={{ height: 150, marginVertical: -24 }}>
-          <VehicleDrawing type="truck" />
+        <Stack style={{ alignItems: "center", paddingVertical: 12 }}>
+          <Image
+            source={logo}
+            accessibilityLabel="A truck with a check mark"
+            style={{ width: 88, height: 88, borderRadius: 20 }}
+          />
+          <Text variant="detail" style={{ textAlign: "center" }}>
+            Daily inspections and hours for Ontario fleets
+          </Text>
         </Stack>
         {END_MESSAGES[reason] && !form.error && (
           <Notice tone="caution" text={END_MESSAGES[reason]} />

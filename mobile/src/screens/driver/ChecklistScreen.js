@@ -36,7 +36,7 @@ function Checklist({ units, checklistVersion, section }) {
   const { name, items: rows } = sections[section];
   return (
     <Screen
-      title={unitName(units[0]) + (units.length > 1 ? ` + ${units.length - 1}` : "")}
+      title={unitName(units[0]) + (units.length > 1 ? ` +${units.length - 1}` : "")}
       action={{ icon: "search", label: "Find a defect", onPress: actions.search }}
       scrollRef={scroll}
       pinned={<ProgressBar items={items} />}

@@ -4,7 +4,7 @@ import { OperatingNotices } from "../../components/defect/DefectNotices.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
 import { HoursCard } from "../../components/hours/HoursCard.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
-import { Button } from "../../components/ui/Button.js";
+import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { SyncBanner } from "../../components/ui/SyncBanner.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
@@ -26,7 +26,10 @@ export function HomeScreen({ navigation }) {
       lead="menu"
       footer={
         <>
-          <RoadsideButton />
+          <ButtonRow>
+            <ReportDefectButton />
+            <RoadsideButton icon={null} style={share} />
+          </ButtonRow>
           <Button
             label={draft ? "Resume Inspection" : "Start Inspection"}
             icon="clipboard"
@@ -41,7 +44,6 @@ export function HomeScreen({ navigation }) {
       {draft && <DraftCard draft={draft} />}
       {vehicles.length + units.length > 0 ? <RigCard canInspect={!draft} /> : <NoVehicles />}
       <HoursCard />
-      <ReportDefectButton />
     </Screen>
   );
 }

@@ -5,7 +5,6 @@ import {
   defectsToContinue,
   LIMITS,
   looksSigned,
-  majorFirst,
   SIGNED_STATEMENT,
 } from "@tih/rules";
 import { useRef, useState } from "react";
@@ -51,9 +50,7 @@ function SignForm({ draft, signing, onBack }) {
   const pad = useRef(null);
   const scroll = useRef(null);
   const [drawing, setDrawing] = useState(false);
-  const defects = draft.defects
-    .map((defect) => describeDefect(defect, items, draft.units))
-    .sort(majorFirst);
+  const defects = draft.defects.map((defect) => describeDefect(defect, items, draft.units));
 
   if (!draftProgress(draft, items).canSign) {
     return (
