@@ -16,9 +16,8 @@ export function useResolvedForm(resolver, defaultValues, save) {
     try {
       await save(values);
     } catch (error) {
-      form.setError(error.field in defaultValues ? error.field : "root", {
-        message: error.message,
-      });
+      const name = error.field in defaultValues ? error.field : "root";
+      form.setError(name, { message: error.message }, { shouldFocus: true });
     }
   });
   return { ...form, submit: () => submit(), busy: isSubmitting, isDirty, error: errors.root };
