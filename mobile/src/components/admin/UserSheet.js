@@ -1,0 +1,87 @@
+import { CYCLE_NAMES, newUserSchema, NOT_AN_ELD, unitName, unitPlate } from "@tih/rules";
+import { useAssignableVehicles } from "../../hooks/admin/useFleetVehicles.js";
+import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { ChoiceField } from "../form/ChoiceField.js";
+import { FormField } from "../form/FormField.js";
+import { PickerField } from "../form/PickerField.js";
+import { FormSheet } from "./FormSheet.js";
+import { LOG_MODE_LABELS } from "./Profile.js";
+
+const NO_VEHICLE = { key: "", title: "None", detail: "The unit that the driver last inspected" };
+
+function AssignedVehicleField({ value, onChange, ...field }) {
+  const options = useAssignableVehicles().map((vehicle) => ({
+    key: vehicle.id,
+    title: unitName(vehicle),
+    detail: unitPlate(vehicle),
+  }));
+  return (
+    <PickerField
+      label="Assigned vehicle"
+      options={[NO_VEHICLE, ...options]}
+      value={value ?? NO_VEHICLE.key}
+      onChange={(id) => onChange(id || null)}
+      {...field}
+    />
+  );
+}
+
+const DrivingFields = ({ form }) => (
+  <>
+    <FormField
+      form={form}
+      name="licenceNumber"
+      label="Licence number"
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
+    <FormField form={form} name="homeTerminal" label="Home terminal" />
+    <FormField
+      form={form}
+      as={ChoiceField}
+      name="logMode"
+      label="Log mode"
+      hint={`${NOT_AN_ELD} Where the law requires one, this logbook does not replace it.`}
+      choices={LOG_MODE_LABELS}
+    />
+    <FormField form={form} as={ChoiceField} name="cycle" label="Cycle" choices={CYCLE_NAMES} />
+    <FormField form={form} as={AssignedVehicleField} name="assignedVehicleId" />
+  </>
+);
+
+/** Adds or edits a user. A new `user` has only a role. */
+export function UserSheet({ title, user, onSave, onClose }) {
+  const form = useSchemaForm(
+    newUserSchema,
+    {
+      name: "",
+      email: "",
+      licenceNumber: null,
+      homeTerminal: "",
+      logMode: "logbook",
+      cycle: "c1_70_7",
+      assignedVehicleId: null,
+      ...user,
+    },
+    async (fields) => {
+      await onSave(fields);
+      onClose();
+    },
+  );
+  return (
+    <FormSheet title={title} form={form} error={form.error} onClose={onClose}>
+      <FormField form={form} name="name" label="Name" autoCapitalize="words" autoComplete="off" />
+      <FormField
+        form={form}
+        name="email"
+        label="E-mail"
+        hint="Used to sign in. No mail is sent."
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      {user.role === "driver" && <DrivingFields form={form} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { formatDateTime, HOURS_LIMIT_LABELS, VIOLATION_LABELS } from "@tih/rules";
+import { PagedList } from "../../components/admin/PagedList.js";
+import { Badge } from "../../components/ui/Badge.js";
+import { ListRow } from "../../components/ui/ListRow.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { useDashboardList } from "../../hooks/admin/useDashboard.js";
+import { useTimezone } from "../../hooks/useSession.js";
+
+const LISTS = {
+  noInspection: {
+    title: "No inspection today",
+    empty: "No driver is without an inspection today",
+    describe: ({ workedToday, lastInspectionAt }, timezone) => ({
+      detail: lastInspectionAt
+        ? `Last inspection ${formatDateTime(lastInspectionAt, timezone)}`
+        : "No inspection on record",
+      badges: workedToday && <Badge tone="caution" icon="warning" label="Worked today" />,
+    }),
+  },
+  overHours: {
+    title: "Over their hours",
+    empty: "No driver is over their hours",
+    describe: ({ exceeded, violationsToday }) => ({
+      detail: [
+        ...violationsToday.map((kind) => VIOLATION_LABELS[kind]),
+        ...exceeded
+          .filter((kind) => !violationsToday.includes(kind))
+          .map((kind) => `Past ${HOURS_LIMIT_LABELS[kind]}`),
+      ].join("\n"),
+      badges: (
+        <>
+          {violationsToday.length > 0 && <Badge tone="danger" label="Violation today" />}
+          {exceeded.length > 0 && <Badge quiet tone="danger" label="Over the limit now" />}
+        </>
+      ),
+    }),
+  },
+};
+
+/** The drivers behind the dashboard's tile `params.tile`. */
+export function ComplianceScreen({ navigation, route: { params } }) {
+  const timezone = useTimezone();
+  const { title, empty, describe } = LISTS[params.tile];
+  return (
+    <Screen list title={title}>
+      <PagedList
+        list={useDashboardList(params.tile)}
+        searchLabel="Search by name"
+        empty={{
+          icon: "checkmark-circle-outline",
+          title: empty,
+          text: "Records that are still waiting on a phone are not counted.",
+        }}
+        renderRow={(driver) => (
+          <ListRow
+            title={driver.name}
+            {...describe(driver, timezone)}
+            onPress={() => navigation.navigate("User", { id: driver.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { formatDate, plural } from "@tih/rules";
+import { StyleSheet, View } from "react-native";
+import { AlertRow } from "../../components/admin/AlertRow.js";
+import { LoadState } from "../../components/admin/LoadState.js";
+import { Tile } from "../../components/admin/Tile.js";
+import { Button } from "../../components/ui/Button.js";
+import { Notice } from "../../components/ui/Notice.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { SyncBanner } from "../../components/ui/SyncBanner.js";
+import { Text } from "../../components/ui/Text.js";
+import { useDashboard } from "../../hooks/admin/useDashboard.js";
+import { useDefectList } from "../../hooks/admin/useDefects.js";
+import { useReloadAfterRepairs } from "../../hooks/admin/useRepairs.js";
+import { usePendingCount, useSync } from "../../hooks/useSync.js";
+import { useVehicles } from "../../hooks/useUnits.js";
+import { RADIUS } from "../../styles/theme.js";
+
+const ALERTS_SHOWN = 4;
+
+const TILES = {
+  noInspection: {
+    label: "No inspection today",
+    icon: "clipboard",
+    tone: "primary",
+    opens: ["Compliance", { tile: "noInspection" }],
+  },
+  openMajor: {
+    label: "Open major defects",
+    icon: "hand-left",
+    tone: "danger",
+    opens: ["DefectAlerts", { tab: "major" }],
+  },
+  openMinor: {
+    label: "Open minor defects",
+    icon: "warning",
+    tone: "caution",
+    opens: ["DefectAlerts", { tab: "minor" }],
+  },
+  overHours: {
+    label: "Over their hours",
+    icon: "time",
+    tone: "danger",
+    opens: ["Compliance", { tile: "overHours" }],
+  },
+};
+
+function UrgentAlerts() {
+  const { items } = useDefectList({ state: "open" });
+  if (!items?.length) return null;
+  return (
+    <>
+      <Text variant="heading">Most urgent defects</Text>
+      <View style={styles.rows}>
+        {items.slice(0, ALERTS_SHOWN).map((defect) => (
+          <AlertRow key={defect.id} defect={defect} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function DashboardScreen({ navigation }) {
+  // Here, because this screen stays mounted under every other one of the admin's.
+  useReloadAfterRepairs();
+  const dashboard = useDashboard();
+  const { downloaded } = useSync();
+  const pending = usePendingCount();
+  const vehicles = useVehicles();
+  const { date, counts, pendingDeletionRequests } = dashboard.data ?? {};
+  return (
+    <Screen title="Dashboard" lead="menu">
+      {pending > 0 && <SyncBanner />}
+      <LoadState query={dashboard} />
+      {counts && (
+        <>
+          <Text variant="heading">{formatDate(date)}</Text>
+          <View style={styles.tiles}>
+            {Object.entries(TILES).map(([name, { opens, ...tile }]) => (
+              <Tile
+                key={name}
+                {...tile}
+                count={counts[name]}
+                onPress={() => navigation.navigate(...opens)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      {downloaded && vehicles.length === 0 && (
+        <Notice title="Set up your fleet" text="Add your vehicles first, and then your drivers.">
+          <Button label="Go to Vehicles" onPress={() => navigation.navigate("Vehicles")} />
+        </Notice>
+      )}
+      {pendingDeletionRequests > 0 && (
+        <Notice
+          icon="trash"
+          title={`${plural(pendingDeletionRequests, "deletion request")} waiting`}
+        >
+          <Button
+            label="Review"
+            look="outline"
+            onPress={() => navigation.navigate("DeletionRequests")}
+          />
+        </Notice>
+      )}
+      <UrgentAlerts />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
+  rows: { overflow: "hidden", borderRadius: RADIUS.card },
+});

@@ -1,0 +1,133 @@
+import { formatDateTime, unitName } from "@tih/rules";
+import { useRef, useState } from "react";
+import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
+import { LoadState } from "../../components/admin/LoadState.js";
+import { Profile, ROLE_LABELS } from "../../components/admin/Profile.js";
+import { UserSheet } from "../../components/admin/UserSheet.js";
+import { Button } from "../../components/ui/Button.js";
+import { Notice } from "../../components/ui/Notice.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { Text } from "../../components/ui/Text.js";
+import { useVehicle } from "../../hooks/admin/useFleetVehicles.js";
+import { useUser, useUserActions } from "../../hooks/admin/useUsers.js";
+import { useSession } from "../../hooks/useSession.js";
+
+const TemporaryPassword = ({ password }) => (
+  <Notice
+    tone="good"
+    icon="key"
+    title="Temporary password"
+    text="It is shown only this once. Pass it on now: they choose their own when they sign in."
+  >
+    <Text selectable variant="large" style={{ textAlign: "center" }}>
+      {password}
+    </Text>
+  </Notice>
+);
+
+function Standing({ user: { active, closedAt } }) {
+  const { timezone } = useSession().fleet;
+  if (active) return null;
+  return closedAt ? (
+    <Notice tone="neutral" title={`Account closed ${formatDateTime(closedAt, timezone)}`} />
+  ) : (
+    <Notice
+      tone="caution"
+      title="Deactivated"
+      text="They cannot sign in. Their records are kept."
+    />
+  );
+}
+
+function AccessButtons({ user: { id, name, active }, onNewPassword }) {
+  const { update, resetPassword } = useUserActions();
+  // Resetting their own password would sign the admin out before they could read the new one.
+  const isSelf = useSession().user.id === id;
+  if (!active) {
+    return (
+      <ConfirmButton
+        label="Reactivate"
+        icon="refresh"
+        title={`Reactivate ${name}?`}
+        text="They can sign in again with the password that they had."
+        confirmLabel="Yes, reactivate"
+        onConfirm={() => update(id, { active: true })}
+      />
+    );
+  }
+  return (
+    <>
+      {!isSelf && (
+        <ConfirmButton
+          label="Reset password"
+          icon="key-outline"
+          title={`Reset the password of ${name}?`}
+          text="They are signed out everywhere, and you get a temporary password to pass on."
+          confirmLabel="Yes, reset"
+          onConfirm={async () => onNewPassword((await resetPassword(id)).temporaryPassword)}
+        />
+      )}
+      <ConfirmButton
+        label="Deactivate"
+        icon="ban"
+        tone="danger"
+        title={`Deactivate ${name}?`}
+        text="They lose access, and their history is kept. A record that their phone has not sent stays on it until they are reactivated."
+        confirmLabel="Yes, deactivate"
+        onConfirm={() => update(id, { active: false })}
+      />
+    </>
+  );
+}
+
+export function UserScreen({ navigation, route: { params } }) {
+  const query = useUser(params.id);
+  const user = query.data;
+  const vehicle = useVehicle(user?.assignedVehicleId).data;
+  const { update } = useUserActions();
+  const [password, setPassword] = useState(params.temporaryPassword);
+  const [editing, setEditing] = useState(false);
+  const scrollRef = useRef(null);
+  const isDriver = user?.role === "driver";
+  const canChange = user && !user.closedAt;
+  const assigned = vehicle ? unitName(vehicle) : user?.assignedVehicleId ? "…" : "None";
+
+  function showPassword(temporaryPassword) {
+    setPassword(temporaryPassword);
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      title={ROLE_LABELS[user?.role ?? "driver"]}
+      scrollRef={scrollRef}
+      footer={canChange && <Button label="Edit" icon="create" onPress={() => setEditing(true)} />}
+    >
+      {password && <TemporaryPassword password={password} />}
+      <LoadState query={query} />
+      {user && (
+        <>
+          <Standing user={user} />
+          <Profile user={user} extraFields={isDriver ? [["Assigned vehicle", assigned]] : []} />
+        </>
+      )}
+      {isDriver && (
+        <Button
+          label="See inspections"
+          icon="clipboard-outline"
+          look="outline"
+          onPress={() => navigation.navigate("Inspections", { driverId: user.id, name: user.name })}
+        />
+      )}
+      {canChange && <AccessButtons user={user} onNewPassword={showPassword} />}
+      {editing && (
+        <UserSheet
+          title={`Edit ${user.name}`}
+          user={user}
+          onSave={(fields) => update(user.id, fields)}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

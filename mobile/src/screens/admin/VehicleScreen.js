@@ -1,0 +1,94 @@
+import { capitalize, DO_NOT_OPERATE, plural, unitName, unitPlate } from "@tih/rules";
+import { useState } from "react";
+import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
+import { LoadState } from "../../components/admin/LoadState.js";
+import { VehicleSheet } from "../../components/admin/VehicleSheet.js";
+import { Button } from "../../components/ui/Button.js";
+import { Card, LabelValue } from "../../components/ui/Card.js";
+import { Notice } from "../../components/ui/Notice.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { useVehicle, useVehicleActions } from "../../hooks/admin/useFleetVehicles.js";
+
+const retiring = (name) => ({
+  label: "Retire",
+  icon: "archive-outline",
+  tone: "danger",
+  title: `Retire ${name}?`,
+  text: "Drivers can no longer pick it, and it is taken off anyone it is assigned to. Its records and open defects are kept.",
+  confirmLabel: "Yes, retire",
+});
+
+const returning = (name) => ({
+  label: "Return to service",
+  icon: "refresh",
+  title: `Return ${name} to service?`,
+  text: "Drivers can pick it again after their next sync.",
+  confirmLabel: "Yes, return it",
+});
+
+function Details({ vehicle, navigation }) {
+  const { update } = useVehicleActions();
+  const { id, active, openMajorCount } = vehicle;
+  const name = unitName(vehicle);
+  const see = (screen) => () => navigation.navigate(screen, { vehicleId: id, name });
+  return (
+    <>
+      {openMajorCount > 0 && (
+        <Notice
+          loud
+          tone="danger"
+          icon="hand-left"
+          title={DO_NOT_OPERATE}
+          text={plural(openMajorCount, "open major defect")}
+        />
+      )}
+      {!active && <Notice tone="neutral" title="Retired" text="Its records are kept." />}
+      <Card>
+        <LabelValue label="Type" value={capitalize(vehicle.type)} />
+        <LabelValue label="Unit number" value={vehicle.unitNumber} />
+        <LabelValue label="Plate" value={unitPlate(vehicle)} />
+        <LabelValue label="VIN" value={vehicle.vin} />
+      </Card>
+      <Button
+        label="See defects"
+        icon="build-outline"
+        look="outline"
+        onPress={see("DefectAlerts")}
+      />
+      <Button
+        label="See inspections"
+        icon="clipboard-outline"
+        look="outline"
+        onPress={see("Inspections")}
+      />
+      <ConfirmButton
+        {...(active ? retiring(name) : returning(name))}
+        onConfirm={() => update(id, { active: !active })}
+      />
+    </>
+  );
+}
+
+export function VehicleScreen({ navigation, route: { params } }) {
+  const query = useVehicle(params.id);
+  const vehicle = query.data;
+  const { update } = useVehicleActions();
+  const [editing, setEditing] = useState(false);
+  return (
+    <Screen
+      title={vehicle ? unitName(vehicle) : "Vehicle"}
+      footer={vehicle && <Button label="Edit" icon="create" onPress={() => setEditing(true)} />}
+    >
+      <LoadState query={query} />
+      {vehicle && <Details vehicle={vehicle} navigation={navigation} />}
+      {editing && (
+        <VehicleSheet
+          title={`Edit ${unitName(vehicle)}`}
+          vehicle={vehicle}
+          onSave={(fields) => update(vehicle.id, fields)}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,151 @@
+import * as z from "zod";
+import { defectSummary, KIND_LABELS, walkAroundTime } from "../inspection/wording.js";
+import * as field from "../schemas/fields.js";
+import {
+  formatDate,
+  formatDateTime,
+  formatDateTimeWithZone,
+  formatMinutes,
+  MINUTE_MS,
+  toMs,
+} from "../time.js";
+import { unitName, unitPlate } from "../units.js";
+import { plural } from "../words.js";
+import { hoursSection } from "./hours.js";
+import { html, trusted } from "./html.js";
+import { inspectionSection } from "./inspection.js";
+import { fieldTable, reportPage } from "./page.js";
+
+// The audit report. `report` is the reply of GET /reports.
+
+const DAY_MIN = 24 * 60;
+const CLOCK_AHEAD_MIN = 10;
+// A shift with no signal is ordinary; a day or more is worth a look.
+const RECEIVED_LATE_MIN = DAY_MIN;
+
+const PAGE_NUMBERS = trusted(`<style>
+  @page { @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; } }
+</style>`);
+
+const day = z.string().min(1, "Choose a date.").pipe(field.date);
+const chosen = z.array(z.object({ id: field.reference }));
+
+/** What the admin picks. The server checks the order of the dates and the size. */
+export const auditFormSchema = z
+  .object({
+    from: day,
+    to: day,
+    scope: z.enum(["fleet", "drivers", "vehicles"]),
+    drivers: chosen,
+    vehicles: chosen,
+  })
+  .superRefine((form, context) => {
+    if (form[form.scope]?.length !== 0) return;
+    context.addIssue({ code: "custom", path: [form.scope], message: "Choose at least one." });
+  });
+
+const formatGap = (minutes) =>
+  minutes < 2 * DAY_MIN ? formatMinutes(minutes) : plural(Math.round(minutes / DAY_MIN), "day");
+
+/** Words for a large gap between the phone's time of signing and the server's of receipt. */
+export function clockNote({ signedAt, receivedAt }) {
+  const aheadMin = Math.round((toMs(signedAt) - toMs(receivedAt)) / MINUTE_MS);
+  if (aheadMin >= CLOCK_AHEAD_MIN) {
+    return `The phone's clock was ahead: this report is dated ${formatGap(aheadMin)} after the server received it.`;
+  }
+  if (-aheadMin >= RECEIVED_LATE_MIN) {
+    return `Received ${formatGap(-aheadMin)} after its time of signing: the phone was offline, or its clock was behind.`;
+  }
+  return null;
+}
+
+const allDefects = ({ defects, laterDefects }) => [...defects, ...laterDefects];
+
+/** Those of a defect's photos that the server holds. */
+export const arrivedPhotoIds = ({ photoUris = [] }) => photoUris.map((uri) => uri.split("/").pop());
+
+/** `{defectId, photoId}` of each photo to fetch for a report. */
+export const auditPhotos = ({ inspections }) =>
+  inspections
+    .flatMap(allDefects)
+    .flatMap((defect) =>
+      arrivedPhotoIds(defect).map((photoId) => ({ defectId: defect.id, photoId })),
+    );
+
+export const auditTitle = ({ from, to }) => `Audit report ${from} to ${to}`;
+
+const vehicleLine = (vehicle) =>
+  `${unitName(vehicle)}, plate ${unitPlate(vehicle)}, VIN ${vehicle.vin}${vehicle.active ? "" : " (retired)"}`;
+
+const driverLine = ({ user }) => `${user.name}${user.active ? "" : " (deactivated)"}`;
+
+function cover({ fleet, from, to, generatedAt, vehicles, drivers, inspections }) {
+  const covered =
+    vehicles.length > 0
+      ? ["Vehicles", vehicles.map((vehicle) => html`<div>${vehicleLine(vehicle)}</div>`)]
+      : ["Drivers", drivers.map(driverLine).join("; ") || "None"];
+  return html`<h1>Audit report</h1>
+    ${fieldTable([
+      ["Operator", fleet.name],
+      ["Period", `${formatDate(from)} to ${formatDate(to)}`],
+      ["Time zone", fleet.timezone],
+      covered,
+      ["Inspections", inspections.length],
+      ["Prepared", formatDateTimeWithZone(generatedAt, fleet.timezone)],
+    ])}`;
+}
+
+const indexRow = (inspection, number, timezone) =>
+  html`<tr>
+    <td>${number}</td>
+    <td>${formatDateTime(inspection.signedAt, timezone)}<br />${KIND_LABELS[inspection.kind]}</td>
+    <td>${inspection.units.map(unitName).join(", ")}</td>
+    <td>${inspection.driverName}</td>
+    <td>${defectSummary(allDefects(inspection))}</td>
+  </tr>`;
+
+function index({ inspections, fleet }) {
+  if (inspections.length === 0) return html`<p>No inspection was received for this period.</p>`;
+  return html`<table>
+    <thead>
+      <tr>
+        <th width="6%">No.</th><th width="22%">Signed</th><th>Units</th><th>Driver</th><th>Defects</th>
+      </tr>
+    </thead>
+    ${inspections.map((inspection, at) => indexRow(inspection, at + 1, fleet.timezone))}
+  </table>`;
+}
+
+function inspectionPage(inspection, heading, context) {
+  const received = formatDateTimeWithZone(inspection.receivedAt, context.timezone);
+  const clock = clockNote(inspection);
+  return html`<div class="new-page">
+    <p class="muted">${heading}. Walk-around: ${walkAroundTime(inspection)}. Received ${received}.</p>
+    ${clock && html`<p class="alarm">${clock}</p>`} ${inspectionSection(inspection, context)}
+  </div>`;
+}
+
+/** `editionOf` gives an inspection's checklist version; `photos` maps photo ids to data URIs. */
+export function auditHtml(report, { editionOf, photos }) {
+  const { fleet, from, to, generatedAt, inspections, drivers } = report;
+  const { timezone } = fleet;
+  return reportPage(auditTitle(report), [
+    PAGE_NUMBERS,
+    cover(report),
+    html`<h2>Inspections</h2>`,
+    index(report),
+    inspections.map((inspection, at) =>
+      inspectionPage(inspection, `Inspection ${at + 1} of ${inspections.length}`, {
+        timezone,
+        photos,
+        edition: editionOf(inspection),
+      }),
+    ),
+    drivers.map(
+      (driver) =>
+        html`<div class="new-page">
+          ${hoursSection(driver, { timezone, from, to, now: toMs(generatedAt) })}
+        </div>`,
+    ),
+  ]);
+}
