@@ -18,7 +18,7 @@ export function Text({ variant = "body", tone, style, ...props }) {
 }
 
 const useStyles = themed((colors) => ({
-  any: { flexShrink: 1, color: colors.text },
+  any: { flexShrink: 1, maxWidth: "100%", color: colors.text },
   title: { ...font(24, "700"), color: colors.heading },
   heading: { ...font(19, "700"), color: colors.heading },
   large: font(22, "600"),
