@@ -83,6 +83,7 @@ export function SyncScreen() {
       footer={<Button label="Send now" icon="sync" busy={busy} onPress={sendNow} />}
     >
       <FlashList
+        tabIndex={0}
         data={items}
         keyExtractor={(item) => `${item.key} ${item.id}`}
         renderItem={({ item }) => <QueueCard item={item} onSendAgain={sendAgain} />}

@@ -9,7 +9,7 @@ const SYNONYMS = {
   blinker: "signal",
   tyre: "tire",
   bald: "tread",
-  lug: "fastener",
+  lug: "wheel",
   nut: "fastener",
   windscreen: "windshield",
   diesel: "fuel",

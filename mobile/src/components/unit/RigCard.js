@@ -41,7 +41,7 @@ export function RigCard({ canInspect }) {
               canInspect && (
                 <Button
                   label="Inspect this trailer"
-                  aria-label={`Inspect ${unitName(trailer)}`}
+                  aria-label={`Inspect this trailer: ${unitName(trailer)}`}
                   look="outline"
                   onPress={() => navigation.navigate("StartInspection", { trailer })}
                 />

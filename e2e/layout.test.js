@@ -1,0 +1,124 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { sampleInspection } from "@tih/rules/samples";
+import { makeJpeg } from "../server/test/support/index.js";
+import { addPhoto, drawSignature, finishWalkAround, goToStop } from "./support/driver.js";
+import { setUpStage } from "./support/stage.js";
+
+const stage = setUpStage();
+
+/** What is too small to tap in gloves, off the side of the screen, or cut off inside its box. */
+function findLayoutFaults() {
+  const top = [...document.querySelectorAll("[role=dialog]")].pop() ?? document.body;
+  const shown = (selector) =>
+    [...top.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
+    );
+  const nameOf = (element) => element.ariaLabel ?? element.innerText;
+  const small = shown("button, input, textarea, [role=checkbox], [role=radio]").filter(
+    (element) => {
+      const { width, height } = element.getBoundingClientRect();
+      return Math.min(width, height) < 55.5;
+    },
+  );
+  const cut = shown("[dir=auto], h1, h2").filter((element) => {
+    const { left, right } = element.getBoundingClientRect();
+    const control = element
+      .closest("button, [role=checkbox], [role=radio]")
+      ?.getBoundingClientRect();
+    const spills = control && (left < control.left - 1 || right > control.right + 1);
+    return (
+      left < 0 ||
+      right > window.innerWidth + 0.5 ||
+      spills ||
+      element.scrollWidth > element.clientWidth + 1
+    );
+  });
+  return [
+    ...small.map((element) => `too small: ${nameOf(element)}`),
+    ...cut.map((element) => `cut off: ${nameOf(element)}`),
+  ];
+}
+
+const SETTINGS = [
+  ["light, 320 px wide", { colorScheme: "light", viewport: { width: 320, height: 568 } }, "100%"],
+  ["dark, at 200% text", { colorScheme: "dark", viewport: { width: 360, height: 740 } }, "200%"],
+];
+
+for (const [setting, options, textSize] of SETTINGS) {
+  test(`the driver's screens have large targets, cut nothing off and pass axe: ${setting}`, async () => {
+    const fleet = await stage.createFleet({
+      name: "Sample Haulage and Refrigerated Distribution of Northern Ontario",
+      dispatchPhone: "905 555 0100",
+      drivers: [{ name: "Sample Driver With-A-Rather-Long-Family-Name" }, {}],
+      vehicles: [{}, { type: "trailer", unitNumber: "REEFER-5300-0123456" }],
+    });
+    const open = { itemCode: 1, defectId: "2-minor-a", note: "Sticks" };
+    await fleet.drivers[1].client.must(
+      "POST",
+      "/inspections",
+      sampleInspection({ vehicleId: fleet.truck.id, defects: [open] }),
+    );
+    const app = await stage.open(null, options);
+    await app.page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+
+    async function check(text) {
+      await app.see(text);
+      await app.assertAccessible();
+      assert.deepEqual(await app.page.evaluate(findLayoutFaults), [], String(text));
+    }
+
+    await check("E-mail");
+    await app.signIn(fleet.driver);
+    await app.tap("Hook a trailer");
+    await check("Trailer REEFER");
+    await app.tap(/^Trailer REEFER/);
+    await check("Inspection required");
+    await app.setOffline(true);
+    await app.tap("Start Inspection");
+    await app.tap("Begin walk-around");
+    await check("Enter the odometer reading.");
+    await app.fill("Odometer (km)", "412400");
+    await app.tap("Begin walk-around");
+    await check("Open from an earlier report");
+    await app.tap("Find a defect");
+    await check("Seat and seat belt");
+    await app.tap("Close");
+    await goToStop(app, "Brakes");
+    await app.tap("Electric brakes: Not fitted");
+    await app.tap("Air brakes hold and stop: Defect");
+    await check("What is wrong?");
+    await app.tap(/^Service, parking/);
+    await app.tap(/^Trailer REEFER/);
+    await addPhoto(app, await makeJpeg());
+    await check("Photos (1 of 5)");
+    await app.tap("Photo 1 of 1");
+    await check("Zoom");
+    await app.tap("Close");
+    await app.tap("Save defect");
+    await check("Stop 7 of 7");
+    await finishWalkAround(app);
+    await check("Vehicle must not be operated");
+    await drawSignature(app);
+    await app.tap("Submit");
+    await check("Signed and locked");
+    await app.tap("Done");
+    await check("1 pending");
+    await app.tap("Roadside View");
+    await check("Within 24 hours");
+    await app.tap("Schedule 1");
+    await check("Part 23.");
+    await app.tap("Close");
+    await app.tap("Back");
+    await app.tap("Report a defect");
+    await app.tap(/^Truck 101/);
+    await app.tap(/^Doors/);
+    await app.tap(/^Something else/);
+    await check("Record defect");
+    await app.tap("Discard");
+    await app.menu("Inspections");
+    await check("Waiting to send");
+    await app.menu("Sync");
+    await check("No connection");
+  });
+}
