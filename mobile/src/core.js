@@ -5,6 +5,7 @@ import { createDrafts } from "./storage/drafts.js";
 import { createLocalStore } from "./storage/localStore.js";
 import { unusedPhotos } from "./storage/prune.js";
 import { createRecords } from "./storage/records.js";
+import { currentSession } from "./storage/tables.js";
 import { createAccount, isSignedIn } from "./sync/account.js";
 import { download } from "./sync/download.js";
 import { createQueue } from "./sync/queue.js";
@@ -80,9 +81,9 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   }
 
   async function tidyPhotos() {
+    if (currentSession(store.getState())) await photos.recover();
     const unused = unusedPhotos(await photoFiles.list(), store.getState());
     for (const id of unused) await photoFiles.remove(id);
-    if (isSignedIn(store.getState())) await photos.recover();
   }
 
   /** The work that can wait until the first screen is up. */
@@ -100,7 +101,8 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   /** Resolves once signed in; `synced` follows. A download for the last user may be under way. */
   async function signIn(form) {
     await account.signIn(form);
-    return { synced: Promise.resolve(refreshing).then(() => sync({ evenIfAskedToWait: true })) };
+    const downloaded = Promise.resolve(refreshing).then(refresh);
+    return { synced: Promise.all([queue.flush({ evenIfAskedToWait: true }), downloaded]) };
   }
 
   return {

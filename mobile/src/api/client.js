@@ -1,4 +1,9 @@
+import { ApiError } from "./ApiError.js";
 import { request } from "./request.js";
+
+/** Signs in or refreshes. Resolves to `{accessToken, refreshToken, user, fleet}`. */
+export const requestTokens = (server, url, data) =>
+  request(server, { method: "post", url, data, isAnswer: (reply) => reply.refreshToken });
 
 /**
  * Calls as one signed-in user. A client keeps its own tokens, so a request that is under way when
@@ -9,12 +14,15 @@ export function createClient({ server, tokens: firstTokens, onTokens, onOutcome 
   let refreshing = null;
 
   async function refresh() {
-    const { accessToken, refreshToken } = await request(server, {
-      method: "post",
-      url: "/auth/refresh",
-      data: { refreshToken: tokens.refreshToken },
-    });
-    tokens = { accessToken, refreshToken };
+    try {
+      const { accessToken, refreshToken } = await requestTokens(server, "/auth/refresh", {
+        refreshToken: tokens.refreshToken,
+      });
+      tokens = { accessToken, refreshToken };
+    } catch (error) {
+      // The request that is waiting for the token is not the one that was refused.
+      throw error.kind === "refused" ? new ApiError("retry", error.message) : error;
+    }
     await onTokens(tokens);
   }
 

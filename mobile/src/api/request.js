@@ -9,14 +9,14 @@ function retryAfterMs(header) {
   return /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now() || 0;
 }
 
-function errorFor({ status, data, headers }, isJson) {
-  const { code, field, message = `The server answered ${status}.` } = isJson ? (data ?? {}) : {};
+function errorFor({ status, data, headers }, isOurs) {
+  const { code, field, message = `The server answered ${status}.` } = isOurs ? data : {};
   const details = { status, code, field, retryAfterMs: retryAfterMs(headers["retry-after"]) };
   if (status >= 500 || [402, 408, 429].includes(status)) {
     return new ApiError("retry", message, details);
   }
-  // A Wi-Fi login page can answer with any status. A proxy's 413 is the one refusal without JSON.
-  if (status < 400 || (!isJson && status !== 413)) {
+  // A Wi-Fi login page can answer with any status. A proxy's 413 is the one refusal not ours.
+  if (status < 400 || (!isOurs && status !== 413)) {
     return new ApiError("unreachable", "Something other than the server answered. Check Wi-Fi.");
   }
   const kind = status === 401 || ACCOUNT_CODES.includes(code) ? "account" : "refused";
@@ -25,9 +25,11 @@ function errorFor({ status, data, headers }, isJson) {
 
 /**
  * One call to the server. Resolves to the reply's body or rejects with an ApiError.
- * With `acceptStored`, 409 "already stored" is a success.
+ * With `acceptStored`, 409 "already stored" is a success. `isAnswer(body)` tells the server's reply
+ * from the JSON of whatever else may answer in its place.
  */
-export async function request(server, { token, acceptStored, headers, ...options }) {
+export async function request(server, call) {
+  const { token, acceptStored, isAnswer = () => true, headers, ...options } = call;
   let response;
   try {
     response = await axios.request({
@@ -43,9 +45,11 @@ export async function request(server, { token, acceptStored, headers, ...options
   }
   const { status, data } = response;
   const type = response.headers["content-type"] ?? "";
-  const isJson = type.startsWith("application/json") && typeof data === "object";
-  const isExpected = options.responseType === "blob" ? type.startsWith("image/") : isJson;
-  if (status === 204 || (status < 300 && isExpected)) return data;
-  if (acceptStored && status === 409 && data?.code === "already_stored") return data;
-  throw errorFor(response, isJson);
+  const isJson = type.startsWith("application/json") && typeof data === "object" && data !== null;
+  const wantsImage = options.responseType === "blob";
+  const isExpected = wantsImage ? type.startsWith("image/") : isJson;
+  const wasStored = acceptStored && status === 409 && data?.code === "already_stored";
+  if ((status === 204 || (status < 300 && isExpected) || wasStored) && isAnswer(data)) return data;
+  // The server's errors all have a code, but it cannot be read out of a blob.
+  throw errorFor(response, isJson && !wasStored && (wantsImage || Boolean(data.code)));
 }

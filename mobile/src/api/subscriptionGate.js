@@ -2,7 +2,7 @@
 
 export const serverGate = ({ api, clock }) => ({
   async check() {
-    const fleet = await api().get("/fleet");
+    const fleet = await api().request({ url: "/fleet", isAnswer: (it) => it.subscriptionStatus });
     return { status: fleet.subscriptionStatus, checkedAt: clock.now() };
   },
 });

@@ -11,6 +11,11 @@ export function createDraftPhotos({ drafts, camera, photoFiles, newId }) {
   const setPending = (slot, pendingPhoto) =>
     drafts.change(slot, (draft) => ({ ...draft, pendingPhoto }));
 
+  const attach = (slot, { defectId, id }) =>
+    drafts.changePhotos(slot, defectId, (ids) =>
+      [...new Set([...ids, id])].slice(0, LIMITS.photosPerDefect),
+    );
+
   async function keep(slot, defectId, uri) {
     const id = newId();
     await setPending(slot, { id, defectId });
@@ -20,9 +25,7 @@ export function createDraftPhotos({ drafts, camera, photoFiles, newId }) {
     } catch (cause) {
       throw new Error(`${STORAGE_FAILED} The defect is kept without this photo.`, { cause });
     }
-    await drafts.changePhotos(slot, defectId, (ids) =>
-      [...ids, id].slice(0, LIMITS.photosPerDefect),
-    );
+    await attach(slot, { defectId, id });
   }
 
   /** `pick` resolves to the addresses of the chosen images. */
@@ -43,9 +46,11 @@ export function createDraftPhotos({ drafts, camera, photoFiles, newId }) {
     }
   }
 
+  /** Finishes what a kill cut short: a photo still with the camera, or stored but not yet listed. */
   async function recover() {
     for (const slot of SLOTS) {
       const pending = drafts.get(slot)?.pendingPhoto;
+      if (pending?.id && (await photoFiles.uri(pending.id))) await attach(slot, pending);
       if (pending) await add(slot, pending.defectId, camera.recoverPending);
     }
   }

@@ -23,7 +23,8 @@ function toChange([key, text]) {
 
 /**
  * The phone's key-value storage, mirrored in memory so that screens read it without waiting.
- * A change is `[table, id, value]`, and a value of undefined removes the row.
+ * A change is `[table, id, value]`, and a value of undefined removes the row. Only the write of a
+ * single row is taken to be all or nothing.
  */
 export function createLocalStore(keyValue) {
   const memory = createStore(() => ({ ...emptyTables(), saveError: null }));
@@ -46,42 +47,56 @@ export function createLocalStore(keyValue) {
     return result;
   }
 
+  const markUnwritten = ([table, id]) => unwritten.set(`${table}/${id}`, [table, id]);
+
   async function writeStaged() {
     if (unwritten.size === 0) return;
-    const rows = [...unwritten];
+    const rows = [...unwritten.values()];
     unwritten.clear();
     const state = memory.getState();
     try {
-      await keyValue.write(rows.map(([, [table, id]]) => toPair([table, id, state[table][id]])));
+      await keyValue.write(rows.map(([table, id]) => toPair([table, id, state[table][id]])));
       if (memory.getState().saveError) memory.setState({ saveError: null });
     } catch (error) {
-      for (const [key, row] of rows) unwritten.set(key, row);
+      rows.forEach(markUnwritten);
       memory.setState({ saveError: error });
     }
   }
 
+  const save = () => inTurn(writeStaged);
+
   /**
-   * Shows a change at once and writes it behind. A failed write sets `saveError`, and is tried
+   * Shows changes at once and writes them behind. A failed write sets `saveError`, and is tried
    * again with the next one.
    */
   function stage(changes) {
     publish(changes);
-    for (const [table, id] of changes) unwritten.set(`${table}/${id}`, [table, id]);
-    return inTurn(writeStaged);
+    changes.forEach(markUnwritten);
+    return save();
   }
 
-  /** Shows a change only once it is on disk, and rejects if it is not. For what was signed. */
-  const commit = (makeChanges) =>
+  /**
+   * For what was signed: adds a row unless its id is taken, shows it only once it is on disk, and
+   * rejects if it is not. The `following` changes are shown with it and written after it.
+   */
+  const insert = (table, id, makeRow, following) =>
     inTurn(async () => {
-      const changes = makeChanges(memory.getState());
+      const added = memory.getState()[table][id] ? [] : [[table, id, makeRow()]];
       try {
-        await keyValue.write(changes.map(toPair));
+        await keyValue.write(added.map(toPair));
       } catch (cause) {
+        // iOS keeps a row that it failed to write, and saves it with the next write. The user was
+        // told to try again, so it would come back as a double.
+        added.forEach(markUnwritten);
+        await writeStaged();
         throw new Error(`${STORAGE_FAILED} Free some space and try again.`, { cause });
       }
-      publish(changes);
+      publish([...added, ...following]);
+      following.forEach(markUnwritten);
+      await writeStaged();
     });
 
+  /** A row that cannot be read stays where it is, and `damaged` gets a copy that nothing replaces. */
   async function load() {
     const changes = [];
     const damaged = [];
@@ -89,16 +104,13 @@ export function createLocalStore(keyValue) {
       try {
         changes.push(toChange([key, text]));
       } catch (error) {
-        damaged.push({ key, text, reason: error.message });
+        damaged.push(["damaged", `${key}#${text.length}`, { key, text, reason: error.message }]);
       }
     }
     publish(changes);
-    for (const row of damaged) {
-      await stage([["damaged", `${row.key}#${row.text.length}`, row]]);
-      if (!memory.getState().saveError) await keyValue.write([[row.key, undefined]]);
-    }
+    await stage(damaged.filter(([, id]) => !memory.getState().damaged[id]));
     keyValue.onOutsideWrite?.((pairs) => publish(pairs.map(toChange)));
   }
 
-  return { ...memory, load, stage, commit, save: () => inTurn(writeStaged) };
+  return { ...memory, load, stage, insert, save };
 }

@@ -33,31 +33,27 @@ function outboxFor(row) {
 }
 
 export function createRecords(store, { onAdded }) {
-  let lastSeq;
+  let lastSeq = 0;
 
-  /** Orders what happens on this phone without trusting its clock. */
+  /** Orders what happens on this phone, in any of a browser's tabs, without trusting its clock. */
   function nextSeq() {
     const { records, fleets } = store.getState();
-    lastSeq ??= [...Object.values(records), ...Object.values(fleets)].reduce(
-      (most, row) => Math.max(most, row.seq, row.sentSeq ?? 0),
-      0,
-    );
+    for (const row of [...Object.values(records), ...Object.values(fleets)]) {
+      lastSeq = Math.max(lastSeq, row.seq, row.sentSeq ?? 0);
+    }
     lastSeq += 1;
     return lastSeq;
   }
 
   /**
-   * Stores a record of the signed-in user and queues it, together with `otherChanges`. It resolves
+   * Stores a record of the signed-in user and queues it, then makes `otherChanges`. It resolves
    * once the record is on disk. A record that is already stored is never replaced.
    */
   async function add(entity, payload, otherChanges = []) {
     const session = currentSession(store.getState());
     const row = newRow(session, entity, payload);
-    await store.commit(({ records }) => {
-      if (records[row.key]) return [];
-      const queued = { ...row, seq: nextSeq(), outbox: outboxFor(row) };
-      return [["records", row.key, queued], ...otherChanges];
-    });
+    const queued = () => ({ ...row, seq: nextSeq(), outbox: outboxFor(row) });
+    await store.insert("records", row.key, queued, otherChanges);
     onAdded();
   }
 

@@ -1,4 +1,4 @@
-import { ENTITIES } from "../sync/entities.js";
+import { defectsOf, ENTITIES } from "../sync/entities.js";
 
 const hasArrays = (value, ...keys) => keys.every((key) => Array.isArray(value?.[key]));
 
@@ -12,15 +12,17 @@ const ROW_CHECKS = {
   // One row per signed record, holding its own place in the queue.
   records: (row) =>
     row.entity in ENTITIES &&
-    row.payload?.id &&
+    [row.key, row.owner, row.fleet, row.payload?.id].every(Boolean) &&
+    [row.seq, row.sentSeq].every(Number.isInteger) &&
     hasArrays(row, "outbox") &&
-    (row.entity !== "inspection" || isInspection(row.payload)),
+    (row.entity !== "inspection" || isInspection(row.payload)) &&
+    defectsOf(row).every((defect) => hasArrays(defect, "photoIds")),
   // Per driver: the inspection under way, and a road defect being written.
   drafts: (row) => row.marks && hasArrays(row, "units", "defects"),
   // Per driver: the trailers that are hooked.
   rigs: (row) => hasArrays(row, "trailers"),
   // Per fleet: the vehicles and open defects as last downloaded.
-  fleets: (row) => hasArrays(row, "vehicles", "openDefects"),
+  fleets: (row) => hasArrays(row, "vehicles", "openDefects") && Number.isInteger(row.seq),
   // Checklist versions newer than the bundled ones.
   editions: (row) => hasArrays(row, "checklist", "busChecklist"),
   // Rows that could not be read, kept as they were found.

@@ -1,6 +1,5 @@
 import { ApiError } from "../api/ApiError.js";
-import { createClient } from "../api/client.js";
-import { request } from "../api/request.js";
+import { createClient, requestTokens } from "../api/client.js";
 import { agedAccess, checkedAccess } from "../storage/access.js";
 import { currentSession, ownerOf } from "../storage/tables.js";
 
@@ -17,9 +16,16 @@ export function createAccount({ store, secrets, clock, makeGate }) {
   const session = () => currentSession(store.getState());
   const change = (fields) => store.stage([["session", "current", { ...session(), ...fields }]]);
 
+  const hasClient = () => client !== null && clientOwner === ownerOf(session());
+  const isCurrent = (asking) => asking === client && hasClient();
+
+  // A broken secure store must not keep records from being sent. The tokens then last until the app
+  // closes, and the next start says that the sign-in could not be read.
+  const keepTokens = (tokens) => secrets.write(tokens).catch(console.warn);
+
   function end(reason) {
     client = null;
-    return Promise.all([change({ ended: reason }), secrets.clear()]);
+    return Promise.all([change({ ended: reason }), secrets.clear().catch(console.warn)]);
   }
 
   function noteOutcome(error) {
@@ -29,7 +35,7 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     if (error.code === "password_change_required") {
       change({ user: { ...session().user, mustChangePassword: true } });
     } else {
-      end(error.code === "deactivated" ? "deactivated" : "expired").catch(console.warn);
+      end(error.code === "deactivated" ? "deactivated" : "expired");
     }
   }
 
@@ -37,15 +43,14 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     const own = createClient({
       server,
       tokens,
-      onTokens: (fresh) => client === own && secrets.write({ owner, ...fresh }),
-      onOutcome: (error) => client === own && noteOutcome(error),
+      onTokens: (fresh) => isCurrent(own) && keepTokens({ owner, ...fresh }),
+      onOutcome: (error) => isCurrent(own) && noteOutcome(error),
     });
     client = own;
     clientOwner = owner;
   }
 
-  const isConnected = () =>
-    isSignedIn(store.getState()) && client !== null && clientOwner === ownerOf(session());
+  const isConnected = () => isSignedIn(store.getState()) && hasClient();
 
   function api() {
     if (!isConnected()) throw new ApiError("account", "Sign in again.");
@@ -69,20 +74,19 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     store.subscribe((state, before) => {
       if (state.session === before.session) return;
       if (session().ended) client = null;
-      else if (!isConnected()) resume();
+      else if (!hasClient()) resume();
     });
 
   async function signIn({ server, email, password }) {
-    const { accessToken, refreshToken, user, fleet } = await request(server, {
-      method: "post",
-      url: "/auth/login",
-      data: { email, password },
+    const { accessToken, refreshToken, user, fleet } = await requestTokens(server, "/auth/login", {
+      email,
+      password,
     });
     const access = checkedAccess({ status: fleet.subscriptionStatus, checkedAt: clock.now() });
     const signedIn = { server, user, fleet, access, ended: null };
     const tokens = { owner: ownerOf(signedIn), accessToken, refreshToken };
     client = null;
-    await secrets.write(tokens);
+    await keepTokens(tokens);
     connect(server, tokens);
     // Staged, so that a phone with no room left can still sign in and send what it holds.
     const saved = store.stage([["session", "current", signedIn]]);
@@ -98,8 +102,14 @@ export function createAccount({ store, secrets, clock, makeGate }) {
   }
 
   async function changePassword(passwords) {
-    const { user } = await api().post("/auth/password", passwords);
-    await change({ user });
+    const asking = api();
+    const { user } = await asking.request({
+      method: "post",
+      url: "/auth/password",
+      data: passwords,
+      isAnswer: (reply) => reply.user,
+    });
+    if (isCurrent(asking)) await change({ user });
   }
 
   const gate = makeGate({ api, clock });
@@ -107,7 +117,7 @@ export function createAccount({ store, secrets, clock, makeGate }) {
   async function checkSubscription() {
     const asking = api();
     const result = await gate.check();
-    if (client === asking) change({ access: checkedAccess(result) });
+    if (isCurrent(asking)) change({ access: checkedAccess(result) });
   }
 
   return {

@@ -1,8 +1,14 @@
-import { findEdition } from "@tih/rules";
+import { findEdition, MINUTE_MS } from "@tih/rules";
 import { pruneChanges } from "../storage/prune.js";
 import { isUnsent, newRow } from "../storage/records.js";
 import { currentSession, fleetOf, ownerOf } from "../storage/tables.js";
 import { ENTITIES } from "./entities.js";
+
+const BOOTSTRAP = {
+  url: "/sync/bootstrap",
+  timeout: MINUTE_MS,
+  isAnswer: (reply) => reply.serverTime,
+};
 
 /** The bootstrap's records as `[entity, payload]` pairs. */
 const downloadedRecords = (bootstrap) => [
@@ -29,7 +35,7 @@ export async function download({ store, records, account }) {
   const askedBy = ownerOf(currentSession(store.getState()));
   // Taken before asking: whatever was sent after this may be missing from the answer.
   const seq = records.nextSeq();
-  const bootstrap = await account.api().get("/sync/bootstrap");
+  const bootstrap = await account.api().request(BOOTSTRAP);
   const state = store.getState();
   const session = currentSession(state);
   if (ownerOf(session) !== askedBy) return;

@@ -13,6 +13,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
   let running = null;
   let timer = null;
   let serverAskedToWait = false;
+  let flushedMeanwhile = false;
 
   async function photoRequest({ id, photoOf }) {
     const file = await photoFiles.formPart(id);
@@ -34,8 +35,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
     const request = item.photoOf
       ? await photoRequest(item)
       : ENTITIES[item.entity].request(item.payload);
-    const reply = await api.request({ ...request, acceptStored: true });
-    if (reply.id !== item.id) throw new ApiError("retry", "The reply did not name this record.");
+    await api.request({ ...request, acceptStored: true, isAnswer: ({ id }) => id === item.id });
   }
 
   function retryLater(attempts, retryAfterMs = 0) {
@@ -58,6 +58,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
   async function drain() {
     store.setState({ sending: true });
     for (let item = next(); item; item = next()) {
+      flushedMeanwhile = false;
       try {
         await send(account.api(), item);
         records.markSent(item);
@@ -67,7 +68,8 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
         const refused = error.kind === "refused";
         const attempts = item.attempts + 1;
         records.changeSend(item, { attempts, lastError: error.message, refused });
-        if (refused) continue;
+        // A request can hang on a network that has since been replaced by a good one.
+        if (refused || (flushedMeanwhile && error.kind === "unreachable")) continue;
         retryLater(attempts, error.retryAfterMs);
         break;
       }
@@ -82,6 +84,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
 
   /** Resolves when the queue is empty, paused or backing off. It never rejects. */
   function flush({ evenIfAskedToWait = false } = {}) {
+    flushedMeanwhile = true;
     if (store.getState().sending || (serverAskedToWait && !evenIfAskedToWait)) return running;
     stop();
     running = drain();
