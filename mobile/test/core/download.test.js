@@ -1,0 +1,133 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DAY_MS, LATEST_EDITION } from "@tih/rules";
+import { makeJpeg } from "../../../server/test/support/index.js";
+import { editionOf, knownEditions } from "../../src/storage/views.js";
+import { inspect, logHours, reportRoadDefect, sign, walkAround } from "../support/driver.js";
+import { createPhone } from "../support/phone.js";
+import { answerWith, scene } from "../support/scene.js";
+
+const photo = await makeJpeg();
+const withPhoto = { defects: [{ photos: [photo] }] };
+const idsOf = (records) => records.map(({ id }) => id);
+const daysAgo = (days) => ({ startsAt: Date.now() - days * DAY_MS });
+
+test("S10: a download leaves unsent records, their flag and the draft as they are", async (t) => {
+  const { phone, truck, faults, addVehicle } = await scene(t);
+  faults.fail({ method: "POST" });
+  const unsent = await inspect(phone, truck, withPhoto);
+  const event = await logHours(phone, "dutyEvent");
+  await walkAround(phone.core, truck, withPhoto);
+  const draft = phone.core.drafts.get("inspection");
+  const added = await addVehicle();
+  await phone.restart();
+
+  assert.ok(idsOf(Object.values(phone.state().fleets)[0].vehicles).includes(added.id));
+  assert.deepEqual([phone.inspections(), phone.hours().dutyEvents], [[unsent], [event]]);
+  assert.deepEqual([phone.core.drafts.get("inspection"), phone.disk.photos.size], [draft, 2]);
+  assert.deepEqual(idsOf(phone.openDefects()), idsOf(unsent.defects));
+});
+
+test("S10: a download that was read before a record arrived does not clear its flag", async (t) => {
+  const { phone, truck, driver, server } = await scene(t);
+  const early = await driver.client.read("/sync/bootstrap");
+  const api = phone.core.account.api();
+  const { request } = api;
+  answerWith(t, server, "/sync/bootstrap", 200, early);
+  t.mock.method(api, "request", async (call) => {
+    const reply = await request(call);
+    if (call.url === "/sync/bootstrap") {
+      await walkAround(phone.core, truck, { defects: [{}] });
+      await sign(phone.core);
+      await phone.core.queue.flush();
+    }
+    return reply;
+  });
+  await phone.core.refresh();
+  await phone.open();
+  assert.deepEqual([phone.pending(), phone.openDefects().length], [0, 1]);
+});
+
+test("a new phone gets the last 30 days back, signatures included, and sends none of it", async (t) => {
+  const { phone, truck, driver, server, faults, posted } = await scene(t, daysAgo(35));
+  await inspect(phone, truck);
+  phone.clock.jump(6 * DAY_MS);
+  const report = await inspect(phone, truck, withPhoto);
+  const laterId = await reportRoadDefect(phone, report);
+  const entities = ["dutyEvent", "shiftPunch", "dayCertification", "priorHours"];
+  const hours = [];
+  for (const entity of entities) hours.push([(await logHours(phone, entity)).id]);
+
+  const fresh = createPhone(server, { platform: "ios" });
+  faults.requests.length = 0;
+  await fresh.open();
+  await fresh.signIn(driver);
+  faults.dropRequest();
+  await fresh.restart();
+  const [back, ...older] = fresh.inspections();
+  for (const field of ["id", "signature", "results", "units", "signedAt", "status"]) {
+    assert.deepEqual(back[field], report[field], field);
+  }
+  assert.deepEqual([older, idsOf(back.laterDefects)], [[], [laterId]]);
+  assert.deepEqual(Object.values(fresh.hours()).map(idsOf), hours);
+  assert.deepEqual(posted(), ["/auth/login"]);
+});
+
+test("pruning takes only what is sent and old, with its photos, and never the latest report", async (t) => {
+  const { phone, truck, faults } = await scene(t, daysAgo(50));
+  const next = (options) => {
+    phone.clock.jump(DAY_MS);
+    return inspect(phone, truck, options);
+  };
+  await next(withPhoto);
+  faults.fail({ path: "/inspections", status: 422, times: 1 });
+  const refused = await next(withPhoto);
+  faults.fail({ path: /photos$/, status: 422, times: 1 });
+  const photoUnsent = await next(withPhoto);
+  const latest = await next();
+  await logHours(phone, "dutyEvent");
+  phone.clock.jump(DAY_MS);
+  const inForce = await logHours(phone, "dutyEvent", { status: "off" });
+
+  await phone.sendNow();
+  await phone.restart();
+  assert.deepEqual(idsOf(phone.inspections()), idsOf([latest, photoUnsent, refused]));
+  assert.deepEqual(idsOf(phone.hours().dutyEvents), [inForce.id]);
+  const keptPhotos = [refused, photoUnsent].flatMap(({ defects }) => defects[0].photoIds);
+  assert.deepEqual([...phone.disk.photos.keys()], keptPhotos);
+});
+
+test("pruning keeps another driver's latest report and whatever they have not sent", async (t) => {
+  const { phone, truck, drivers, faults } = await scene(t, daysAgo(50));
+  await inspect(phone, truck);
+  phone.clock.jump(DAY_MS);
+  const latest = await inspect(phone, truck);
+  faults.fail({ path: "/duty-events" });
+  const unsent = await logHours(phone, "dutyEvent");
+  await phone.core.account.signOut();
+  await phone.signIn(drivers[1]);
+  const held = Object.values(phone.state().records).map((row) => row.payload);
+  assert.deepEqual(idsOf(held), [latest.id, unsent.id]);
+});
+
+test("S11: a draft stays on its checklist when a newer one arrives, and the next draft takes the newer", async (t) => {
+  const { phone, truck, driver, server, admin } = await scene(t);
+  await walkAround(phone.core, truck);
+  const older = LATEST_EDITION.checklistVersion;
+  const bootstrap = await driver.client.read("/sync/bootstrap");
+  const checklist = [...bootstrap.checklist, { ...bootstrap.checklist[0], code: 38 }];
+  const revised = { ...bootstrap, checklistVersion: older + 1, checklist };
+  answerWith(t, server, "/sync/bootstrap", 200, revised);
+  await phone.sendNow();
+  await phone.open();
+
+  const id = await sign(phone.core);
+  await phone.settle();
+  const stored = await admin.read(`/inspections/${id}`);
+  assert.deepEqual([stored.checklistVersion, stored.results.length], [older, 37]);
+
+  const newer = await inspect(phone, truck);
+  assert.deepEqual([newer.checklistVersion, newer.results.length], [older + 1, 38]);
+  const known = knownEditions(phone.state().editions, phone.session());
+  assert.deepEqual(editionOf(newer, known).checklist, checklist);
+});

@@ -1,0 +1,15 @@
+import assert from "node:assert/strict";
+import { mock, test } from "node:test";
+import { simulate } from "../simulation/simulate.js";
+
+const numRuns = Number(process.env.TIH_SCHEDULES ?? 200);
+const seed = Number(process.env.TIH_SEED ?? 1);
+
+// The core warns of each sign-out that the server missed, and of each token that it could not keep.
+mock.method(console, "warn", () => {});
+
+test(`in ${numRuns} random schedules, each signed record and photo arrives once, unchanged`, async (t) => {
+  const totals = await simulate({ numRuns, seed });
+  t.diagnostic(`seed ${seed}: ${JSON.stringify(totals)}`);
+  for (const [name, count] of Object.entries(totals)) assert.ok(count > 0, `no ${name}`);
+});

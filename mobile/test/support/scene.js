@@ -1,0 +1,48 @@
+import { startServer } from "../../../server/test/support/index.js";
+import { createPhone } from "./phone.js";
+
+/** A server of its own for one test, a fleet, and a phone on which its first driver is signed in. */
+export async function scene(t, phoneOptions) {
+  const server = await startServer();
+  const fleet = await server.createFleet();
+  const phone = createPhone(server, phoneOptions);
+  t.after(async () => {
+    await phone.kill();
+    await server.close();
+  });
+  await phone.restart();
+  await phone.signIn(fleet.driver);
+  const { faults } = server;
+  const admin = fleet.admin.client;
+  faults.requests.length = 0;
+  return {
+    ...fleet,
+    fleet,
+    server,
+    faults,
+    phone,
+    admin,
+    goOffline: () => faults.dropRequest(),
+    /** The paths of the writes that reached the server's door, in order. */
+    posted: () => faults.requests.filter(({ method }) => method !== "GET").map(({ url }) => url),
+    storedIds: async () => (await admin.readAll("/inspections")).map(({ id }) => id),
+    repair: (id) =>
+      admin.must("PATCH", `/defects/${id}`, { state: "repaired", repairNote: "Replaced" }),
+  };
+}
+
+/** Resolves once a fault has met this many requests. */
+export async function hit(fault, times = 1) {
+  while (fault.hits < times) await new Promise((resolve) => setTimeout(resolve, 2));
+}
+
+/** Answers a path with this JSON in the server's place. */
+export function answerWith(t, { faults }, path, status, body) {
+  const intercept = faults.intercept.bind(faults);
+  const { mock } = t.mock.method(faults, "intercept", (request, response, pass) => {
+    if (request.url !== path) return intercept(request, response, pass);
+    const headers = { "content-type": "application/json" };
+    request.resume().on("end", () => response.writeHead(status, headers).end(JSON.stringify(body)));
+  });
+  return { remove: () => mock.restore() };
+}
