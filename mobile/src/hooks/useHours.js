@@ -1,5 +1,6 @@
 import {
   addDays,
+  clockNotices,
   dailyLogs,
   dateOf,
   LIMITS,
@@ -45,6 +46,7 @@ export function useHoursSummary() {
   const { lastLocation, openPunch, forgottenPunch } = summary;
   return {
     ...summary,
+    notices: [...clockNotices(input), ...summary.notices],
     location: lastLocation || (homeTerminal ?? ""),
     runningPunch: openPunch === forgottenPunch ? null : openPunch,
   };

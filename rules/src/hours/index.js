@@ -1,4 +1,5 @@
 export { hoursSection } from "../report/hours.js";
+export { clockNotices } from "./clock.js";
 export { dailyLogs } from "./dailyLogs.js";
 export { evaluateHours } from "./evaluate.js";
 export * from "./forms.js";
@@ -20,6 +21,7 @@ export {
   originalWords,
   OVER_THE_LIMIT,
   punchWords,
+  shiftLengthLine,
   timeOnDay,
   VIOLATION_LABELS,
   violationLine,

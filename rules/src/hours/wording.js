@@ -1,4 +1,5 @@
-import { dateOf, formatDateTime, formatMinutes, formatTime } from "../time.js";
+import { dateOf, formatDateTime, formatMinutes, formatTime, toMs } from "../time.js";
+import { minuteOf } from "./calendar.js";
 
 export const NOT_AN_ELD = "This app is not a certified electronic logging device (ELD).";
 
@@ -87,6 +88,9 @@ export const clockChangeNote = ({ lengthMin }) =>
 
 export const forgottenPunchPrompt = ({ inAt }, timezone) =>
   `You punched in ${formatDateTime(inAt, timezone)} and have not punched out. When did that shift end?`;
+
+export const shiftLengthLine = ({ inAt, outAt }) =>
+  `That makes a shift of ${formatMinutes(minuteOf(toMs(outAt)) - minuteOf(toMs(inAt)))}.`;
 
 const listOf = (kinds) => kinds.map((kind) => HOURS_LIMIT_LABELS[kind]).join("; ");
 

@@ -9,12 +9,12 @@ import { Fill, Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { Touch } from "../ui/Touch.js";
 import { CertifyButton } from "./CertifyButton.js";
-import { CertificationBadge, dayTotal, PunchLines, Violations } from "./DayParts.js";
+import { CertificationBadge, DayTotals, PunchLines, Violations } from "./DayParts.js";
 
 const DayHeading = ({ day }) => (
   <>
     <Text variant="strong">{formatDate(day.date)}</Text>
-    <Text variant={day.kind === "punches" ? "body" : "detail"}>{dayTotal(day)}</Text>
+    <DayTotals day={day} variant={day.kind === "punches" ? "body" : "detail"} />
   </>
 );
 

@@ -13,7 +13,7 @@ import {
 } from "@tih/rules";
 import { Badge } from "../ui/Badge.js";
 import { Notice } from "../ui/Notice.js";
-import { Stack } from "../ui/Row.js";
+import { Row, Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { LogGrid } from "./LogGrid.js";
 
@@ -21,12 +21,22 @@ import { LogGrid } from "./LogGrid.js";
 
 export const NotAnEld = () => <Text variant="detail">{NOT_AN_ELD}</Text>;
 
-export function dayTotal({ kind, totals, onDutyMin, punchedMin, declaredMin }) {
-  if (kind === "punches") return `Total ${formatHours(punchedMin)}`;
-  if (kind === "declared") return `${formatHours(declaredMin)} on duty, as declared`;
-  if (kind === "nothing") return "No time recorded";
-  return `Driving ${formatMinutes(totals.driving)} · On duty ${formatMinutes(onDutyMin)}`;
+function totalsOf({ kind, totals, onDutyMin, punchedMin, declaredMin }) {
+  if (kind === "punches") return [`Total ${formatHours(punchedMin)}`];
+  if (kind === "declared") return [`${formatHours(declaredMin)} on duty, as declared`];
+  if (kind === "nothing") return ["No time recorded"];
+  return [`Driving ${formatMinutes(totals.driving)}`, `On duty ${formatMinutes(onDutyMin)}`];
 }
+
+export const DayTotals = ({ day, variant }) => (
+  <Row wrap style={{ columnGap: 18, rowGap: 0 }}>
+    {totalsOf(day).map((total, index) => (
+      <Text key={index} variant={variant}>
+        {total}
+      </Text>
+    ))}
+  </Row>
+);
 
 export const PunchLines = ({ day, variant }) =>
   day.punches.map((listed) => {
@@ -43,7 +53,7 @@ export function DayGraph({ day, large }) {
   return (
     <>
       <LogGrid day={day} large={large} />
-      <Text variant={large ? "large" : "body"}>{dayTotal({ ...day, kind: "log" })}</Text>
+      <DayTotals day={{ ...day, kind: "log" }} variant={large ? "large" : "body"} />
       {note && <Text variant="label">{note}</Text>}
       {day.punches.length > 0 && <Text variant="label">Punched, and shown as on duty</Text>}
       <PunchLines day={day} />
@@ -51,16 +61,15 @@ export function DayGraph({ day, large }) {
   );
 }
 
-export const entryTitle = ({ event }, day) =>
-  `${timeOnDay(event.at, day)} ${DUTY_STATUS_LABELS[event.status]}`;
-
 export function EntryLines({ entry, day, large }) {
-  const { location, note } = entry.event;
+  const { at, status, location, note } = entry.event;
   const mark = entryMark(entry, day);
   const small = large ? "body" : "detail";
   return (
     <Stack gap={2}>
-      <Text variant={large ? "large" : "strong"}>{entryTitle(entry, day)}</Text>
+      <Text
+        variant={large ? "large" : "strong"}
+      >{`${timeOnDay(at, day)} ${DUTY_STATUS_LABELS[status]}`}</Text>
       {location ? <Text variant={small}>{location}</Text> : null}
       {note ? <Text variant={small}>Note: {note}</Text> : null}
       {mark && (

@@ -24,7 +24,7 @@ export function Entries({ day }) {
             </Fill>
             <Icon name="pencil" size={18} tone="primary" />
             <Text variant="label" tone="primary">
-              Correct
+              Edit
             </Text>
           </Touch>
           <Divider />

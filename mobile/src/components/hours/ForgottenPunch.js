@@ -1,11 +1,19 @@
-import { checkOutTime, dateTimeFields, forgottenPunchPrompt, formatDateTime } from "@tih/rules";
+import {
+  checkOutTime,
+  dateTimeFields,
+  forgottenPunchPrompt,
+  formatDateTime,
+  shiftLengthLine,
+} from "@tih/rules";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
 import { Button } from "../ui/Button.js";
 import { Notice } from "../ui/Notice.js";
+import { Text } from "../ui/Text.js";
 import { WhenFields } from "./EntryFields.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
 
@@ -19,19 +27,22 @@ function OutTimeSheet({ punch, onClose }) {
     dateTimeFields(punch.inAt, timezone),
     (closed) => closePunch(closed).then(onClose),
   );
+  const { record } = checkOutTime(useWatch({ control: form.control }), { punch, timezone, now });
   return (
     <HoursFormSheet
       form={form}
       title="When did the shift end?"
-      detail={`Punched in ${formatDateTime(punch.inAt, timezone)}. A saved out time cannot be changed.`}
+      detail={`Punched in ${formatDateTime(punch.inAt, timezone)}`}
       onClose={onClose}
     >
       <WhenFields form={form} />
+      {record && <Text variant="strong">{shiftLengthLine(record)}</Text>}
       <Button
         label="Use the present time"
         look="plain"
         onPress={() => form.reset(dateTimeFields(now, timezone), { keepDefaultValues: true })}
       />
+      <Text variant="detail">A saved out time cannot be changed.</Text>
     </HoursFormSheet>
   );
 }

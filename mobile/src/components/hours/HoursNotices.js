@@ -4,6 +4,7 @@ import { Notice } from "../ui/Notice.js";
 const LOOKS = {
   over: { tone: "danger", icon: "hand-left", loud: true },
   violation: { tone: "danger", icon: "flag" },
+  clock: { tone: "danger", icon: "time" },
   warning: { tone: "caution" },
 };
 

@@ -8,24 +8,18 @@ import { Button } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
 import { Icon } from "../ui/Icon.js";
 import { ErrorNotice } from "../ui/Notice.js";
-import { Fill, Row } from "../ui/Row.js";
+import { Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { OutTimeButton } from "./ForgottenPunch.js";
 import { PresentState } from "./HoursLeft.js";
 
 const Prompt = ({ error, children }) => (
   <Card style={{ paddingVertical: 8 }}>
-    <Row wrap style={{ minHeight: TARGET }}>
+    <Row wrap spread style={{ minHeight: TARGET }}>
       {children}
     </Row>
     <ErrorNotice error={error} />
   </Card>
-);
-
-const Reason = ({ children }) => (
-  <Fill style={{ minWidth: 110 }}>
-    <Text variant="label">{children}</Text>
-  </Fill>
 );
 
 /** Inspecting is on-duty time. The row stays after its tap, so that the form below does not jump. */
@@ -42,7 +36,7 @@ export function OnDutyPrompt() {
   if (openPunch && !runningPunch) {
     return (
       <Prompt>
-        <Reason>Your last shift is still open.</Reason>
+        <Text variant="label">Your last shift is still open.</Text>
         <OutTimeButton punch={openPunch} look="outline" />
       </Prompt>
     );
@@ -50,7 +44,7 @@ export function OnDutyPrompt() {
   if (exempt ? !openPunch : !isOnDuty(status)) {
     return (
       <Prompt error={starting.error}>
-        <Reason>{exempt ? "You are punched out." : "You are off duty."} Inspecting is work.</Reason>
+        <Text variant="label">{exempt ? "You are punched out." : "You are off duty."}</Text>
         <Button
           label={exempt ? "Punch In" : "Go on duty"}
           look="outline"

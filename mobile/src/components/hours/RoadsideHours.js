@@ -8,7 +8,7 @@ import { Text } from "../ui/Text.js";
 import {
   CertificationBadge,
   DayGraph,
-  dayTotal,
+  DayTotals,
   EntryLines,
   NotAnEld,
   PunchLines,
@@ -18,7 +18,7 @@ function DayRecord({ day, asLog }) {
   if (!asLog) {
     return (
       <>
-        <Text variant="large">{dayTotal(day)}</Text>
+        <DayTotals day={day} variant="large" />
         <PunchLines day={day} variant="large" />
       </>
     );
@@ -45,7 +45,7 @@ export function RoadsideHours() {
       <Card title={`${exempt ? "160 km record" : "Daily log"}: ${formatDate(today.date)}`}>
         <DayRecord day={today} asLog={!exempt || today.kind === "log"} />
         <Divider />
-        <LabelValue large label="Hours of" value={user.name} />
+        <LabelValue large label="Driver" value={user.name} />
         <LabelValue large label="Cycle" value={CYCLE_NAMES[user.cycle]} />
         {user.homeTerminal ? (
           <LabelValue large label="Home terminal" value={user.homeTerminal} />
