@@ -2,7 +2,6 @@ import { ComplianceScreen } from "../screens/admin/ComplianceScreen.js";
 import { DashboardScreen } from "../screens/admin/DashboardScreen.js";
 import { DefectAlertsScreen } from "../screens/admin/DefectAlertsScreen.js";
 import { DefectScreen } from "../screens/admin/DefectScreen.js";
-import { DeletionRequestsScreen } from "../screens/admin/DeletionRequestsScreen.js";
 import { InspectionScreen } from "../screens/admin/InspectionScreen.js";
 import { InspectionsScreen } from "../screens/admin/InspectionsScreen.js";
 import { ReportsScreen } from "../screens/admin/ReportsScreen.js";
@@ -25,5 +24,4 @@ export const adminRoutes = [
   { name: "Inspection", component: InspectionScreen },
   { name: "User", component: UserScreen },
   { name: "Vehicle", component: VehicleScreen },
-  { name: "DeletionRequests", component: DeletionRequestsScreen },
 ];

@@ -5,7 +5,7 @@ import { Text } from "../ui/Text.js";
 const { inspections, hours, repairs } = RETENTION_MONTHS;
 
 export const WHAT_IS_ERASED =
-  "The account closes, and its e-mail address, password and licence number are erased at once. " +
+  "The account closes, and its e-mail address, password and licence number are erased at once.\n\n" +
   `The law has the fleet keep inspection reports for ${inspections} months, hours records for ` +
   `${hours} months and repair records for ${repairs / 12} years. Each is then erased ` +
   "automatically, and last of all the name.";

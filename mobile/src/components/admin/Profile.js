@@ -42,5 +42,5 @@ export function Profile({ user, extraFields = [] }) {
 
 const styles = StyleSheet.create({
   who: { alignItems: "center" },
-  name: { maxWidth: "100%", textAlign: "center" },
+  name: { textAlign: "center" },
 });

@@ -49,25 +49,27 @@ const DrivingFields = ({ form }) => (
   </>
 );
 
+const BLANK = {
+  name: "",
+  email: "",
+  role: "driver",
+  licenceNumber: null,
+  homeTerminal: "",
+  logMode: "logbook",
+  cycle: "c1_70_7",
+  assignedVehicleId: null,
+};
+
+// No more than these, so that a refusal which names another field is still shown.
+const formValues = (user) =>
+  Object.fromEntries(Object.entries(BLANK).map(([name, blank]) => [name, user[name] ?? blank]));
+
 /** Adds or edits a user. A new `user` has only a role. */
 export function UserSheet({ title, user, onSave, onClose }) {
-  const form = useSchemaForm(
-    newUserSchema,
-    {
-      name: "",
-      email: "",
-      licenceNumber: null,
-      homeTerminal: "",
-      logMode: "logbook",
-      cycle: "c1_70_7",
-      assignedVehicleId: null,
-      ...user,
-    },
-    async (fields) => {
-      await onSave(fields);
-      onClose();
-    },
-  );
+  const form = useSchemaForm(newUserSchema, formValues(user), async (fields) => {
+    await onSave(fields);
+    onClose();
+  });
   return (
     <FormSheet title={title} form={form} error={form.error} onClose={onClose}>
       <FormField form={form} name="name" label="Name" autoCapitalize="words" autoComplete="off" />

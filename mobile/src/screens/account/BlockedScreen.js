@@ -7,6 +7,7 @@ import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { useGate } from "../../hooks/useAccount.js";
 import { usePendingCount, useSync } from "../../hooks/useSync.js";
+import { DeletionCard } from "../settings/DeletionCard.js";
 
 const MESSAGES = {
   inactive: { icon: "lock-closed", title: "Fleet subscription inactive — contact your admin" },
@@ -20,9 +21,10 @@ const MESSAGES = {
 export function BlockedScreen() {
   const { busy, refreshError, sendNow } = useSync();
   const pending = usePendingCount();
+  const gate = useGate();
   return (
     <Screen title="Truck Inspection Hours" lead="none">
-      <EmptyState {...MESSAGES[useGate()]} />
+      <EmptyState {...MESSAGES[gate]} />
       {pending > 0 && (
         <Notice
           icon="cloud-upload"
@@ -34,6 +36,7 @@ export function BlockedScreen() {
       <Button label="Check again" busy={busy} onPress={sendNow} />
       <RoadsideButton />
       <SignOutButton />
+      {gate === "inactive" && <DeletionCard />}
     </Screen>
   );
 }

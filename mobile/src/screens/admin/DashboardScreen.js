@@ -1,6 +1,7 @@
-import { formatDate, plural } from "@tih/rules";
+import { formatDate } from "@tih/rules";
 import { StyleSheet, View } from "react-native";
 import { AlertRow } from "../../components/admin/AlertRow.js";
+import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsButton.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { Tile } from "../../components/admin/Tile.js";
 import { Button } from "../../components/ui/Button.js";
@@ -66,7 +67,7 @@ export function DashboardScreen({ navigation }) {
   const { downloaded } = useSync();
   const pending = usePendingCount();
   const vehicles = useVehicles();
-  const { date, counts, pendingDeletionRequests } = dashboard.data ?? {};
+  const { date, counts, pendingDeletionRequests = 0 } = dashboard.data ?? {};
   return (
     <Screen title="Dashboard" lead="menu">
       {pending > 0 && <SyncBanner />}
@@ -91,18 +92,7 @@ export function DashboardScreen({ navigation }) {
           <Button label="Go to Vehicles" onPress={() => navigation.navigate("Vehicles")} />
         </Notice>
       )}
-      {pendingDeletionRequests > 0 && (
-        <Notice
-          icon="trash"
-          title={`${plural(pendingDeletionRequests, "deletion request")} waiting`}
-        >
-          <Button
-            label="Review"
-            look="outline"
-            onPress={() => navigation.navigate("DeletionRequests")}
-          />
-        </Notice>
-      )}
+      <DeletionRequestsButton waiting={pendingDeletionRequests} />
       <UrgentAlerts />
     </Screen>
   );

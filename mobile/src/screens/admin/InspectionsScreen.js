@@ -1,4 +1,4 @@
-import { dateOf, walkAroundTime } from "@tih/rules";
+import { addDays, dateOf, walkAroundTime } from "@tih/rules";
 import { useState } from "react";
 import { DateRow } from "../../components/admin/DateRow.js";
 import { PagedList } from "../../components/admin/PagedList.js";
@@ -17,7 +17,7 @@ export function InspectionsScreen({ navigation, route: { params } }) {
   const { name, ...whose } = params ?? {};
   const today = dateOf(useNow(), useTimezone());
   const [tab, setTab] = useState("all");
-  const [from, setFrom] = useState(today);
+  const [from, setFrom] = useState(addDays(today, -6));
   const [to, setTo] = useState(today);
   const dates = { today: { from: today, to: today }, range: { from, to } }[tab];
   return (
@@ -32,7 +32,7 @@ export function InspectionsScreen({ navigation, route: { params } }) {
         renderRow={(inspection) => (
           <InspectionRow
             inspection={inspection}
-            detail={`${inspection.driverName} · ${walkAroundTime(inspection)}`}
+            detail={`${inspection.driverName} · took ${walkAroundTime(inspection)}`}
             onPress={() => navigation.navigate("Inspection", { id: inspection.id })}
           />
         )}
@@ -46,7 +46,15 @@ export function InspectionsScreen({ navigation, route: { params } }) {
         {tab === "range" && (
           <DateRow
             from={<DateTimeField mode="date" label="From" value={from} onChange={setFrom} />}
-            to={<DateTimeField mode="date" label="To" value={to} onChange={setTo} />}
+            to={
+              <DateTimeField
+                mode="date"
+                label="To"
+                error={to && to < from && "This is before the first date."}
+                value={to}
+                onChange={setTo}
+              />
+            }
           />
         )}
       </PagedList>

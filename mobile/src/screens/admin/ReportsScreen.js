@@ -5,9 +5,9 @@ import { DriversField, VehiclesField } from "../../components/admin/RosterPicker
 import { ChoiceField } from "../../components/form/ChoiceField.js";
 import { DateTimeField } from "../../components/form/DateTimeField.js";
 import { FormField } from "../../components/form/FormField.js";
-import { FormFooter } from "../../components/form/FormFooter.js";
 import { Button } from "../../components/ui/Button.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
+import { Row } from "../../components/ui/Row.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
 import { useAuditExport } from "../../hooks/admin/useReports.js";
@@ -35,17 +35,23 @@ export function ReportsScreen() {
   );
   const scope = useWatch({ control: form.control, name: "scope" });
 
-  const footer = progress ? (
+  const footer = (
     <>
-      <Text role="status" variant="strong">
-        {progress}
-      </Text>
-      <FormFooter busy saveLabel="Preparing" onCancel={cancel} />
-    </>
-  ) : (
-    <>
+      {progress && (
+        <Row spread wrap>
+          <Text role="status" variant="strong">
+            {progress}
+          </Text>
+          <Button label="Cancel" look="plain" onPress={cancel} />
+        </Row>
+      )}
       <ErrorNotice error={form.error} />
-      <Button label="Export PDF" icon="share-outline" onPress={form.submit} />
+      <Button
+        label="Export PDF"
+        icon="share-outline"
+        busy={Boolean(progress)}
+        onPress={form.submit}
+      />
     </>
   );
   return (

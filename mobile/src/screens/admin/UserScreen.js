@@ -48,8 +48,8 @@ function AccessButtons({ user: { id, name, active }, onNewPassword }) {
       <ConfirmButton
         label="Reactivate"
         icon="refresh"
-        title={`Reactivate ${name}?`}
-        text="They can sign in again with the password that they had."
+        title="Reactivate?"
+        text={`${name} can sign in again with the password that they had.`}
         confirmLabel="Yes, reactivate"
         onConfirm={() => update(id, { active: true })}
       />
@@ -61,8 +61,8 @@ function AccessButtons({ user: { id, name, active }, onNewPassword }) {
         <ConfirmButton
           label="Reset password"
           icon="key-outline"
-          title={`Reset the password of ${name}?`}
-          text="They are signed out everywhere, and you get a temporary password to pass on."
+          title="Reset password?"
+          text={`${name} is signed out everywhere, and you get a temporary password to pass on.`}
           confirmLabel="Yes, reset"
           onConfirm={async () => onNewPassword((await resetPassword(id)).temporaryPassword)}
         />
@@ -71,8 +71,8 @@ function AccessButtons({ user: { id, name, active }, onNewPassword }) {
         label="Deactivate"
         icon="ban"
         tone="danger"
-        title={`Deactivate ${name}?`}
-        text="They lose access, and their history is kept. A record that their phone has not sent stays on it until they are reactivated."
+        title="Deactivate?"
+        text={`${name} loses access, and their history is kept. A record that their phone has not sent stays on it until they are reactivated.`}
         confirmLabel="Yes, deactivate"
         onConfirm={() => update(id, { active: false })}
       />
@@ -122,7 +122,7 @@ export function UserScreen({ navigation, route: { params } }) {
       {canChange && <AccessButtons user={user} onNewPassword={showPassword} />}
       {editing && (
         <UserSheet
-          title={`Edit ${user.name}`}
+          title={`Edit ${user.role}`}
           user={user}
           onSave={(fields) => update(user.id, fields)}
           onClose={() => setEditing(false)}

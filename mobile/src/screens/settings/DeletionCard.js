@@ -1,8 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatDateTime } from "@tih/rules";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
+import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsButton.js";
 import { ErasureDates, WHAT_IS_ERASED } from "../../components/admin/Erasure.js";
-import { Button } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Text } from "../../components/ui/Text.js";
@@ -13,7 +12,6 @@ import {
 import { useSession } from "../../hooks/useSession.js";
 
 export function DeletionCard() {
-  const navigation = useNavigation();
   const { user, fleet } = useSession();
   const request = useOwnDeletionRequest();
   const { ask } = useDeletionActions();
@@ -33,19 +31,13 @@ export function DeletionCard() {
           label="Request data deletion"
           icon="trash-outline"
           tone="danger"
-          title="Ask for your data to be deleted?"
+          title="Request deletion?"
           text={`An admin of your fleet carries out the request. ${WHAT_IS_ERASED}`}
           confirmLabel="Send request"
           onConfirm={ask}
         />
       )}
-      {user.role === "admin" && (
-        <Button
-          label="The fleet's deletion requests"
-          look="outline"
-          onPress={() => navigation.navigate("DeletionRequests")}
-        />
-      )}
+      {user.role === "admin" && <DeletionRequestsButton />}
     </Card>
   );
 }

@@ -1,14 +1,16 @@
 import { formatDateTime } from "@tih/rules";
-import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
-import { ErasureDates, WHAT_IS_ERASED } from "../../components/admin/Erasure.js";
-import { PagedList } from "../../components/admin/PagedList.js";
-import { Card, LabelValue } from "../../components/ui/Card.js";
-import { Screen } from "../../components/ui/Screen.js";
+import { useState } from "react";
 import {
   useDeletionActions,
   useDeletionRequestList,
 } from "../../hooks/admin/useDeletionRequests.js";
 import { useTimezone } from "../../hooks/useSession.js";
+import { Sheet } from "../sheet/Sheet.js";
+import { Button } from "../ui/Button.js";
+import { Card, LabelValue } from "../ui/Card.js";
+import { ConfirmButton } from "./ConfirmButton.js";
+import { ErasureDates, WHAT_IS_ERASED } from "./Erasure.js";
+import { PagedList } from "./PagedList.js";
 
 function RequestCard({ request }) {
   const timezone = useTimezone();
@@ -28,8 +30,8 @@ function RequestCard({ request }) {
           label="Carry out"
           icon="trash-outline"
           tone="danger"
-          title={`Close the account of ${userName}?`}
-          text={`This cannot be undone, and a record that their phone has not sent can no longer arrive. ${WHAT_IS_ERASED}`}
+          title="Close this account?"
+          text={`This cannot be undone. A record that ${userName} has not sent can no longer arrive.\n\n${WHAT_IS_ERASED}`}
           confirmLabel="Close the account"
           onConfirm={() => carryOut(request)}
         />
@@ -38,8 +40,8 @@ function RequestCard({ request }) {
   );
 }
 
-export const DeletionRequestsScreen = () => (
-  <Screen list title="Deletion requests">
+const RequestsSheet = ({ onClose }) => (
+  <Sheet list title="Deletion requests" onClose={onClose}>
     <PagedList
       list={useDeletionRequestList()}
       renderRow={(request) => <RequestCard request={request} />}
@@ -49,5 +51,27 @@ export const DeletionRequestsScreen = () => (
         text: "Anyone in the fleet can make one in their Settings.",
       }}
     />
-  </Screen>
+  </Sheet>
 );
+
+/**
+ * Opens a sheet and not a screen, so that it also works while the subscription is inactive.
+ * Given the number `waiting`, the button shows only while there are some.
+ */
+export function DeletionRequestsButton({ waiting }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      {waiting !== 0 && (
+        <Button
+          label="Deletion requests"
+          detail={waiting && `${waiting} waiting`}
+          icon="people-outline"
+          look="outline"
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {open && <RequestsSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
