@@ -1,49 +1,11 @@
-import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sampleInspection } from "@tih/rules/samples";
 import { makeJpeg } from "../server/test/support/index.js";
 import { addPhoto, drawSignature, finishWalkAround, goToStop } from "./support/driver.js";
+import { checkLayout, SETTINGS } from "./support/layout.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
-
-/** What is too small to tap in gloves, off the side of the screen, or cut off inside its box. */
-function findLayoutFaults() {
-  const top = [...document.querySelectorAll("[role=dialog]")].pop() ?? document.body;
-  const shown = (selector) =>
-    [...top.querySelectorAll(selector)].filter(
-      (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
-    );
-  const nameOf = (element) => element.ariaLabel ?? element.innerText;
-  const small = shown("button, input, textarea, [role=checkbox], [role=radio]").filter(
-    (element) => {
-      const { width, height } = element.getBoundingClientRect();
-      return Math.min(width, height) < 55.5;
-    },
-  );
-  const cut = shown("[dir=auto], h1, h2").filter((element) => {
-    const { left, right } = element.getBoundingClientRect();
-    const control = element
-      .closest("button, [role=checkbox], [role=radio]")
-      ?.getBoundingClientRect();
-    const spills = control && (left < control.left - 1 || right > control.right + 1);
-    return (
-      left < 0 ||
-      right > window.innerWidth + 0.5 ||
-      spills ||
-      element.scrollWidth > element.clientWidth + 1
-    );
-  });
-  return [
-    ...small.map((element) => `too small: ${nameOf(element)}`),
-    ...cut.map((element) => `cut off: ${nameOf(element)}`),
-  ];
-}
-
-const SETTINGS = [
-  ["light, 320 px wide", { colorScheme: "light", viewport: { width: 320, height: 568 } }, "100%"],
-  ["dark, at 200% text", { colorScheme: "dark", viewport: { width: 360, height: 740 } }, "200%"],
-];
 
 for (const [setting, options, textSize] of SETTINGS) {
   test(`the driver's screens have large targets, cut nothing off and pass axe: ${setting}`, async () => {
@@ -62,11 +24,7 @@ for (const [setting, options, textSize] of SETTINGS) {
     const app = await stage.open(null, options);
     await app.page.addStyleTag({ content: `html { font-size: ${textSize} }` });
 
-    async function check(text) {
-      await app.see(text);
-      await app.assertAccessible();
-      assert.deepEqual(await app.page.evaluate(findLayoutFaults), [], String(text));
-    }
+    const check = (text) => checkLayout(app, text);
 
     await check("E-mail");
     await app.signIn(fleet.driver);

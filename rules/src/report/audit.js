@@ -23,8 +23,10 @@ const CLOCK_AHEAD_MIN = 10;
 // A shift with no signal is ordinary; a day or more is worth a look.
 const RECEIVED_LATE_MIN = DAY_MIN;
 
-const PAGE_NUMBERS = trusted(`<style>
+const PAGING = trusted(`<style>
   @page { @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; } }
+  .new-page h2 { margin-top: 0; }
+  section > p:last-child { break-before: avoid; }
 </style>`);
 
 const day = z.string().min(1, "Choose a date.").pipe(field.date);
@@ -130,7 +132,7 @@ export function auditHtml(report, { editionOf, photos }) {
   const { fleet, from, to, generatedAt, inspections, drivers } = report;
   const { timezone } = fleet;
   return reportPage(auditTitle(report), [
-    PAGE_NUMBERS,
+    PAGING,
     cover(report),
     html`<h2>Inspections</h2>`,
     index(report),
