@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
 export default defineConfig([
-  globalIgnores(["mobile/dist*", "mobile/android", "mobile/ios", "**/.expo", ".cache", "data"]),
+  globalIgnores(["**/dist", "mobile/android", "mobile/ios", "**/.expo", ".cache", "data"]),
   expo,
   {
     languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },

@@ -9,6 +9,7 @@ const SOURCES = [
   "mobile/app.json",
   "mobile/assets",
   "mobile/index.js",
+  "mobile/metro.config.cjs",
   "mobile/public",
   "mobile/src",
   "package-lock.json",

@@ -9,7 +9,7 @@ export async function exportWeb(project, folder) {
   run("npx", ["expo", "export", "--platform", "web", "--output-dir", folder], { cwd: project });
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ["**/*.{html,js,css,ttf,png}", "manifest.json"],
+    globPatterns: ["**/*.{html,js,json,css,ttf,png}"],
     // The default leaves out node_modules, where the icon font's path leads.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,

@@ -9,15 +9,52 @@ export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";
 export * from "./jurisdictions.js";
 export * from "./limits.js";
-export * from "./report/audit.js";
 export * from "./report/inspection.js";
 export * from "./retention.js";
 export * from "./RuleError.js";
-export * from "./schemas/account.js";
-export * as fields from "./schemas/fields.js";
-export * from "./schemas/hours.js";
-export * from "./schemas/inspection.js";
-export * from "./schemas/roster.js";
 export * from "./time.js";
 export * from "./units.js";
 export * from "./words.js";
+
+// These need zod. `export *` would load it as the app starts; a name is loaded when first used.
+export {
+  checkCorrection,
+  checkLateEntry,
+  checkOutTime,
+  checkPriorHours,
+  checkStatusChange,
+  dateTimeFields,
+  isNewDriver,
+  priorHoursRows,
+  punchedOut,
+} from "./hours/forms.js";
+export {
+  arrivedPhotoIds,
+  auditFormSchema,
+  auditHtml,
+  auditPhotos,
+  auditTitle,
+  clockNote,
+} from "./report/audit.js";
+export { email, loginSchema, passwordChangeSchema, signInFormSchema } from "./schemas/account.js";
+export {
+  dayCertificationSchema,
+  dutyEventSchema,
+  priorHoursSchema,
+  shiftPunchSchema,
+} from "./schemas/hours.js";
+export {
+  inspectionSchema,
+  repairSchema,
+  roadDefectSchema,
+  startFormSchema,
+} from "./schemas/inspection.js";
+export {
+  customerTrailerSchema,
+  fleetChangeSchema,
+  newUserSchema,
+  newVehicleSchema,
+  userChangeSchema,
+  vehicleChangeSchema,
+} from "./schemas/roster.js";
+export * as fields from "./schemas/fields.js";

@@ -12,8 +12,8 @@ function Screens() {
   const { user } = useSession();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {routesFor(user).map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {routesFor(user).map(({ name, getComponent }) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

@@ -20,11 +20,11 @@ import { MainNavigator } from "./MainNavigator.js";
 const Root = createNativeStackNavigator();
 
 const GATES = {
-  signIn: { name: "SignIn", component: SignInScreen },
-  password: { name: "FirstPassword", component: FirstPasswordScreen },
-  inactive: { name: "Blocked", component: BlockedScreen },
-  unchecked: { name: "Blocked", component: BlockedScreen },
-  open: { name: "Main", component: MainNavigator },
+  signIn: { name: "SignIn", getComponent: () => SignInScreen },
+  password: { name: "FirstPassword", getComponent: () => FirstPasswordScreen },
+  inactive: { name: "Blocked", getComponent: () => BlockedScreen },
+  unchecked: { name: "Blocked", getComponent: () => BlockedScreen },
+  open: { name: "Main", getComponent: () => MainNavigator },
 };
 
 const only = (name, state) => ({ routes: [{ name, state }] });
@@ -61,7 +61,11 @@ export function RootNavigator() {
         <Root.Screen {...GATES[gate]} navigationKey={user?.id} />
         {/* Outside the drawer, so that it outlives a block and leads to no other record. */}
         {mayShowRoadside && (
-          <Root.Screen name="Roadside" component={RoadsideScreen} navigationKey={user.id} />
+          <Root.Screen
+            name="Roadside"
+            getComponent={() => RoadsideScreen}
+            navigationKey={user.id}
+          />
         )}
       </Root.Navigator>
     </NavigationContainer>

@@ -10,18 +10,18 @@ import { UsersScreen } from "../screens/admin/UsersScreen.js";
 import { VehicleScreen } from "../screens/admin/VehicleScreen.js";
 import { VehiclesScreen } from "../screens/admin/VehiclesScreen.js";
 
-const entry = (name, component, label, icon) => ({ name, component, menu: { label, icon } });
+const entry = (name, getComponent, label, icon) => ({ name, getComponent, menu: { label, icon } });
 
 export const adminRoutes = [
-  entry("Dashboard", DashboardScreen, "Dashboard", "speedometer"),
-  entry("DefectAlerts", DefectAlertsScreen, "Defect Alerts", "warning"),
-  entry("Inspections", InspectionsScreen, "Inspections", "clipboard"),
-  entry("Users", UsersScreen, "Drivers", "people"),
-  entry("Vehicles", VehiclesScreen, "Vehicles", "bus"),
-  entry("Reports", ReportsScreen, "Reports", "document-text"),
-  { name: "Compliance", component: ComplianceScreen },
-  { name: "Defect", component: DefectScreen },
-  { name: "Inspection", component: InspectionScreen },
-  { name: "User", component: UserScreen },
-  { name: "Vehicle", component: VehicleScreen },
+  entry("Dashboard", () => DashboardScreen, "Dashboard", "speedometer"),
+  entry("DefectAlerts", () => DefectAlertsScreen, "Defect Alerts", "warning"),
+  entry("Inspections", () => InspectionsScreen, "Inspections", "clipboard"),
+  entry("Users", () => UsersScreen, "Drivers", "people"),
+  entry("Vehicles", () => VehiclesScreen, "Vehicles", "bus"),
+  entry("Reports", () => ReportsScreen, "Reports", "document-text"),
+  { name: "Compliance", getComponent: () => ComplianceScreen },
+  { name: "Defect", getComponent: () => DefectScreen },
+  { name: "Inspection", getComponent: () => InspectionScreen },
+  { name: "User", getComponent: () => UserScreen },
+  { name: "Vehicle", getComponent: () => VehicleScreen },
 ];

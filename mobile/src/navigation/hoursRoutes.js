@@ -5,6 +5,10 @@ import { ShiftScreen } from "../screens/hours/ShiftScreen.js";
 
 // One name for both modes, so that a switch by the admin changes the screen in place.
 export const hoursRoutes = (user) => [
-  { name: "Hours", component: isExempt(user) ? ShiftScreen : LogScreen, menu: hoursEntry(user) },
-  { name: "LogDay", component: LogDayScreen },
+  {
+    name: "Hours",
+    getComponent: () => (isExempt(user) ? ShiftScreen : LogScreen),
+    menu: hoursEntry(user),
+  },
+  { name: "LogDay", getComponent: () => LogDayScreen },
 ];

@@ -10,26 +10,27 @@ import { adminRoutes } from "./adminRoutes.js";
 import { hoursRoutes } from "./hoursRoutes.js";
 import { settingsRoutes } from "./settingsRoutes.js";
 
-// A route is {name, component, menu?}. With `menu: {label, icon}` it is an entry of the drawer.
+// A route is {name, getComponent, menu?}; a screen is loaded when it first opens. With
+// `menu: {label, icon}` it is an entry of the drawer.
 // A user's first route is their home.
 
 const driverRoutes = (user) => [
-  { name: "Home", component: HomeScreen, menu: { label: "Home", icon: "home" } },
+  { name: "Home", getComponent: () => HomeScreen, menu: { label: "Home", icon: "home" } },
   ...hoursRoutes(user),
   {
     name: "PastInspections",
-    component: PastInspectionsScreen,
+    getComponent: () => PastInspectionsScreen,
     menu: { label: "Inspections", icon: "clipboard" },
   },
-  { name: "StartInspection", component: StartInspectionScreen },
-  { name: "Checklist", component: ChecklistScreen },
-  { name: "Sign", component: SignScreen },
-  { name: "Record", component: RecordScreen },
-  { name: "RoadDefect", component: RoadDefectScreen },
+  { name: "StartInspection", getComponent: () => StartInspectionScreen },
+  { name: "Checklist", getComponent: () => ChecklistScreen },
+  { name: "Sign", getComponent: () => SignScreen },
+  { name: "Record", getComponent: () => RecordScreen },
+  { name: "RoadDefect", getComponent: () => RoadDefectScreen },
 ];
 
 export const routesFor = (user) => [
   ...(user.role === "admin" ? adminRoutes : driverRoutes(user)),
-  { name: "Sync", component: SyncScreen, menu: { label: "Sync", icon: "sync" } },
+  { name: "Sync", getComponent: () => SyncScreen, menu: { label: "Sync", icon: "sync" } },
   ...settingsRoutes,
 ];

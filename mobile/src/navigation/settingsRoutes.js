@@ -1,5 +1,9 @@
 import { SettingsScreen } from "../screens/settings/SettingsScreen.js";
 
 export const settingsRoutes = [
-  { name: "Settings", component: SettingsScreen, menu: { label: "Settings", icon: "settings" } },
+  {
+    name: "Settings",
+    getComponent: () => SettingsScreen,
+    menu: { label: "Settings", icon: "settings" },
+  },
 ];

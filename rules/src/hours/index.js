@@ -2,7 +2,6 @@ export { hoursSection } from "../report/hours.js";
 export { clockNotices } from "./clock.js";
 export { dailyLogs } from "./dailyLogs.js";
 export { evaluateHours } from "./evaluate.js";
-export * from "./forms.js";
 export { logGrid } from "./grid.js";
 export { DUTY_STATUSES, isOnDuty, PREVIOUS_DAYS, VIOLATION_KINDS } from "./law.js";
 export * from "./summary.js";
