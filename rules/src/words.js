@@ -2,11 +2,17 @@ export const plural = (count, noun, nouns = `${noun}s`) => `${count} ${count ===
 
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** True when every word of the query occurs in the text, whatever the case. */
+/** Text as it is searched: in lower case and without accents, so that "nguyen" finds "Nguyễn". */
+export const searchable = (text) =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+
+/** True when every word of the query occurs in the text. */
 export function matchesWords(text, query) {
-  const haystack = text.toLowerCase();
-  return query
-    .toLowerCase()
+  const haystack = searchable(text);
+  return searchable(query)
     .split(/\s+/)
     .every((word) => haystack.includes(word));
 }

@@ -52,7 +52,7 @@ export const ENTITIES = {
   repair: {
     request: ({ id, ...data }) => ({ method: "patch", url: `/defects/${id}`, data }),
     time: (repair) => repair.repairedAt,
-    label: () => "Repair",
+    label: (repair) => `Repair, ${unitName(repair.unit)}`,
   },
 };
 

@@ -4,7 +4,7 @@ import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { FormField } from "../form/FormField.js";
 import { PickerField } from "../form/PickerField.js";
-import { FormSheet } from "./FormSheet.js";
+import { FormSheet } from "../sheet/FormSheet.js";
 import { LOG_MODE_LABELS } from "./Profile.js";
 
 const NO_VEHICLE = { key: "", title: "None", detail: "The unit that the driver last inspected" };

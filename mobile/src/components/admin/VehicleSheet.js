@@ -3,7 +3,7 @@ import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { FormField } from "../form/FormField.js";
 import { JurisdictionField } from "../form/PickerField.js";
-import { FormSheet } from "./FormSheet.js";
+import { FormSheet } from "../sheet/FormSheet.js";
 
 const NEW_VEHICLE = { type: "truck", unitNumber: "", plate: "", jurisdiction: "ON", vin: "" };
 const TYPE_LABELS = Object.fromEntries(UNIT_TYPES.map((type) => [type, capitalize(type)]));

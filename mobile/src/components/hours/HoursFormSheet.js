@@ -1,4 +1,4 @@
-import { FormSheet } from "../admin/FormSheet.js";
+import { FormSheet } from "../sheet/FormSheet.js";
 
 /** Hours are saved on the device and queued, so their forms need no connection. */
 export const HoursFormSheet = (props) => <FormSheet queued error={props.form.error} {...props} />;

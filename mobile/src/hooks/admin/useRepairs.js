@@ -24,13 +24,13 @@ export function useQueuedRepair(defectId) {
   };
 }
 
-export function useMarkRepaired({ id, reports = [] }) {
+export function useMarkRepaired({ id, unit, reports = [] }) {
   const { records, clock } = useCore();
   return ({ state, repairNote }) => {
     // The repair covers every report that the admin has read, even if this device's clock is slow.
     const read = reports.map(({ foundAt, receivedAt }) => toMs(orderingTime(foundAt, receivedAt)));
     const repairedAt = toIso(Math.max(clock.now(), ...read));
-    return records.add("repair", { id, state, repairNote, repairedAt });
+    return records.add("repair", { id, state, repairNote, repairedAt, unit });
   };
 }
 

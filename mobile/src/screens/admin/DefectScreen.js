@@ -1,6 +1,6 @@
 import { repairSchema, unitName, unitPlate } from "@tih/rules";
 import { useState } from "react";
-import { FormSheet } from "../../components/admin/FormSheet.js";
+import { FormSheet } from "../../components/sheet/FormSheet.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { asArrived, PhotosToCome } from "../../components/admin/PhotosToCome.js";
 import { DefectLine } from "../../components/defect/DefectLine.js";

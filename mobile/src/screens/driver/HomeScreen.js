@@ -2,7 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { OperatingNotices } from "../../components/defect/DefectNotices.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
+import { ForgottenPunch } from "../../components/hours/ForgottenPunch.js";
 import { HoursCard } from "../../components/hours/HoursCard.js";
+import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
@@ -10,6 +12,7 @@ import { SyncBanner } from "../../components/ui/SyncBanner.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
 import { useDraft } from "../../hooks/useDraft.js";
+import { useHoursSummary } from "../../hooks/useHours.js";
 import { useOpenDefects, useRig, useVehicles } from "../../hooks/useUnits.js";
 import { defectsOn } from "../../storage/views.js";
 
@@ -19,6 +22,7 @@ export function HomeScreen({ navigation }) {
   const draft = useDraft("inspection", (current) => (isFocused ? current : undefined));
   const { units } = useRig();
   const vehicles = useVehicles();
+  const hours = useHoursSummary();
   const openDefects = useOpenDefects();
   return (
     <Screen
@@ -41,9 +45,11 @@ export function HomeScreen({ navigation }) {
     >
       <SyncBanner />
       <OperatingNotices defects={defectsOn(openDefects, units)} />
+      <HoursNotices notices={hours.notices} />
+      <ForgottenPunch punch={hours.forgottenPunch} />
       {draft && <DraftCard draft={draft} />}
       {vehicles.length + units.length > 0 ? <RigCard canInspect={!draft} /> : <NoVehicles />}
-      <HoursCard />
+      <HoursCard summary={hours} />
     </Screen>
   );
 }

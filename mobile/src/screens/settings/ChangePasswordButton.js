@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { PasswordFields, usePasswordForm } from "../../components/account/PasswordForm.js";
-import { FormSheet } from "../../components/admin/FormSheet.js";
+import { FormSheet } from "../../components/sheet/FormSheet.js";
 import { Button } from "../../components/ui/Button.js";
 import { Notice } from "../../components/ui/Notice.js";
 

@@ -1,6 +1,6 @@
 import { fleetChangeSchema } from "@tih/rules";
 import { useState } from "react";
-import { FormSheet } from "../../components/admin/FormSheet.js";
+import { FormSheet } from "../../components/sheet/FormSheet.js";
 import { FormField } from "../../components/form/FormField.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card, LabelValue } from "../../components/ui/Card.js";

@@ -2,7 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useSync } from "../../hooks/useSync.js";
 import { FormFooter } from "../form/FormFooter.js";
-import { Sheet } from "../sheet/Sheet.js";
+import { Sheet } from "./Sheet.js";
 import { ErrorNotice, Notice } from "../ui/Notice.js";
 import { Text } from "../ui/Text.js";
 
