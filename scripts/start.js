@@ -1,6 +1,6 @@
 import { installPackages, run } from "./run.js";
 
-await installPackages();
+installPackages();
 run("node", ["scripts/build-web.js"]);
 
 // In this process, so that Ctrl-C and SIGTERM reach the server itself.

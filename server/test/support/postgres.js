@@ -8,7 +8,7 @@ import { freePort } from "./process.js";
 
 const DEBIAN_HOME = "/usr/lib/postgresql";
 
-function findBinaries() {
+export function findBinaries() {
   const onPath = process.env.PATH.split(path.delimiter);
   const has = (program) => (folder) => existsSync(path.join(folder, program));
   const configured = onPath.some(has("pg_config"))
@@ -16,9 +16,7 @@ function findBinaries() {
     : [];
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort((a, b) => b - a) : [];
   const debian = versions.map((version) => path.join(DEBIAN_HOME, version, "bin"));
-  const found = [...configured, ...onPath, ...debian].find(has("initdb"));
-  if (!found) throw new Error("PostgreSQL's initdb was not found. Install the postgresql package.");
-  return found;
+  return [...configured, ...onPath, ...debian].find(has("initdb"));
 }
 
 // PostgreSQL refuses to run as root.
@@ -31,6 +29,8 @@ function owner() {
 /** A PostgreSQL of the tests' own, in a temporary folder: `{url, start, stop, remove}`. */
 export async function startPostgres() {
   const binaries = findBinaries();
+  if (!binaries)
+    throw new Error("PostgreSQL's initdb was not found. Install the postgresql package.");
   const user = owner();
   const folder = mkdtempSync(path.join(tmpdir(), "tih-postgres-"));
   chownSync(folder, user.uid, user.gid);
