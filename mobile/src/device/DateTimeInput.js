@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { formatDate } from "@tih/rules";
 import { useState } from "react";
 import { Platform, Pressable, Text } from "react-native";
@@ -11,33 +11,25 @@ const MODES = {
 
 /** `value` is "YYYY-MM-DD" in mode "date" and "HH:mm" in mode "time". */
 export function DateTimeInput({ mode, value, onChange, label, style }) {
-  const [open, setOpen] = useState(false);
+  const [showsWheels, setShowsWheels] = useState(false);
   const { toDate, part, show } = MODES[mode];
-  // Android shows a dialog that closes with the choice; iOS shows wheels until they are put away.
-  const isDialog = Platform.OS === "android";
+  const picker = {
+    mode,
+    value: toDate(value),
+    timeZoneName: "UTC",
+    onValueChange: (_event, date) => onChange(date.toISOString().slice(...part)),
+  };
+  // As a component, Android's dialog would go back to `value` with every redraw of the screen.
+  const press = () =>
+    Platform.OS === "android"
+      ? DateTimePickerAndroid.open({ ...picker, is24Hour: true })
+      : setShowsWheels(!showsWheels);
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={`${label}: ${show(value)}`}
-        onPress={() => setOpen(!open)}
-      >
+      <Pressable role="button" aria-label={`${label}: ${show(value)}`} onPress={press}>
         <Text style={style}>{show(value)}</Text>
       </Pressable>
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          value={toDate(value)}
-          timeZoneName="UTC"
-          is24Hour
-          display={isDialog ? "default" : "spinner"}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(!isDialog);
-            onChange(date.toISOString().slice(...part));
-          }}
-        />
-      )}
+      {showsWheels && <DateTimePicker {...picker} display="spinner" />}
     </>
   );
 }
