@@ -79,11 +79,17 @@ test("a request that gets no answer times out and is retried", async (t) => {
 
 test("an admin's repair waits in the queue, and survives a lost reply", async (t) => {
   const { phone, truck, faults, fleet, admin } = await scene(t);
-  const [{ id }] = (await inspect(phone, truck, { defects: [{}] })).defects;
+  const [{ id, unit }] = (await inspect(phone, truck, { defects: [{}] })).defects;
   await phone.core.account.signOut();
   await phone.signIn(fleet.admin);
   faults.dropReply({ method: "PATCH", times: 1 });
-  const repair = { id, state: "repaired", repairNote: "New hose", repairedAt: toIso(Date.now()) };
+  const repair = {
+    id,
+    unit,
+    state: "repaired",
+    repairNote: "New hose",
+    repairedAt: toIso(Date.now()),
+  };
   await phone.core.records.add("repair", repair);
   await phone.settle();
   assert.equal(phone.pending(), 1);
