@@ -61,6 +61,7 @@ test("an item takes several defects, and each can be changed or removed until si
   await addDefect(app, "Horn", "No horn");
   await app.tap(/^No horn/);
   await app.tap("Remove");
+  await app.tap("Yes, remove");
   await app.see("1 of 37");
   await signAndSend(app);
   assert.deepEqual(
@@ -191,7 +192,7 @@ test('"Still there" raises no second alert, and one repair closes both', async (
   );
   await repair();
   await app.restart();
-  await app.see("left");
+  await app.see("Defects repaired");
   await app.gone("Do not operate");
   await app.tap("Roadside View");
   await app.see(/Marked repaired .* New valve/);

@@ -73,7 +73,8 @@ for (const [setting, options, textSize] of SETTINGS) {
     await app.tap(/^Doors/);
     await app.tap(/^Something else/);
     await check("Record defect");
-    await app.tap("Discard");
+    await app.tap("Remove");
+    await app.tap("Yes, remove");
     await app.menu("Inspections");
     await check("Waiting to send");
     await app.menu("Sync");

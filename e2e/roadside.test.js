@@ -108,9 +108,9 @@ test("a customer's trailer is hooked offline, gets its own short inspection, and
 test('Home counts down the 24 hours, then shows "Inspection required"', async () => {
   const { app } = await driverAtHome({ time: Date.now() });
   await inspect(app);
-  await app.see(/^(24 h|23 h 5\d min) left$/);
+  await app.see(/^Report: (24 h|23 h 5\d min) left$/);
   await app.page.clock.fastForward("23:00:00");
-  await app.see(/^(1 h|5\d min) left$/);
+  await app.see(/^Report: (1 h|5\d min) left$/);
   await app.page.clock.fastForward("01:01:00");
   await app.see("Inspection required");
   await app.tap("Roadside View");
@@ -157,4 +157,16 @@ test("Roadside View has every legal field, the schedule and the PDF with no requ
   await app.see("summary, not the official wording");
   assert.equal(await app.count(/^Part \d+\. /), 23);
   assert.deepEqual(requests, []);
+});
+
+test("a trailer hooked during a walk-around is still in use after it, and needs its own inspection", async () => {
+  const { app } = await driverAtHome();
+  await beginWalkAround(app);
+  await app.tap("Back");
+  await hook(app, "Trailer 102");
+  await app.tap("Resume Inspection");
+  await finishWalkAround(app);
+  await signAndSubmit(app);
+  await app.tap("Done");
+  await app.control("Inspect this trailer: Trailer 102").waitFor();
 });

@@ -55,8 +55,8 @@ export function createDrafts({ store, records, clock, newId }) {
     );
   }
 
-  /** `hooked` are the trailers in use until now. Resolves to the record's id once it is on disk. */
-  async function sign(signature, hooked = []) {
+  /** `hooked` are the trailers in use now. Resolves to the record's id once it is on disk. */
+  async function sign(signature, hooked = get("inspection").units.slice(1)) {
     const { user, fleet } = session();
     const now = clock.now();
     const draft = expireMarks(get("inspection"), now);
@@ -72,7 +72,7 @@ export function createDrafts({ store, records, clock, newId }) {
     const others = hooked.filter((trailer) => !units.some((unit) => unit.id === trailer.id));
     const rig = isTrailerOnly(units)
       ? { trailers: [...others, ...units].slice(-LIMITS.trailers) }
-      : { trailers: units.slice(1), assignedAtSigning: user.assignedVehicleId };
+      : { trailers: hooked, assignedAtSigning: user.assignedVehicleId };
     await records.add("inspection", sealInspection(signed, { edition, units }), [
       rigChange(rig),
       ["drafts", draftKey(session(), "inspection"), undefined],

@@ -133,11 +133,13 @@ export function expireMarks(draft, now) {
 }
 
 /** An item counts once it has a fresh mark and each of its defects is complete. */
-export const isItemDone = (draft, item) =>
+const isItemDone = (draft, item) =>
   isFresh(draft.marks[item.code]) &&
   draft.defects.every(
     (defect) => defect.itemCode !== item.code || !defectProblem(defect, [item], draft.units),
   );
+
+export const isSectionDone = (draft, { items }) => items.every((item) => isItemDone(draft, item));
 
 export function draftProgress(draft, items) {
   const applicable = items.filter((item) => appliesTo(item, draft.units));

@@ -63,10 +63,6 @@ export function inspectionSection(inspection, context) {
     <h3>Defects</h3>
     ${defects.length === 0 ? html`<p>${NO_DEFECTS}</p>` : defectTable(defects, context)}
     ${inspection.remarks && html`<p class="typed">Remarks: ${inspection.remarks}</p>`}
-    <h3>Items inspected</h3>
-    <ul class="results">
-      ${resultLines(inspection, checklistFor(edition, units)).map(resultItem)}
-    </ul>
     <div class="together signature">
       <h3>Signed statement</h3>
       <p>${SIGNED_STATEMENT}</p>
@@ -78,6 +74,10 @@ export function inspectionSection(inspection, context) {
       html`<h3>Defects found after signing</h3>
         ${defectTable(laterDefects, context)}`
     }
+    <h3>Items inspected</h3>
+    <ul class="results">
+      ${resultLines(inspection, checklistFor(edition, units)).map(resultItem)}
+    </ul>
     <p class="muted">Record ${inspection.id}</p>
   </section>`;
 }

@@ -20,7 +20,7 @@ const STYLE = `
   .typed { white-space: pre-wrap; }
   .alarm { color: #b71c1c; font-weight: bold; }
   .photo { max-height: 1.2in; max-width: 1.6in; margin: 3pt 3pt 0 0; }
-  .signature svg { height: 0.9in; border-bottom: 1px solid #1b1b33; }
+  .signature svg { height: 0.7in; border-bottom: 1px solid #1b1b33; }
   .results { columns: 3; font-size: 8.5pt; margin: 0; padding: 0; list-style: none; }
   .results li { break-inside: avoid; }
 `;

@@ -2,8 +2,8 @@ import { defectProblem, findItem, sectionsFor, unitsForItem, unusedDescriptions 
 import { useState } from "react";
 import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
 import { Sheet } from "../sheet/Sheet.js";
-import { Button, ButtonRow, share } from "../ui/Button.js";
 import { DefectFinder } from "./DefectFinder.js";
+import { DefectFooter } from "./DefectFooter.js";
 import { DefectForm } from "./DefectForm.js";
 import { DescriptionList } from "./DescriptionList.js";
 
@@ -65,12 +65,7 @@ function OpenSheet({ items }) {
     <Sheet
       title={item.title}
       onClose={actions.stopEditing}
-      footer={
-        <ButtonRow>
-          <Button label="Remove" look="outline" tone="danger" onPress={remove} />
-          <Button label="Save defect" style={share} onPress={save} />
-        </ButtonRow>
-      }
+      footer={<DefectFooter saveLabel="Save defect" onSave={save} onRemove={remove} />}
     >
       <DefectForm
         slot={SLOT}

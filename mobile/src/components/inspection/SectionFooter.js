@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import {
   capitalize,
   draftProgress,
-  isItemDone,
+  isSectionDone,
   NO_BRAKES_MESSAGE,
   remainingAnswers,
 } from "@tih/rules";
@@ -40,9 +40,7 @@ function nextSection(draft, sections) {
   const after = sections
     .map((_, step) => (draft.section + 1 + step) % sections.length)
     .slice(0, -1);
-  return (
-    after.find((index) => !sections[index].items.every((item) => isItemDone(draft, item))) ?? -1
-  );
+  return after.find((index) => !isSectionDone(draft, sections[index])) ?? -1;
 }
 
 export function SectionFooter({ items, sections, section }) {

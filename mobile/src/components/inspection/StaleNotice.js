@@ -17,7 +17,7 @@ export function StaleNotice() {
       tone="caution"
       icon="time"
       title="Some marks are over an hour old"
-      text="Check those items again and confirm them. Your defects and photos are kept."
+      text="Check and confirm those items again, and check the odometer before you sign. Your defects and photos are kept."
     />
   );
 }

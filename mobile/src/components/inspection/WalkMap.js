@@ -1,4 +1,4 @@
-import { isItemDone } from "@tih/rules";
+import { isSectionDone } from "@tih/rules";
 import { memo } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
@@ -22,18 +22,17 @@ const STOPS = {
   brakes: { label: "Brakes", left: "50%", top: 0 },
 };
 
-function statusOf(draft, items) {
+function statusOf(draft, section) {
   const hasDefect = draft.defects.some(({ itemCode }) =>
-    items.some(({ code }) => code === itemCode),
+    section.items.some(({ code }) => code === itemCode),
   );
-  return { hasDefect, done: items.every((item) => isItemDone(draft, item)) };
+  return { hasDefect, done: isSectionDone(draft, section) };
 }
 
 const Stop = memo(function Stop({ section, index, current }) {
   const colors = useColors();
   const actions = useDraftActions("inspection");
-  const { done, hasDefect } =
-    useDraft("inspection", (draft) => statusOf(draft, section.items)) ?? {};
+  const { done, hasDefect } = useDraft("inspection", (draft) => statusOf(draft, section)) ?? {};
   const { label, left, top } = STOPS[section.name];
   const tone = colors[hasDefect ? "danger" : done ? "good" : current ? "primary" : "neutral"];
   const filled = done || current;

@@ -1,12 +1,14 @@
-import { defectSummary, formatDateTime, KIND_LABELS, unitName } from "@tih/rules";
+import { defectSummary, formatDateTime, KIND_LABELS, NO_DEFECTS, unitName } from "@tih/rules";
 import { useTimezone } from "../../hooks/useSession.js";
+import { hasMajor } from "../../storage/views.js";
 import { Badge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
 
-export function DefectSummaryBadge({ defects }) {
-  const hasMajor = defects.some((defect) => defect.severity === "major");
-  const tone = hasMajor ? "danger" : defects.length > 0 ? "caution" : "good";
-  return <Badge quiet tone={tone} label={defectSummary(defects)} />;
+export function DefectSummaryBadge({ defects, noneLabel = NO_DEFECTS }) {
+  if (defects.length === 0) return <Badge quiet tone="good" label={noneLabel} />;
+  return (
+    <Badge quiet tone={hasMajor(defects) ? "danger" : "caution"} label={defectSummary(defects)} />
+  );
 }
 
 /** An inspection in a list. `detail` adds to its grey line. */

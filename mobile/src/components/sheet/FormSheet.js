@@ -2,9 +2,9 @@ import { usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useSync } from "../../hooks/useSync.js";
 import { FormFooter } from "../form/FormFooter.js";
+import { Question } from "../form/Question.js";
 import { Sheet } from "./Sheet.js";
 import { ErrorNotice, Notice } from "../ui/Notice.js";
-import { Text } from "../ui/Text.js";
 
 /**
  * A form of `useSchemaForm` that asks before it drops what was typed. It says that saving needs a
@@ -17,18 +17,13 @@ export function FormSheet({ form, saveLabel, queued, error, onClose, children, .
   const close = () => (form.isDirty ? setAsking(true) : onClose());
 
   const footer = asking ? (
-    <>
-      <Text role="alert" variant="strong">
-        Discard what you typed?
-      </Text>
-      <FormFooter
-        cancelLabel="Keep editing"
-        saveLabel="Discard"
-        tone="danger"
-        onCancel={() => setAsking(false)}
-        onSave={onClose}
-      />
-    </>
+    <Question
+      text="Discard what you typed?"
+      keepLabel="Keep editing"
+      confirmLabel="Discard"
+      onKeep={() => setAsking(false)}
+      onConfirm={onClose}
+    />
   ) : (
     <>
       <ErrorNotice error={error} />

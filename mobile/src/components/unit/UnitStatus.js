@@ -16,11 +16,13 @@ import { Text } from "../ui/Text.js";
 
 const RUNNING_OUT_MIN = 120;
 
-/** A unit in use: its latest `report`, and what is left of that report's 24 hours. */
+/** A unit in use: its latest `report`, what is left of its 24 hours, and its open defects. */
 export function UnitStatus({ unit, report, openDefects, action, inspectButton }) {
   const timezone = useTimezone();
   const now = useNow();
   const left = report ? minutesValid(report, now) : 0;
+  const open = defectsOn(openDefects, [unit]);
+  const reported = report ? defectsOn([...report.defects, ...report.laterDefects], [unit]) : [];
   return (
     <Stack>
       <Row>
@@ -31,21 +33,22 @@ export function UnitStatus({ unit, report, openDefects, action, inspectButton })
         {action}
       </Row>
       <Row wrap>
-        {hasMajor(defectsOn(openDefects, [unit])) && <DoNotOperateBadge />}
+        {hasMajor(open) && <DoNotOperateBadge />}
         {left > 0 ? (
-          <>
-            <Badge
-              quiet
-              icon="time"
-              tone={left > RUNNING_OUT_MIN ? "primary" : "caution"}
-              label={`${formatMinutes(left)} left`}
-            />
-            <DefectSummaryBadge
-              defects={defectsOn([...report.defects, ...report.laterDefects], [unit])}
-            />
-          </>
+          <Badge
+            quiet
+            icon="time"
+            tone={left > RUNNING_OUT_MIN ? "primary" : "caution"}
+            label={`Report: ${formatMinutes(left)} left`}
+          />
         ) : (
           <Badge tone="caution" icon="alert-circle" label="Inspection required" />
+        )}
+        {(left > 0 || open.length > 0) && (
+          <DefectSummaryBadge
+            defects={open}
+            noneLabel={reported.length > 0 ? "Defects repaired" : undefined}
+          />
         )}
       </Row>
       {report && (

@@ -2,9 +2,9 @@ import { useMutation } from "@tanstack/react-query";
 import { appliesTo, defectProblem, findItem, unitName } from "@tih/rules";
 import { useState } from "react";
 import { DefectFinder } from "../../components/defect/DefectFinder.js";
+import { DefectFooter } from "../../components/defect/DefectFooter.js";
 import { DefectForm } from "../../components/defect/DefectForm.js";
 import { DescriptionList } from "../../components/defect/DescriptionList.js";
-import { FormFooter } from "../../components/form/FormFooter.js";
 import { NoDraft } from "../../components/inspection/NoDraft.js";
 import { Sheet } from "../../components/sheet/Sheet.js";
 import { Card } from "../../components/ui/Card.js";
@@ -78,11 +78,10 @@ function RoadDefect({ draft, recording, onLeave }) {
       footer={
         <>
           <ErrorNotice error={recording.error} />
-          <FormFooter
-            cancelLabel="Discard"
+          <DefectFooter
             saveLabel="Record defect"
             busy={recording.isPending}
-            onCancel={discard}
+            onRemove={discard}
             onSave={() => (problem ? setTriedToSave(true) : recording.mutate())}
           />
         </>

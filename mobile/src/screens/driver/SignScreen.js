@@ -3,8 +3,10 @@ import {
   describeDefect,
   draftProgress,
   defectsToContinue,
+  isSectionDone,
   LIMITS,
   looksSigned,
+  sectionsFor,
   SIGNED_STATEMENT,
 } from "@tih/rules";
 import { useRef, useState } from "react";
@@ -53,16 +55,30 @@ function SignForm({ draft, signing, onBack }) {
   const defects = draft.defects.map((defect) => describeDefect(defect, items, draft.units));
 
   if (!draftProgress(draft, items).canSign) {
+    const backToFirstUndone = () => {
+      const section = sectionsFor(items, draft.units).findIndex(
+        (stop) => !isSectionDone(draft, stop),
+      );
+      actions.set({ section: Math.max(0, section) });
+      onBack();
+    };
     return (
-      <Screen title="Sign" footer={<Button label="Back to the checklist" onPress={onBack} />}>
+      <Screen
+        title="Sign"
+        footer={<Button label="Back to the checklist" onPress={backToFirstUndone} />}
+      >
         <StaleNotice />
         <Text>Every item must be marked before you sign.</Text>
       </Screen>
     );
   }
 
-  const submit = () =>
-    signing.mutate(pad.current.read(), { onError: () => scroll.current?.scrollToEnd() });
+  function explainRefusal() {
+    // A mark may have passed its hour since the last look at the clock.
+    actions.expireMarks();
+    scroll.current?.scrollToEnd();
+  }
+  const submit = () => signing.mutate(pad.current.read(), { onError: explainRefusal });
 
   return (
     <Screen
