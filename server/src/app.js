@@ -6,7 +6,7 @@ import { guardRoutes } from "./http/access.js";
 import { replyWithError } from "./http/errorReplies.js";
 import { describeRoutes } from "./http/openapi.js";
 import { DEFAULT_SIGN_IN_LIMIT } from "./http/passwordAttempts.js";
-import { validate } from "./http/validation.js";
+import { validate } from "./validation.js";
 import { DEFAULT_WEB_ROOT, webApp } from "./http/web.js";
 import { routes } from "./routes/index.js";
 
@@ -20,7 +20,9 @@ const API_HEADERS = {
 const logError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
 async function api(app, options) {
-  app.addHook("onRequest", (_request, reply, done) => {
+  app.addHook("onRequest", ({ raw: { headers } }, reply, done) => {
+    // Clients such as axios name a type for a body that is not there.
+    if (headers["content-length"] === "0") delete headers["content-type"];
     reply.headers(API_HEADERS);
     done();
   });
@@ -46,6 +48,8 @@ export function buildApp(context, options = {}) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy ?? false,
     bodyLimit: LIMITS.bodyBytes,
+    // A report can name a thousand drivers in its query.
+    http: { maxHeaderSize: 64 * 1024 },
     requestTimeout: 5 * MINUTE_MS,
     return503OnClosing: false,
     frameworkErrors: replyWithError,

@@ -1,6 +1,6 @@
 import { toIso } from "@tih/rules";
 import { openDatabase } from "./database/open.js";
-import { openIntake } from "./services/intake.js";
+import { openIntake } from "./intake/open.js";
 import { createPasswords } from "./services/passwords.js";
 
 /**
@@ -16,7 +16,7 @@ export async function openContext({ database, clock = Date.now, argon2, onLostCo
     passwords: createPasswords(argon2),
     now: (offsetMs = 0) => toIso(clock() + offsetMs),
     async close() {
-      await intake.close();
+      await intake.close?.();
       await db.destroy();
     },
   };

@@ -2,7 +2,7 @@ import { email, fields, isTimezone, LIMITS } from "@tih/rules";
 import * as z from "zod";
 import { listFleets, updateFleet } from "../data/fleets.js";
 import { SetupError } from "../errors.js";
-import { parse } from "../http/validation.js";
+import { parse } from "../validation.js";
 import { createFleet } from "../services/fleets.js";
 import { withContext } from "./database.js";
 

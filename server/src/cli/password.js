@@ -1,7 +1,7 @@
 import { email } from "@tih/rules";
 import { findCredentials } from "../data/users.js";
 import { SetupError } from "../errors.js";
-import { parse } from "../http/validation.js";
+import { parse } from "../validation.js";
 import { resetPassword } from "../services/auth.js";
 import { withContext } from "./database.js";
 

@@ -39,8 +39,9 @@ export async function insertNewInspections(db, rows) {
   return new Set(inserted.map((row) => row.id));
 }
 
-export const insertTrailers = (db, rows) =>
-  db.insertInto("inspectionTrailers").values(rows).execute();
+export async function insertTrailers(db, rows) {
+  if (rows.length > 0) await db.insertInto("inspectionTrailers").values(rows).execute();
+}
 
 async function toInspections(db, rows) {
   const defectsOf = await listDefectsOf(

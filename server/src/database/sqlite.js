@@ -8,6 +8,10 @@ function connect(file) {
   // WAL's default, NORMAL, can lose the last commits in a power cut. macOS also needs fullfsync.
   database.pragma("synchronous = FULL");
   database.pragma("fullfsync = ON");
+  // A checkpoint writes each page once, however many commits touched it, so fewer cost less.
+  database.pragma("wal_autocheckpoint = 8000");
+  // Or else a large statement copies each page that it changes to a temporary file.
+  database.pragma("temp_store = MEMORY");
   database.pragma("foreign_keys = ON");
   // What is erased must not linger in free pages.
   database.pragma("secure_delete = ON");

@@ -1,9 +1,7 @@
-import { RuleError } from "@tih/rules";
 import { ApiError, errors } from "../errors.js";
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
-  if (error instanceof RuleError) return errors.invalid(error.field, error.message);
   if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") return errors.bodyTooLarge();
   const isClients = error.statusCode >= 400 && error.statusCode < 500;
   return isClients ? errors.malformed(error.message, error.statusCode) : errors.internal();

@@ -1,21 +1,12 @@
-import { fields, repairSchema, roadDefectSchema } from "@tih/rules";
+import { fields, repairSchema } from "@tih/rules";
 import * as z from "zod";
 import { pageOfAlerts } from "../data/alerts.js";
-import { addRoadDefect, getDefectWithReports, repairDefect } from "../services/defects.js";
+import { getDefectWithReports, repairDefect } from "../services/defects.js";
 import { idParams, listQuery, searchWords } from "./inputs.js";
 import { alert, defect, page } from "./replies.js";
-import { uploadRoute } from "./uploads.js";
 
 export async function defectRoutes(app, { context }) {
   const config = { access: "admin" };
-
-  uploadRoute(app, context, {
-    url: "/defects",
-    summary: "Store a defect found after signing",
-    schema: roadDefectSchema,
-    table: "defects",
-    add: addRoadDefect,
-  });
 
   app.get(
     "/defects",

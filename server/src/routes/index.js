@@ -4,11 +4,11 @@ import { dashboardRoutes } from "./dashboard.js";
 import { defectRoutes } from "./defects.js";
 import { deletionRequestRoutes } from "./deletionRequests.js";
 import { fleetRoutes } from "./fleets.js";
-import { hoursRoutes } from "./hours.js";
 import { inspectionRoutes } from "./inspections.js";
 import { photoRoutes } from "./photos.js";
 import { reportRoutes } from "./reports.js";
 import { statusRoutes } from "./status.js";
+import { uploadRoutes } from "./uploads.js";
 import { userRoutes } from "./users.js";
 import { vehicleRoutes } from "./vehicles.js";
 
@@ -17,10 +17,10 @@ export const routes = [
   authRoutes,
   fleetRoutes,
   bootstrapRoutes,
+  uploadRoutes,
   inspectionRoutes,
   defectRoutes,
   photoRoutes,
-  hoursRoutes,
   userRoutes,
   vehicleRoutes,
   dashboardRoutes,

@@ -1,22 +1,13 @@
-import { fields, inspectionSchema, signatureSvg } from "@tih/rules";
+import { fields, signatureSvg } from "@tih/rules";
 import * as z from "zod";
-import { addInspection, getInspection, searchInspections } from "../services/inspections.js";
+import { getInspection, searchInspections } from "../services/inspections.js";
 import { day, idParams, listQuery, searchWords } from "./inputs.js";
 import { file, inspection, inspectionSummary, page } from "./replies.js";
-import { uploadRoute } from "./uploads.js";
 
 const bound = z.union([day, fields.timestamp], "Give a date, or an ISO 8601 time with an offset.");
 
 export async function inspectionRoutes(app, { context }) {
   const config = { access: "user" };
-
-  uploadRoute(app, context, {
-    url: "/inspections",
-    summary: "Store a signed inspection with its defects",
-    schema: inspectionSchema,
-    table: "inspections",
-    add: addInspection,
-  });
 
   app.get(
     "/inspections",

@@ -2,7 +2,7 @@ import multipart from "@fastify/multipart";
 import { fields, LIMITS } from "@tih/rules";
 import * as z from "zod";
 import { errors } from "../errors.js";
-import { parse } from "../http/validation.js";
+import { parse } from "../validation.js";
 import { addPhoto, getPhoto } from "../services/photos.js";
 import { idParams, pathId, queryOf } from "./inputs.js";
 import { file } from "./replies.js";

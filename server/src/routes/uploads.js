@@ -1,8 +1,4 @@
-import { fields } from "@tih/rules";
-import { errors } from "../errors.js";
-import { parse } from "../http/validation.js";
-import { contentHash } from "../services/hashes.js";
-import { checkNotResent, checkOwnRecord } from "../services/records.js";
+import { RECORD_KINDS } from "../services/uploads.js";
 import { stored } from "./replies.js";
 
 /** A signed record is taken from any user, whatever the state of the subscription. */
@@ -12,25 +8,27 @@ export const uploadOptions = (schema) => ({
   schema: { ...schema, replies: { 201: stored } },
 });
 
-/**
- * The route for one kind of record, which is stored once however often it is sent.
- * `add(context, caller, record, contentHash)` returns the reply, or nothing if the id is taken.
- */
-export function uploadRoute(app, context, { url, summary, schema, table, add }) {
-  app.post(url, uploadOptions({ summary, upload: schema }), async ({ caller, body }, reply) => {
-    const hash = contentHash(body);
-    try {
-      const record = parse(schema, body);
-      checkOwnRecord(caller, record);
-      const receipt = await add(context, caller, record, hash);
-      if (!receipt) throw errors.idConflict();
+const UPLOADS = [
+  ["/inspections", "inspections", "Store a signed inspection with its defects"],
+  ["/defects", "defects", "Store a defect found after signing"],
+  ["/duty-events", "dutyEvents", "Store a change of duty status, or a correction of one"],
+  ["/shift-punches", "shiftPunches", "Store a punch in, or its punch out"],
+  ["/day-certifications", "dayCertifications", "Store the certification of a day's log"],
+  ["/prior-hours", "priorHours", "Store a new driver's on-duty time on the previous 14 days"],
+];
+
+export async function uploadRoutes(app, { context: { intake, now } }) {
+  // The intake may be on another thread, to which text passes faster than objects.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (_request, json, done) =>
+    done(null, json),
+  );
+
+  for (const [url, kind, summary] of UPLOADS) {
+    const options = uploadOptions({ summary, upload: RECORD_KINDS[kind].schema });
+    app.post(url, options, ({ caller, body: json }, reply) => {
       reply.code(201);
-      return receipt;
-    } catch (error) {
-      // Looking for an earlier copy only now spares each new record a query.
-      const { data: id } = fields.uuid.safeParse(body?.id);
-      if (id) await checkNotResent(context.db, caller, { table, id, contentHash: hash });
-      throw error;
-    }
-  });
+      return intake.receive({ kind, caller, json, receivedAt: now() });
+    });
+  }
 }

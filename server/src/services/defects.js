@@ -5,7 +5,7 @@ import { findInspection } from "../data/inspections.js";
 import { isUniqueViolation } from "../database/queries.js";
 import { errors } from "../errors.js";
 import { addDefects, repairAlert } from "./alerts.js";
-import { scopeOf } from "./records.js";
+import { scopeOf } from "./scope.js";
 
 /** The row of a defect that the caller may read. */
 export async function getDefectRow(db, caller, id) {

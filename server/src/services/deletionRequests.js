@@ -4,7 +4,7 @@ import { withFleetLock } from "../data/fleets.js";
 import { deleteSessionsOf } from "../data/sessions.js";
 import { saveUser, setPassword } from "../data/users.js";
 import { errors } from "../errors.js";
-import { scopeOf } from "./records.js";
+import { scopeOf } from "./scope.js";
 import { forecastErasure } from "./retention.js";
 import { checkNotLastAdmin, getUser } from "./users.js";
 

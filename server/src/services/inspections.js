@@ -7,14 +7,37 @@ import {
   toIso,
   toMs,
 } from "@tih/rules";
-import { findInspection, pageOfInspections, toInspectionRows } from "../data/inspections.js";
+import { lockFleet } from "../data/fleets.js";
+import {
+  findInspection,
+  insertNewInspections,
+  insertTrailers,
+  pageOfInspections,
+  toInspectionRows,
+} from "../data/inspections.js";
 import { findUnit } from "../data/vehicles.js";
-import { isUniqueViolation } from "../database/queries.js";
+import { isUniqueViolation, transact } from "../database/queries.js";
 import { errors } from "../errors.js";
-import { scopeOf } from "./records.js";
+import { addDefects } from "./alerts.js";
+import { scopeOf } from "./scope.js";
 
-/** Checks and stores a signed inspection. Returns nothing if its id is taken. */
-export async function addInspection({ db, now, intake }, caller, record, contentHash) {
+/** Writes the rows of several inspections at once. Says of each whether its id was free. */
+export const writeInspections = (db, batch) =>
+  transact(db, async (trx) => {
+    const fleetIds = new Set(batch.flatMap(({ defects }) => defects.map((row) => row.fleetId)));
+    for (const fleetId of [...fleetIds].sort()) await lockFleet(trx, fleetId);
+    const inspections = batch.map((rows) => rows.inspection);
+    const freeIds = await insertNewInspections(trx, inspections);
+    // Of several copies in one batch, only the first was inserted.
+    const wasFree = inspections.map(({ id }) => freeIds.delete(id));
+    const ofStored = (part) => batch.flatMap((rows, index) => (wasFree[index] ? rows[part] : []));
+    await insertTrailers(trx, ofStored("trailers"));
+    await addDefects(trx, ofStored("defects"));
+    return wasFree;
+  });
+
+/** Checks a signed inspection and hands it to `writeInspection`. Returns nothing if its id is taken. */
+export async function addInspection({ db, now, writeInspection }, caller, record, contentHash) {
   const edition = findEdition(record.checklistVersion);
   if (!edition) {
     throw errors.invalid("checklistVersion", "The server is too old for this checklist version.");
@@ -32,7 +55,7 @@ export async function addInspection({ db, now, intake }, caller, record, content
     receivedAt: now(),
   });
   try {
-    if (!(await intake.store(toInspectionRows(sealed, contentHash)))) return undefined;
+    if (!(await writeInspection(toInspectionRows(sealed, contentHash)))) return undefined;
   } catch (error) {
     throw isUniqueViolation(error) ? errors.idConflict("defects") : error;
   }

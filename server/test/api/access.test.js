@@ -158,6 +158,10 @@ describe("access", () => {
     });
   }
 
+  it("by HEAD is guarded as by GET", async () => {
+    assert.equal((await fetch(`${server.url}/users`, { method: "HEAD" })).status, 401);
+  });
+
   it("to another driver's inspections is not opened by asking for them", async () => {
     const { people, driver } = await newWorld();
     for (const { client } of [people.colleague, people.outsideAdmin]) {

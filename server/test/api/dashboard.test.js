@@ -38,6 +38,19 @@ describe("GET /dashboard", () => {
     assert.equal(dashboard.pendingDeletionRequests, 1);
   });
 
+  it("A6: is not upset by records from clocks that are centuries out", async () => {
+    const { admin, driver } = await server.createFleet();
+    for (const time of ["1970-01-01T00:00:00Z", "8999-12-31T00:00:00Z"]) {
+      await upload(driver, "/duty-events", { status: "off", at: time });
+      await upload(driver, "/shift-punches", { inAt: time, outAt: time });
+      await upload(driver, "/prior-hours", {
+        recordedAt: time,
+        days: [{ date: "9999-12-31", onDutyMin: 1 }],
+      });
+    }
+    assertFields((await admin.client.read("/dashboard")).counts, { overHours: 0 });
+  });
+
   it("lists drivers over their hours, by the log as corrected and by punches", async () => {
     const fleet = await server.createFleet({ drivers: 3 });
     const [driving, corrected, punched] = fleet.drivers;

@@ -80,6 +80,16 @@ describe("a deletion request", () => {
     assertReply(await admin.client.post("/users", { name: "Sample", email: driver.email }), 201);
   });
 
+  it("needs no body, whatever type the client names for it", async () => {
+    const { driver } = await newFleet();
+    for (const type of ["application/json", "application/x-www-form-urlencoded"]) {
+      assertReply(
+        await driver.client.post("/deletion-requests", "", { "content-type": type }),
+        201,
+      );
+    }
+  });
+
   it("of the last admin cannot be carried out", async () => {
     const { admin } = await newFleet();
     const { id } = await admin.client.must("POST", "/deletion-requests");

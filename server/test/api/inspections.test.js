@@ -198,9 +198,10 @@ describe("a bad inspection", async () => {
 
   it("that is not a JSON object gets a 4xx, however deep it nests", async () => {
     const post = (body, headers) => fleet.driver.client.post("/inspections", body, headers);
-    assertReply(await post("{"), 400, { code: "bad_request" });
+    for (const body of ["{", undefined])
+      assertReply(await post(body), 400, { code: "bad_request" });
     assertReply(await post("a=1", { "content-type": "application/xml" }), 415);
-    for (const body of [undefined, "null", "[]", "[".repeat(100_000) + "]".repeat(100_000)]) {
+    for (const body of ["null", "[]", "[".repeat(100_000) + "]".repeat(100_000)]) {
       assertReply(await post(body), 422);
     }
   });

@@ -6,7 +6,10 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
-const TIH = [process.execPath, fileURLToPath(new URL("../../src/cli/tih.js", import.meta.url))];
+export const TIH = [
+  process.execPath,
+  fileURLToPath(new URL("../../src/cli/tih.js", import.meta.url)),
+];
 
 const folders = [];
 const children = new Set();

@@ -1,4 +1,4 @@
-import { errors } from "../errors.js";
+import { errors } from "./errors.js";
 
 /** Parses with a zod schema, as fastify wants it: `{value}`, or `{error}` that names the field. */
 export function validate(schema, input) {

@@ -1,0 +1,14 @@
+import { isSqliteFile } from "../database/location.js";
+import { createReceiver, createWriter } from "./stages.js";
+import { onThread } from "./threads.js";
+
+/**
+ * `receive({kind, caller, json, receivedAt})` resolves with the reply once a record is on disk.
+ * SQLite blocks its thread while it syncs a file. So one more thread checks the uploads, and
+ * goes on checking while a third writes the inspections.
+ */
+export function openIntake(db, location) {
+  if (!isSqliteFile(location)) return { receive: createReceiver(db, createWriter(db)) };
+  const { call, close } = onThread(new URL("./receiverThread.js", import.meta.url), location);
+  return { receive: call, close };
+}

@@ -1,0 +1,8 @@
+import { workerData as file } from "node:worker_threads";
+import { connect } from "../database/open.js";
+import { createWriter } from "./stages.js";
+import { answerCalls } from "./threads.js";
+
+const db = connect(file);
+
+answerCalls({ call: createWriter(db), close: () => db.destroy() });
