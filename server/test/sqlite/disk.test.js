@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import { it } from "node:test";
 import { sampleInspection } from "@tih/rules/samples";
 import { sql } from "kysely";
+import { connect } from "../../src/database/open.js";
 import { makeJpeg } from "../support/index.js";
 import { serveTih } from "../support/process.js";
 import {
@@ -37,6 +38,13 @@ async function assertRecovers(fleet, limit) {
   await limit(false);
   assert.deepEqual(statusesOf(await send()), [201, 201]);
 }
+
+it("syncs each commit to disk", async (t) => {
+  const db = connect(newDatabase());
+  t.after(() => db.destroy());
+  const FULL = 2;
+  assert.deepEqual((await sql`pragma synchronous`.execute(db)).rows, [{ synchronous: FULL }]);
+});
 
 it("answers 5xx while the database is full, and stores the retry once there is room", async () => {
   const limit = (full) =>
