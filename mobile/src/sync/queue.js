@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from "@tih/rules";
 import { ApiError } from "../api/ApiError.js";
 import { currentSession } from "../storage/tables.js";
 import { ENTITIES } from "./entities.js";
-import { queueItems } from "./queueItems.js";
+import { nextToSend } from "./queueItems.js";
 
 const BACKOFF_MS = [5000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const LONGEST_RETRY_AFTER_MS = HOUR_MS;
@@ -49,10 +49,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
 
   function next() {
     const state = store.getState();
-    if (!account.canSend()) return undefined;
-    return queueItems(state.records, currentSession(state)).find(
-      (item) => !item.refused && !item.blocked,
-    );
+    return account.canSend() && nextToSend(state.records, currentSession(state));
   }
 
   async function drain() {
