@@ -24,6 +24,16 @@ describe("keyValue", () => {
     ]);
   });
 
+  test("a row of over 2 MB reads back whole, and can shrink again", async () => {
+    const huge = `x${"🚚".repeat(700_000)}`;
+    await keyValue.write([["a/1", huge]]);
+    relaunch();
+    const rows = await keyValue.read("a/");
+    expect(rows.map(([key, value]) => [key, value === huge])).toEqual([["a/1", true]]);
+    await keyValue.write([["a/1", "short"]]);
+    expect(await keyValue.read("a/")).toEqual([["a/1", "short"]]);
+  });
+
   test("a first start reads nothing", async () => {
     expect(await keyValue.read("a/")).toEqual([]);
   });

@@ -3,10 +3,19 @@
 const INLINE_LENGTH = 1024;
 const IN_FILE = Symbol("in a file of its own");
 
+const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
+
+function readRow(value = null) {
+  if (value === null) return null;
+  const bytes = Buffer.from(value);
+  if (bytes.length > CURSOR_WINDOW_BYTES) throw new Error("Row too big to fit into CursorWindow");
+  return bytes.toString();
+}
+
 /** SQLite: each call is one transaction. */
 const android = ({ rows }, app) => ({
   getAllKeys: () => app.read(() => [...rows.keys()]),
-  multiGet: (keys) => app.read(() => keys.map((key) => [key, rows.get(key) ?? null])),
+  multiGet: (keys) => app.read(() => keys.map((key) => [key, readRow(rows.get(key))])),
   multiSet: (pairs) => app.write(() => pairs.forEach(([key, value]) => rows.set(key, value))),
   multiRemove: (keys) => app.write(() => keys.forEach((key) => rows.delete(key))),
 });
