@@ -18,16 +18,14 @@ export async function limitPasswordAttempts(app, limit) {
     app.createRateLimit({ max, keyGenerator, timeWindow: 15 * MINUTE_MS, cache: 100_000 });
   const account = (request) => request.caller?.id ?? request.body.email;
   const address = (request) => rateLimit.normalizeIP(request.ip, 64);
+  const accountHere = (request) => `${address(request)} ${account(request)}`;
 
   const ofAddress = counter(limit * 10, address);
   const triesLeftHere = async (request) =>
     (await ofAddress(request, { increment: false })).isExceeded ? Math.ceil(limit / 5) : limit;
-  const blocking = [
-    counter(triesLeftHere, (request) => `${address(request)} ${account(request)}`),
-    counter(limit * 10, account),
-  ];
+  const blocking = [counter(triesLeftHere, accountHere), counter(limit * 10, account)];
 
-  return async function limited(request, check) {
+  async function attempt(request, check) {
     // Counted before the check and given back after, so that guesses sent at once all count.
     const taken = [];
     let wasWrong = false;
@@ -45,5 +43,14 @@ export async function limitPasswordAttempts(app, limit) {
       if (wasWrong) await ofAddress(request);
       else for (const count of taken) await count(request, { refund: true });
     }
+  }
+
+  // One at a time for an account and address, or right passwords sent at once would use up its tries.
+  const lastInLine = new Map();
+  return function limited(request, check) {
+    const key = accountHere(request);
+    const result = Promise.allSettled([lastInLine.get(key)]).then(() => attempt(request, check));
+    lastInLine.set(key, result);
+    return result.finally(() => lastInLine.get(key) === result && lastInLine.delete(key));
   };
 }

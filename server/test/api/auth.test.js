@@ -181,6 +181,12 @@ describe("guessing passwords", () => {
       assertReply(await attempt(direct, drivers[1], drivers[1].password), 200);
   });
 
+  it("is not suspected of right passwords sent at once", async () => {
+    const { driver } = await direct.createFleet();
+    const replies = await guesses(20, () => attempt(direct, driver, driver.password));
+    assert.deepEqual(statusesOf(replies), Array(20).fill(200));
+  });
+
   it("at many accounts leaves fewer tries at each, and still lets the right password in", async () => {
     const { driver } = await proxied.createFleet();
     const from = (person, password) => attempt(proxied, person, password, "192.0.2.200");
