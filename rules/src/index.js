@@ -57,4 +57,3 @@ export {
   userChangeSchema,
   vehicleChangeSchema,
 } from "./schemas/roster.js";
-export * as fields from "./schemas/fields.js";

@@ -5,7 +5,7 @@ export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1)
 /** Text as it is searched: in lower case and without accents, so that "nguyen" finds "Nguyễn". */
 export const searchable = (text) =>
   text
-    .normalize("NFD")
+    .normalize("NFKD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 

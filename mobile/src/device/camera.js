@@ -1,4 +1,8 @@
-import * as ImagePicker from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from "expo-image-picker";
 import { mayUseCamera, openCameraSettings } from "./cameraPermission";
 import { compressPhoto } from "./compressPhoto";
 
@@ -13,16 +17,16 @@ function urisOf(result) {
 export const camera = {
   isAllowed: mayUseCamera,
   openSettings: openCameraSettings,
-  take: async () => urisOf(await ImagePicker.launchCameraAsync(IMAGES)),
+  take: async () => urisOf(await launchCameraAsync(IMAGES)),
   choose: async (selectionLimit) =>
     urisOf(
-      await ImagePicker.launchImageLibraryAsync({
+      await launchImageLibraryAsync({
         ...IMAGES,
         allowsMultipleSelection: selectionLimit > 1,
         selectionLimit,
       }),
     ),
-  recoverPending: async () => urisOf(await ImagePicker.getPendingResultAsync()),
+  recoverPending: async () => urisOf(await getPendingResultAsync()),
   async compress(uri) {
     try {
       return await compressPhoto(uri);

@@ -17,3 +17,4 @@ export { keyValue } from "./keyValue";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
 export { sharePdf } from "./sharePdf";
+export { Zoomable } from "./Zoomable";

@@ -3,10 +3,13 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { finishLaunch, watchConnection } from "../device/index.js";
 
+// The first screen and the first tap come before the network.
+const START_DELAY_MS = 500;
+
 /** Starts the background work, and syncs when the app returns or the connection does. */
 export function useLifecycle(core) {
   useEffect(() => {
-    core.start();
+    const starting = setTimeout(core.start, START_DELAY_MS);
     finishLaunch().catch((launchError) => core.store.setState({ launchError }));
     const stopWatching = watchConnection((connected) => {
       if (connected) core.sync();
@@ -17,6 +20,7 @@ export function useLifecycle(core) {
       if (state === "active") core.sync();
     });
     return () => {
+      clearTimeout(starting);
       core.stop();
       stopWatching();
       waking.remove();

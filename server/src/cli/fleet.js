@@ -1,4 +1,5 @@
-import { email, fields, isTimezone, LIMITS } from "@tih/rules";
+import { email, isTimezone, LIMITS } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { listFleets, updateFleet } from "../data/fleets.js";
 import { SetupError } from "../errors.js";

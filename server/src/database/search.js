@@ -1,13 +1,12 @@
+import { searchable } from "@tih/rules";
 import { sql } from "kysely";
 
-/** Lower case without accents, so that "nguyen" finds "Nguyễn" on either engine. */
-export const fold = (text) => text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
-
 /** What a row keeps in its `search` column. */
-export const searchText = (...parts) => fold(parts.filter(Boolean).join(" "));
+export const searchText = (...parts) => searchable(parts.filter(Boolean).join(" "));
 
 /** Orders text as people do: "unit 9" before "Unit 10". */
-export const sortKey = (text) => fold(text).replace(/\d+/g, (digits) => digits.padStart(10, "0"));
+export const sortKey = (text) =>
+  searchable(text).replace(/\d+/g, (digits) => digits.padStart(10, "0"));
 
 // Plates are stored without the dash that people type in them.
 const spellings = (word) => [...new Set([word, word.replace(/(?<=\w)-(?=\w)/g, "")])];
@@ -16,7 +15,7 @@ const contains = (text) => sql`search like ${`%${text.replace(/[!%_]/g, "!$&")}%
 
 /** Keeps the rows whose `search` column holds every word that was typed. */
 export const whereWords = (query, typed = "") =>
-  fold(typed)
+  searchable(typed)
     .split(/\s+/)
     .filter(Boolean)
     .reduce(

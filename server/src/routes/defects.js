@@ -1,4 +1,5 @@
-import { fields, repairSchema } from "@tih/rules";
+import { repairSchema } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { pageOfAlerts } from "../data/alerts.js";
 import { getDefectWithReports, repairDefect } from "../services/defects.js";

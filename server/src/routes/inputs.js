@@ -1,4 +1,4 @@
-import { fields } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 
 /** An id in a path. Ids are stored in lower case, and iOS writes UUIDs in upper case. */

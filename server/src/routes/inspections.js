@@ -1,4 +1,5 @@
-import { fields, signatureSvg } from "@tih/rules";
+import { signatureSvg } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { getInspection, searchInspections } from "../services/inspections.js";
 import { day, idParams, listQuery, searchWords } from "./inputs.js";

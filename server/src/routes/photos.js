@@ -1,5 +1,6 @@
 import multipart from "@fastify/multipart";
-import { fields, LIMITS } from "@tih/rules";
+import { LIMITS } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { errors } from "../errors.js";
 import { parse } from "../validation.js";

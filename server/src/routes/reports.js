@@ -1,4 +1,4 @@
-import { fields } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { readReport } from "../services/reports.js";
 import { day, queryOf } from "./inputs.js";

@@ -1,4 +1,5 @@
-import { fields, newUserSchema, userChangeSchema } from "@tih/rules";
+import { newUserSchema, userChangeSchema } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import { pageOfUsers } from "../data/users.js";
 import { resetPassword } from "../services/auth.js";
 import { addUser, changeUser, getUser } from "../services/users.js";

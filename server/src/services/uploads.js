@@ -1,4 +1,5 @@
 import * as rules from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { findReceipt } from "../data/records.js";
 import { errors } from "../errors.js";
@@ -36,7 +37,7 @@ function parseJson(json) {
  * every other refusal, so that nothing that has changed since can turn a retry into a failure.
  */
 async function checkNotResent(db, kind, caller, body, hash) {
-  const { data: id } = rules.fields.uuid.safeParse(body?.id);
+  const { data: id } = fields.uuid.safeParse(body?.id);
   const receipt = id && (await findReceipt(db, kind, id));
   if (receipt?.driverId !== caller.id) return;
   throw receipt.contentHash === hash ? errors.alreadyStored(id) : errors.idConflict();

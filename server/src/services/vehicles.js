@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { unitName } from "@tih/rules";
+import { unitName, searchable } from "@tih/rules";
 import { withFleetLock } from "../data/fleets.js";
 import { unassignVehicle } from "../data/users.js";
 import { findLookalikes, findVehicles, insertVehicle, saveVehicle } from "../data/vehicles.js";
-import { fold } from "../database/search.js";
 import { errors } from "../errors.js";
 
 export async function getVehicle(db, fleetId, id) {
@@ -21,7 +20,7 @@ async function checkUnique(trx, vehicle) {
     const name = other.active ? unitName(other) : `${unitName(other)}, which is retired,`;
     throw errors.duplicate(field, `${name} already has this ${label}.`);
   };
-  const sameNumber = (other) => fold(other.unitNumber) === fold(vehicle.unitNumber);
+  const sameNumber = (other) => searchable(other.unitNumber) === searchable(vehicle.unitNumber);
   const samePlate = (other) =>
     other.plate === vehicle.plate && other.jurisdiction === vehicle.jurisdiction;
   const sameVin = (other) => other.vin === vehicle.vin;

@@ -1,9 +1,8 @@
 import { Image } from "expo-image";
 import { useRef, useState } from "react";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ResumableZoom } from "react-native-zoom-toolkit";
+import { Zoomable } from "../../device/index.js";
 import { usePhoto } from "../../hooks/usePhotos.js";
 import { themed } from "../../styles/theme.js";
 import { Overlay } from "../sheet/Overlay.js";
@@ -13,30 +12,27 @@ import { Footer } from "../ui/Screen.js";
 
 const BUTTON_ZOOM = 2.5;
 
-/** One photo on the whole screen. It zooms by pinch, double tap or, for gloves, a button. */
+/** One photo on the whole screen. It zooms by pinch or, for gloves, a button. */
 export function PhotoViewer({ defectId, photoId, label, localOnly, onRemove, onClose }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const photo = usePhoto(defectId, photoId, { localOnly });
   const zoom = useRef(null);
   const [size, setSize] = useState(null);
-  const toggleZoom = () =>
-    zoom.current?.getState().scale > 1 ? zoom.current.reset() : zoom.current?.zoom(BUTTON_ZOOM);
   return (
     <Overlay animationType="fade" label={label} onClose={onClose}>
-      {/* On Android a modal is a window of its own, which needs its own gesture root. */}
-      <GestureHandlerRootView style={[styles.viewer, { paddingTop: top }]}>
+      <View style={[styles.viewer, { paddingTop: top }]}>
         <View style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
           {photo.isPending && <Loading />}
           {photo.data && size && (
-            <ResumableZoom ref={zoom} maxScale={6}>
+            <Zoomable ref={zoom} size={size}>
               <Image
                 source={photo.data}
                 accessibilityLabel={label}
                 contentFit="contain"
-                style={{ width: size.width, height: size.height }}
+                style={{ flex: 1 }}
               />
-            </ResumableZoom>
+            </Zoomable>
           )}
           {!photo.isPending && !photo.data && (
             <EmptyState
@@ -57,11 +53,16 @@ export function PhotoViewer({ defectId, photoId, label, localOnly, onRemove, onC
                 onPress={onRemove}
               />
             )}
-            <Button label="Zoom" look="outline" style={share} onPress={toggleZoom} />
+            <Button
+              label="Zoom"
+              look="outline"
+              style={share}
+              onPress={() => zoom.current?.toggle(BUTTON_ZOOM)}
+            />
             <Button label="Close" style={share} onPress={onClose} />
           </ButtonRow>
         </Footer>
-      </GestureHandlerRootView>
+      </View>
     </Overlay>
   );
 }

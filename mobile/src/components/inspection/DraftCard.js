@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { draftProgress, formatDateTime, KIND_LABELS, plural, unitName } from "@tih/rules";
 import { useState } from "react";
-import { useDraftActions } from "../../hooks/useDraft.js";
+import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
 import { useChecklistOf } from "../../hooks/useInspections.js";
 import { useTimezone } from "../../hooks/useSession.js";
 import { ConfirmSheet } from "../sheet/ConfirmSheet.js";
@@ -8,7 +9,14 @@ import { Button } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
 import { Text } from "../ui/Text.js";
 
-export function DraftCard({ draft }) {
+export function DraftCard() {
+  const isFocused = useIsFocused();
+  // Home lies under the checklist, where it must not redraw with every tap.
+  const draft = useDraft("inspection", (current) => (isFocused ? current : undefined));
+  return draft ? <Summary draft={draft} /> : null;
+}
+
+function Summary({ draft }) {
   const timezone = useTimezone();
   const actions = useDraftActions("inspection");
   const [asking, setAsking] = useState(false);

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { OperatingNotices } from "../../components/defect/DefectNotices.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
@@ -17,9 +16,7 @@ import { useOpenDefects, useRig, useVehicles } from "../../hooks/useUnits.js";
 import { defectsOn } from "../../storage/views.js";
 
 export function HomeScreen({ navigation }) {
-  const isFocused = useIsFocused();
-  // Home lies under the checklist, where it must not redraw with every tap.
-  const draft = useDraft("inspection", (current) => (isFocused ? current : undefined));
+  const hasDraft = useDraft("inspection", () => true);
   const { units } = useRig();
   const vehicles = useVehicles();
   const hours = useHoursSummary();
@@ -35,10 +32,10 @@ export function HomeScreen({ navigation }) {
             <RoadsideButton icon={null} style={share} />
           </ButtonRow>
           <Button
-            label={draft ? "Resume Inspection" : "Start Inspection"}
+            label={hasDraft ? "Resume Inspection" : "Start Inspection"}
             icon="clipboard"
             style={{ minHeight: 64 }}
-            onPress={() => navigation.navigate(draft ? "Checklist" : "StartInspection")}
+            onPress={() => navigation.navigate(hasDraft ? "Checklist" : "StartInspection")}
           />
         </>
       }
@@ -47,8 +44,8 @@ export function HomeScreen({ navigation }) {
       <OperatingNotices defects={defectsOn(openDefects, units)} />
       <HoursNotices notices={hours.notices} />
       <ForgottenPunch punch={hours.forgottenPunch} />
-      {draft && <DraftCard draft={draft} />}
-      {vehicles.length + units.length > 0 ? <RigCard canInspect={!draft} /> : <NoVehicles />}
+      {hasDraft && <DraftCard />}
+      {vehicles.length + units.length > 0 ? <RigCard canInspect={!hasDraft} /> : <NoVehicles />}
       <HoursCard summary={hours} />
     </Screen>
   );

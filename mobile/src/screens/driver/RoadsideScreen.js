@@ -1,5 +1,5 @@
 import { expiresAt, formatDateTime, minutesValid, unitName, unitPlate } from "@tih/rules";
-import { Fragment, useState } from "react";
+import { Fragment, useDeferredValue, useState } from "react";
 import { DefectList } from "../../components/defect/DefectList.js";
 import { OperatingNotices } from "../../components/defect/DefectNotices.js";
 import { RoadsideHours } from "../../components/hours/RoadsideHours.js";
@@ -45,6 +45,8 @@ export function RoadsideScreen() {
   const reports = roadsideReports(inspections, units);
   const open = defectsOn(useOpenDefects(), units.length > 0 ? units : (reports[0]?.units ?? []));
   const [showSchedule, setShowSchedule] = useState(false);
+  // The hours are far below the report, so they are drawn just after it.
+  const reportShown = useDeferredValue(true, false);
   const schedule = reports[0]?.schedule ?? 1;
   const onReports = reports.flatMap(({ defects, laterDefects }) => [...defects, ...laterDefects]);
   const elsewhere = open.filter(
@@ -90,7 +92,7 @@ export function RoadsideScreen() {
         </Fragment>
       ))}
       <DefectList large timed title="Open from other reports" defects={elsewhere} />
-      <RoadsideHours />
+      {reportShown && <RoadsideHours />}
       {showSchedule && <ScheduleSheet schedule={schedule} onClose={() => setShowSchedule(false)} />}
     </Screen>
   );
