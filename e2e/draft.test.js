@@ -17,12 +17,7 @@ import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
 
-async function driverAtHome(options) {
-  const fleet = await stage.createFleet({ vehicles: 1 });
-  const app = await stage.open(fleet.driver, options);
-  await app.see("Truck 101");
-  return { app, stored: () => fleet.admin.client.readAll("/inspections") };
-}
+const { driverAtHome } = stage;
 
 const setStorageFull = (app, full) =>
   app.page.evaluate((isFull) => {

@@ -16,12 +16,7 @@ import { setUpStage } from "./support/stage.js";
 const stage = setUpStage();
 const AIR_LOSS = ["Air loss and tractor protection", "Air is lost faster"];
 
-async function driverAtHome(options) {
-  const fleet = await stage.createFleet({ vehicles: 1 });
-  const app = await stage.open(fleet.driver, options);
-  await app.see("Truck 101");
-  return { fleet, app };
-}
+const { driverAtHome } = stage;
 
 test("Check 1: Sign is disabled at 36 of 37 items and enabled at the 37th", async () => {
   const { app } = await driverAtHome();

@@ -13,13 +13,8 @@ import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
 
-async function driverAtHome(options) {
-  const trailer = { type: "trailer" };
-  const fleet = await stage.createFleet({ vehicles: [{}, trailer, trailer, trailer, trailer] });
-  const app = await stage.open(fleet.driver, options);
-  await app.see("Truck 101");
-  return { fleet, app };
-}
+const driverAtHome = (options) =>
+  stage.driverAtHome(options, { vehicles: [{}, ...Array(4).fill({ type: "trailer" })] });
 
 async function hook(app, name) {
   await app.tap("Hook a trailer");

@@ -14,9 +14,7 @@ import { setUpStage } from "./support/stage.js";
 const stage = setUpStage();
 
 async function driverAtChecklist(vehicle, options) {
-  const fleet = await stage.createFleet({ vehicles: [{ ...vehicle }] });
-  const app = await stage.open(fleet.driver, options);
-  await app.see("AB101");
+  const { fleet, app } = await stage.driverAtHome(options, { vehicles: [{ ...vehicle }] });
   await beginWalkAround(app);
   return { fleet, app };
 }
@@ -153,4 +151,31 @@ test("a bus has its own checklist in the same sections, and its report names Sch
     const [record] = await fleet.admin.client.readAll("/inspections");
     assert.deepEqual([record.schedule, record.defects[0].defectId], [2, "bus-20-minor-b"]);
   });
+});
+
+test("a tap redraws only its own row and the progress", async () => {
+  const { app } = await driverAtChecklist();
+  await app.control(/^Mark 9 OK/).click({ trial: true });
+  // React gives an element a new props object each time that it redraws it.
+  const propsBefore = await app.page.evaluateHandle(() => {
+    window.propsOf = (element) =>
+      element[Object.keys(element).find((key) => key.startsWith("__reactProps"))];
+    return new Map(
+      [...document.querySelectorAll("[role]")].map((element) => [element, window.propsOf(element)]),
+    );
+  });
+  await app.tap("Steering: OK");
+  await app.see("Mark 8 OK");
+  const redrawn = await propsBefore.evaluate((before) =>
+    [...before]
+      .filter(([element, props]) => window.propsOf(element) !== props && element.checkVisibility())
+      .map(([element]) => element.ariaLabel ?? element.innerText),
+  );
+  assert.deepEqual(redrawn, [
+    "Items marked",
+    "Steering: OK",
+    "Steering: Defect",
+    "Sign",
+    "Mark 8 OK\nNext: Front",
+  ]);
 });

@@ -20,6 +20,14 @@ export function setUpStage(serverOptions) {
       if (person) await app.signIn(person);
       return app;
     },
+
+    /** A fleet, one truck by default, and its driver at Home. `stored()` lists the server's inspections. */
+    async driverAtHome(options, fleetOptions) {
+      const fleet = await stage.createFleet({ vehicles: 1, ...fleetOptions });
+      const app = await stage.open(fleet.driver, options);
+      await app.see(fleet.truck.plate);
+      return { fleet, app, stored: () => fleet.admin.client.readAll("/inspections") };
+    },
   };
 
   before(async () => {
