@@ -135,6 +135,16 @@ test("A5: after 8 days offline use is blocked, Roadside View opens, and everythi
   assert.equal((await stored()).length, 1);
 });
 
+test("a block that begins while Roadside View is open leaves it open, with a way back", async () => {
+  const { app } = await driverAtHome({ time: Date.now() });
+  await app.setOffline(true);
+  await app.tap("Roadside View");
+  await app.page.clock.fastForward(8 * DAY_MS);
+  await app.see("No signed inspection on this device.");
+  await app.tap("Back");
+  await app.see("Connect to keep using the app");
+});
+
 test("an inactive subscription blocks use, but not Roadside View or the upload of signed records", async () => {
   const { fleet, app, stored } = await driverAtHome();
   await app.setOffline(true);

@@ -183,7 +183,7 @@ test("a repeat inspection takes at most 12 taps, and a defect with a photo at mo
   assert.equal(await app.field("Odometer (km)").inputValue(), "");
 });
 
-test("the empty states are the spec's", async () => {
+test("the empty states say what is missing", async () => {
   const fleet = await stage.createFleet({ vehicles: 0 });
   const app = await stage.open(fleet.driver);
   await app.tap("Roadside View");

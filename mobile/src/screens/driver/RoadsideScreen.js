@@ -15,6 +15,7 @@ import { useInspections } from "../../hooks/useInspections.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
 import { useOpenDefects, useRig } from "../../hooks/useUnits.js";
+import { useWayBack } from "../../navigation/useWayBack.js";
 import { defectsOn, latestFor, roadsideReports } from "../../storage/views.js";
 
 function Validity({ report }) {
@@ -40,6 +41,7 @@ function Items({ report }) {
 
 /** Reads only what is on this device. */
 export function RoadsideScreen() {
+  useWayBack();
   const inspections = useInspections();
   const { units } = useRig();
   const reports = roadsideReports(inspections, units);
