@@ -10,7 +10,6 @@ import {
 import { useState } from "react";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useOpenDefects, useVehicles } from "../../hooks/useUnits.js";
-import { defectsOn, hasMajor } from "../../storage/views.js";
 import { FormField } from "../form/FormField.js";
 import { FormFooter } from "../form/FormFooter.js";
 import { JurisdictionField } from "../form/PickerField.js";
@@ -21,23 +20,25 @@ import { Button } from "../ui/Button.js";
 
 export const NO_VEHICLES = "Ask your admin to add a vehicle.";
 
-export const unitOption = (unit, openDefects) => ({
-  key: unit.id,
-  title: unitName(unit),
-  detail: unitPlate(unit),
-  ...(hasMajor(defectsOn(openDefects, [unit])) && {
-    badges: <DoNotOperateBadge />,
-    badgeText: DO_NOT_OPERATE,
-  }),
-  unit: toUnit(unit),
-});
+/** A function that makes a unit's line in a picker, with its flag. */
+export function useUnitOption() {
+  const majors = useOpenDefects().filter((defect) => defect.severity === "major");
+  const flagged = new Set(majors.map((defect) => defect.vehicleId));
+  return (unit) => ({
+    key: unit.id,
+    title: unitName(unit),
+    detail: unitPlate(unit),
+    ...(flagged.has(unit.id) && { badges: <DoNotOperateBadge />, badgeText: DO_NOT_OPERATE }),
+    unit: toUnit(unit),
+  });
+}
 
 const isTrailer = (unit) => unit.type === "trailer";
 
 /** Picks a unit of the fleet, or a customer's trailer by its plate. `except` are already taken. */
 export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
   const vehicles = useVehicles();
-  const openDefects = useOpenDefects();
+  const unitOption = useUnitOption();
   const [typingPlate, setTypingPlate] = useState(false);
   const isTaken = ({ id }) => except.some((unit) => unit.id === id);
   const pick = (unit) => {
@@ -92,7 +93,7 @@ export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
       <SearchList
         searchLabel="Search by unit or plate"
         emptyText={trailersOnly ? "The fleet has no other trailer." : NO_VEHICLES}
-        options={offered.map((unit) => unitOption(unit, openDefects))}
+        options={offered.map(unitOption)}
         onPick={(option) => pick(option.unit)}
       />
     </Sheet>
