@@ -4,6 +4,9 @@ import { Icon } from "../ui/Icon.js";
 import { Text } from "../ui/Text.js";
 import { Touch } from "../ui/Touch.js";
 
+// In a browser a tap would move the focus first, and redraw two buttons before it shows the mark.
+const leaveFocus = (event) => event.preventDefault();
+
 /** An answer on a checklist row. Chosen, it is filled; with a `suggestion`, it is dashed. */
 export function MarkButton({ label, icon, tone, chosen, wide, suggestion, disabled, ...touch }) {
   const colors = useColors();
@@ -19,6 +22,7 @@ export function MarkButton({ label, icon, tone, chosen, wide, suggestion, disabl
       role="checkbox"
       aria-checked={chosen}
       disabled={disabled}
+      onMouseDown={leaveFocus}
       style={[styles.button, wide && styles.wide, paint, disabled && styles.disabled]}
       {...touch}
     >
