@@ -88,7 +88,7 @@ const schema = ({ text, bytes }) => `
   );
   create index inspections_in_order on inspections ("fleetId", "orderedAt", id, search);
   create index inspections_of_driver on inspections ("driverId", "orderedAt");
-  create index inspections_of_vehicle on inspections ("vehicleId", "orderedAt");
+  create index inspections_of_vehicle on inspections ("vehicleId", "orderedAt", "odometerKm");
 
   create table "inspectionTrailers" (
     "inspectionId" ${text} not null references inspections on delete cascade,
