@@ -4,6 +4,10 @@ import { capitalize } from "./words.js";
 
 export const UNIT_TYPES = ["truck", "trailer", "bus"];
 
+export const isTrailer = (unit) => unit.type === "trailer";
+
+export const isPowerUnit = (unit) => !isTrailer(unit);
+
 const CUSTOMER_ID = /^customer:([A-Z]{2}):([A-Z0-9]{1,12})$/;
 
 /**

@@ -1,4 +1,12 @@
-import { EDITIONS, findEdition, majorFirst, minutesValid, newestFirst, toUnit } from "@tih/rules";
+import {
+  EDITIONS,
+  findEdition,
+  isPowerUnit,
+  majorFirst,
+  minutesValid,
+  newestFirst,
+  toUnit,
+} from "@tih/rules";
 import { defectsOf } from "../sync/entities.js";
 import { isUnsent, rowsOf } from "./records.js";
 import { fleetOf, ownerOf } from "./tables.js";
@@ -67,12 +75,8 @@ function originalOf(id, continued) {
 export const defectsOn = (defects, units) =>
   defects.filter((defect) => units.some((unit) => unit.id === defect.vehicleId));
 
-export const hasMajor = (defects) => defects.some((defect) => defect.severity === "major");
-
 export const latestFor = (inspections, unitId) =>
   inspections.find((inspection) => inspection.units.some((unit) => unit.id === unitId));
-
-const isPowerUnit = (unit) => unit.type !== "trailer";
 
 /**
  * `power` is the truck or bus in use, and `nextPower` the one that a new inspection starts from.

@@ -41,8 +41,6 @@ const dark = {
   neutral: { ...light.neutral, tint: "#30363b", ink: "#ECEDEE" },
 };
 
-export const PALETTES = { light, dark };
-
 /** The least size of anything that can be tapped: a gloved thumb. */
 export const TARGET = 56;
 export const RADIUS = { control: 8, card: 10 };

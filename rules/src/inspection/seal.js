@@ -8,11 +8,14 @@ import {
   unitsForItem,
 } from "../checklist.js";
 import { RuleError } from "../RuleError.js";
+import { isPowerUnit } from "../units.js";
 
 export const NO_BRAKES_MESSAGE =
   "Every brake system is marked not fitted. Mark the one that this vehicle has.";
 
 const firstRepeat = (values) => values.findIndex((value, index) => values.indexOf(value) < index);
+
+export const hasMajor = (defects) => defects.some((defect) => defect.severity === "major");
 
 export const lacksBrakes = (items, units, isAbsent) =>
   !isTrailerOnly(units) && items.every((item) => !item.brakeSystem || isAbsent(item.code));
@@ -20,7 +23,7 @@ export const lacksBrakes = (items, units, isAbsent) =>
 function checkUnits({ odometerKm }, units) {
   const repeat = firstRepeat(units.map((unit) => unit.id));
   if (repeat > 0) throw new RuleError(`trailerIds.${repeat - 1}`, "This unit is listed twice.");
-  const notTrailer = units.slice(1).findIndex((unit) => unit.type !== "trailer");
+  const notTrailer = units.slice(1).findIndex(isPowerUnit);
   if (notTrailer >= 0) {
     throw new RuleError(`trailerIds.${notTrailer}`, "This unit is not a trailer.");
   }
@@ -138,7 +141,7 @@ export function sealInspection(record, { edition, units }) {
     units,
     schedule: scheduleFor(units),
     defects,
-    hasMajor: defects.some((defect) => defect.severity === "major"),
+    hasMajor: hasMajor(defects),
   };
 }
 

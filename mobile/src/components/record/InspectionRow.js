@@ -1,6 +1,12 @@
-import { defectSummary, formatDateTime, KIND_LABELS, NO_DEFECTS, unitName } from "@tih/rules";
+import {
+  defectSummary,
+  formatDateTime,
+  hasMajor,
+  KIND_LABELS,
+  NO_DEFECTS,
+  unitName,
+} from "@tih/rules";
 import { useTimezone } from "../../hooks/useSession.js";
-import { hasMajor } from "../../storage/views.js";
 import { Badge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
 

@@ -2,6 +2,8 @@ import {
   customerTrailer,
   customerTrailerSchema,
   DO_NOT_OPERATE,
+  isPowerUnit,
+  isTrailer,
   RuleError,
   toUnit,
   unitName,
@@ -32,8 +34,6 @@ export function useUnitOption() {
     unit: toUnit(unit),
   });
 }
-
-const isTrailer = (unit) => unit.type === "trailer";
 
 /** Picks a unit of the fleet, or a customer's trailer by its plate. `except` are already taken. */
 export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
@@ -74,7 +74,7 @@ export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
     );
   }
 
-  const powerUnits = trailersOnly ? [] : vehicles.filter((vehicle) => !isTrailer(vehicle));
+  const powerUnits = trailersOnly ? [] : vehicles.filter(isPowerUnit);
   const offered = [...powerUnits, ...vehicles.filter(isTrailer)].filter((unit) => !isTaken(unit));
   return (
     <Sheet

@@ -1,6 +1,7 @@
 import {
   formatDateTime,
   formatMinutes,
+  hasMajor,
   KIND_LABELS,
   minutesValid,
   unitName,
@@ -8,7 +9,7 @@ import {
 } from "@tih/rules";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
-import { defectsOn, hasMajor } from "../../storage/views.js";
+import { defectsOn } from "../../storage/views.js";
 import { DefectSummaryBadge } from "../record/InspectionRow.js";
 import { Badge, DoNotOperateBadge } from "../ui/Badge.js";
 import { Fill, Row, Stack } from "../ui/Row.js";

@@ -1,3 +1,4 @@
+import { isPowerUnit } from "@tih/rules";
 import { useEffect } from "react";
 import { useSync } from "../useSync.js";
 import { useVehicles } from "../useUnits.js";
@@ -11,7 +12,7 @@ export const useVehicle = (id) => useServerQuery(id && `/vehicles/${id}`);
 export function useAssignableVehicles() {
   const { refresh } = useSync();
   useEffect(() => void refresh(), [refresh]);
-  return useVehicles().filter((vehicle) => vehicle.type !== "trailer");
+  return useVehicles().filter(isPowerUnit);
 }
 
 export function useVehicleActions() {
