@@ -157,6 +157,7 @@ test("an inactive subscription blocks use, but not Roadside View or the upload o
 
   const other = await stage.open(fleet.drivers[1]);
   await other.see("Fleet subscription inactive — contact your admin");
+  await app.settled();
   await fleet.setSubscription("active");
   assert.equal((await stored()).length, 1);
   await app.tap("Check again");
@@ -165,6 +166,7 @@ test("an inactive subscription blocks use, but not Roadside View or the upload o
 
 test("deactivation ends access at once, Roadside View included", async () => {
   const { fleet, app } = await driverAtHome();
+  await app.settled();
   await fleet.admin.client.must("PATCH", `/users/${fleet.driver.id}`, { active: false });
   await app.tap("Start Inspection");
   await app.see("This account has been deactivated.");

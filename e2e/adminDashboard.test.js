@@ -125,6 +125,7 @@ test("a screen says that it is loading, that it failed, and that it is empty", a
   await app.tap("Repaired");
   await app.see("This could not be loaded");
   await app.see("The disk is full.");
+  await app.settled();
   failing.remove();
   await app.tap("Try again");
   await app.see("No repairs yet");

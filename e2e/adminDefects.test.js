@@ -161,6 +161,7 @@ test("a refused repair says why, and can be sent again", async () => {
 test("repairing twice changes nothing", async () => {
   const { admin, defectId, stored } = await groundedFleet();
   const app = await openAlert(admin);
+  await app.settled();
   const repair = { state: "repaired", repairNote: "First" };
   const { repairedAt } = await admin.client.must("PATCH", `/defects/${defectId}`, repair);
   await markRepaired(app, "Second");

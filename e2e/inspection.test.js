@@ -191,6 +191,7 @@ test("the empty states say what is missing", async () => {
   await app.tap("Back");
   await app.tap("Start Inspection");
   await app.see("Ask your admin to add a vehicle.");
+  await app.settled();
   await fleet.addVehicle();
   await app.tap("Check again");
   await app.see("Odometer (km)");

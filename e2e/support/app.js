@@ -7,6 +7,8 @@ export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, is
 export const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
 
 const TIMEOUT_MS = 20_000;
+// As long as the app waits before its first sync.
+const QUIET_MS = 500;
 
 /** Polls until `check` stops throwing. */
 export async function eventually(check) {
@@ -33,6 +35,10 @@ export async function openApp(browser, url, { time, ...options } = {}) {
   const page = await context.newPage();
   const errors = [];
   page.on("pageerror", (error) => errors.push(error));
+  const requests = { begun: 0, ended: 0 };
+  page.on("request", () => (requests.begun += 1));
+  page.on("requestfinished", () => (requests.ended += 1));
+  page.on("requestfailed", () => (requests.ended += 1));
   await page.goto(url);
 
   const visible = (locator) => locator.filter({ visible: true });
@@ -75,6 +81,18 @@ export async function openApp(browser, url, { time, ...options } = {}) {
 
     /** Waits until the app can start with no network. */
     installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+
+    /**
+     * Waits out the app's own syncing. Call it before changing the server behind the app's back, or
+     * the app may find the change itself and take away the control that the test taps next.
+     */
+    async settled() {
+      for (let before; before !== requests.begun || requests.ended < requests.begun;) {
+        before = requests.begun;
+        await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), QUIET_MS);
+        await app.storedRows();
+      }
+    },
 
     /** Starts the app afresh, as after a kill. A read of IndexedDB waits for the writes before it. */
     async restart() {
