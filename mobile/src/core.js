@@ -34,6 +34,7 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   store.setState({ online: true, sending: false, refreshing: false, refreshError: null });
 
   let refreshing = null;
+  let nextRefresh = null;
   let heartbeat = null;
 
   async function checkAndDownload() {
@@ -42,17 +43,24 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
     try {
       await account.checkSubscription();
       if (wasOffline) queue.flush();
-      if (account.canSend()) await download({ store, records, account });
+      if (account.canSend() && (await download({ store, records, account, photoFiles }))) {
+        queue.flush();
+      }
       store.setState({ refreshing: false, refreshError: null });
     } catch (error) {
       store.setState({ refreshing: false, refreshError: error });
     }
   }
 
+  /** A download under way may be older than what the caller wants to see, so another follows it. */
   function refresh() {
     if (!account.isConnected()) return Promise.resolve();
-    refreshing ??= checkAndDownload().finally(() => (refreshing = null));
-    return refreshing;
+    if (!refreshing) return (refreshing = checkAndDownload().finally(() => (refreshing = null)));
+    nextRefresh ??= refreshing.then(() => {
+      nextRefresh = null;
+      return refresh();
+    });
+    return nextRefresh;
   }
 
   const countOfflineTime = () => isSignedIn(store.getState()) && account.countOfflineTime();
@@ -98,11 +106,10 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
     queue.stop();
   }
 
-  /** Resolves once signed in; `synced` follows. A download for the last user may be under way. */
+  /** Resolves once signed in; `synced` follows. */
   async function signIn(form) {
     await account.signIn(form);
-    const downloaded = Promise.resolve(refreshing).then(refresh);
-    return { synced: Promise.all([queue.flush({ evenIfAskedToWait: true }), downloaded]) };
+    return { synced: Promise.all([queue.flush({ evenIfAskedToWait: true }), refresh()]) };
   }
 
   return {

@@ -20,7 +20,8 @@ export const rowsOf = (records, session) => {
   return Object.values(records).filter((row) => row.owner === owner);
 };
 
-function outboxFor(row) {
+/** Every send that a record needs. */
+export function outboxFor(row) {
   const photos = defectsOf(row).flatMap((defect) =>
     defect.photoIds.map((id) => ({ id, photoOf: defect.id })),
   );
@@ -74,5 +75,15 @@ export function createRecords(store, { onAdded }) {
       outbox: row.outbox.map((send) => (send.id === id ? { ...send, ...fields } : send)),
     }));
 
-  return { add, markSent, changeSend, nextSeq };
+  /** Queues sends that were made before. A photo that was refused for want of its record is retried. */
+  const queueAgain = (key, ids) =>
+    changeRow(key, (row) => ({
+      outbox: outboxFor(row).flatMap((send) => {
+        const waiting = row.outbox.find(({ id }) => id === send.id);
+        if (waiting) return { ...waiting, refused: false };
+        return ids.includes(send.id) ? { ...send, sentBefore: true } : [];
+      }),
+    }));
+
+  return { add, markSent, changeSend, queueAgain, nextSeq };
 }

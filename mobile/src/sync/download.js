@@ -3,6 +3,7 @@ import { pruneChanges } from "../storage/prune.js";
 import { isUnsent, newRow } from "../storage/records.js";
 import { currentSession, fleetOf, ownerOf } from "../storage/tables.js";
 import { ENTITIES } from "./entities.js";
+import { findLostSends } from "./lostSends.js";
 
 const BOOTSTRAP = {
   url: "/sync/bootstrap",
@@ -31,22 +32,24 @@ const recordChanges = (rows, records) =>
     return [["records", fresh.key, { ...held, payload }]];
   });
 
-export async function download({ store, records, account }) {
+/** Resolves to whether it found anything that the server has lost, and queued it again. */
+export async function download({ store, records, account, photoFiles }) {
   const askedBy = ownerOf(currentSession(store.getState()));
   // Taken before asking: whatever was sent after this may be missing from the answer.
   const seq = records.nextSeq();
+  const asked = store.getState().records;
   const bootstrap = await account.api().request(BOOTSTRAP);
   const state = store.getState();
   const session = currentSession(state);
-  if (ownerOf(session) !== askedBy) return;
+  if (ownerOf(session) !== askedBy) return false;
 
-  const { user, fleet, vehicles, openDefects, checklistVersion, checklist, busChecklist } =
-    bootstrap;
+  const { user, fleet, vehicles, openDefects, serverTime } = bootstrap;
+  const { checklistVersion, checklist, busChecklist } = bootstrap;
   const rows = downloadedRecords(bootstrap).map((record) => newRow(session, ...record));
   const stillSent = new Set(rows.map((row) => row.key));
   const changes = [
     ...recordChanges(rows, state.records),
-    ...pruneChanges(state.records, { session, stillSent, serverTime: bootstrap.serverTime, seq }),
+    ...pruneChanges(state.records, { session, stillSent, serverTime, seq }),
     ["fleets", fleetOf(session), { vehicles, openDefects, seq }],
     ["session", "current", { ...session, user, fleet, downloaded: true }],
   ];
@@ -55,4 +58,9 @@ export async function download({ store, records, account }) {
     changes.unshift(["editions", `${session.server}|${checklistVersion}`, edition]);
   }
   await store.stage(changes);
+
+  const photosAtHand = new Set(await photoFiles.list());
+  const lost = findLostSends(asked, rows, { session, serverTime, openDefects, photosAtHand });
+  for (const [key, ids] of lost) records.queueAgain(key, ids);
+  return lost.size > 0;
 }

@@ -1,4 +1,4 @@
-import { formatDate, KIND_LABELS, unitName } from "@tih/rules";
+import { formatDate, KIND_LABELS, orderingTime, unitName } from "@tih/rules";
 
 const post = (url) => (payload) => ({ method: "post", url, data: payload });
 
@@ -7,11 +7,13 @@ const post = (url) => (payload) => ({ method: "post", url, data: payload });
  * request: how it is sent. time: when it happened. label: its name on the Sync screen.
  * defects: those that it reports, whose photos follow it. parent: a record that must arrive first.
  * localId: tells apart two queue items with one id. downloadedAs: its list in the bootstrap.
+ * listedBy: what decides whether it is recent enough for the bootstrap, if not its time.
  */
 export const ENTITIES = {
   inspection: {
     request: post("/inspections"),
     time: (inspection) => inspection.signedAt,
+    listedBy: ({ signedAt, receivedAt }) => orderingTime(signedAt, receivedAt),
     label: ({ kind, units }) => `${KIND_LABELS[kind]} inspection, ${unitName(units[0])}`,
     defects: (inspection) => inspection.defects,
   },
@@ -39,12 +41,18 @@ export const ENTITIES = {
   dayCertification: {
     request: post("/day-certifications"),
     time: (certification) => certification.certifiedAt,
+    listedBy: (certification) => certification.date,
     label: (certification) => `Certification of ${formatDate(certification.date)}`,
     downloadedAs: "dayCertifications",
   },
   priorHours: {
     request: post("/prior-hours"),
     time: (statement) => statement.recordedAt,
+    listedBy: ({ days }) =>
+      days
+        .map((day) => day.date)
+        .sort()
+        .pop(),
     label: () => "Hours of the previous 14 days",
     downloadedAs: "priorHours",
   },

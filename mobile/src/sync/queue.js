@@ -62,6 +62,11 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
       } catch (error) {
         // The queue pauses, and the record is not at fault. Someone else may be signed in by now.
         if (error.kind === "account") continue;
+        // The driver's other phone has given a restored server its own copy of the record.
+        if (item.sentBefore && error.code === "id_conflict") {
+          records.markSent(item);
+          continue;
+        }
         const refused = error.kind === "refused";
         const attempts = item.attempts + 1;
         records.changeSend(item, { attempts, lastError: error.message, refused });

@@ -48,6 +48,24 @@ test("S10: a download that was read before a record arrived does not clear its f
   assert.deepEqual([phone.pending(), phone.openDefects().length], [0, 1]);
 });
 
+test("a download that is asked for during another sees what changed in between", async (t) => {
+  const { phone, addVehicle } = await scene(t);
+  const api = phone.core.account.api();
+  const { request } = api;
+  let added, second;
+  t.mock.method(api, "request", async (call) => {
+    const reply = await request(call);
+    if (call.url === "/sync/bootstrap" && !added) {
+      added = await addVehicle();
+      second = phone.core.refresh();
+    }
+    return reply;
+  });
+  await phone.core.refresh();
+  await second;
+  assert.ok(idsOf(Object.values(phone.state().fleets)[0].vehicles).includes(added.id));
+});
+
 test("a new phone gets the last 30 days back, signatures included, and sends none of it", async (t) => {
   const { phone, truck, driver, server, faults, posted } = await scene(t, daysAgo(35));
   await inspect(phone, truck);

@@ -5,7 +5,7 @@ import { NO_VEHICLES } from "./UnitSheet.js";
 
 /** An empty fleet, or one that has yet to reach this device. */
 export function NoVehicles() {
-  const { downloaded, refreshError, refresh } = useSync();
+  const { busy, downloaded, refreshError, refresh } = useSync();
   if (!downloaded && !refreshError) return <Loading />;
   return (
     <EmptyState
@@ -13,7 +13,7 @@ export function NoVehicles() {
       title={downloaded ? NO_VEHICLES : "Connect once to get your fleet's vehicles."}
       text={refreshError?.message}
     >
-      <Button label="Check again" look="outline" onPress={refresh} />
+      <Button label="Check again" look="outline" busy={busy} onPress={refresh} />
     </EmptyState>
   );
 }

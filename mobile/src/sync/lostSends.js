@@ -1,0 +1,49 @@
+import { DAY_MS, LIMITS, toMs } from "@tih/rules";
+import { outboxFor, recordKey, rowsOf } from "../storage/records.js";
+import { defectsOf, ENTITIES, timeOf } from "./entities.js";
+
+// A server that is restored from a backup forgets what it acknowledged since. The phone still has
+// it, and finds the gap by comparing its sent records with each download.
+
+// One day less than the server sends, whatever the fleet's zone.
+const COMPARED_MS = (LIMITS.phoneHistoryDays - 1) * DAY_MS;
+
+const lastPart = (uri) => uri.split("/").pop();
+
+/**
+ * The acknowledged sends that a download should show and does not, as a Map from a row's key to
+ * their ids. `asked` holds the records as they were before the download was asked for, and `listed`
+ * the download's own rows.
+ */
+export function findLostSends(asked, listed, { session, serverTime, openDefects, photosAtHand }) {
+  // A closed punch stands for its Punch In too.
+  const held = new Set(
+    listed.flatMap((row) => [row.key, recordKey(row.owner, row.entity, row.payload.id)]),
+  );
+  const photos = new Set(listed.flatMap(defectsOf).flatMap((it) => it.photoUris.map(lastPart)));
+  const open = new Set(openDefects.map((defect) => defect.id));
+
+  function shouldBeListed(row) {
+    if (row.entity === "defect") {
+      const report = asked[recordKey(row.owner, "inspection", row.payload.inspectionId)];
+      return Boolean(report) && shouldBeListed(report);
+    }
+    const time = ENTITIES[row.entity].listedBy?.(row.payload) ?? timeOf(row);
+    return held.has(row.key) || toMs(time) > toMs(serverTime) - COMPARED_MS;
+  }
+
+  function isLost(row, { id, photoOf }) {
+    if (row.entity === "repair") return open.has(id);
+    const isMissing = photoOf ? photosAtHand.has(id) && !photos.has(id) : !held.has(row.key);
+    return isMissing && shouldBeListed(row);
+  }
+
+  const lost = new Map();
+  for (const row of rowsOf(asked, session)) {
+    const ids = outboxFor(row)
+      .filter((send) => !row.outbox.some(({ id }) => id === send.id) && isLost(row, send))
+      .map((send) => send.id);
+    if (ids.length > 0) lost.set(row.key, ids);
+  }
+  return lost;
+}
