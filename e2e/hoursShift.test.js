@@ -110,6 +110,26 @@ test("a new shift can begin and end while yesterday's is still to be closed", as
   await seeLabel(app, "Cycle left: 57 h");
 });
 
+test("a shift that was not punched can be added, counts toward the cycle, and is marked as late", async () => {
+  const { app, stored } = await begin("12 09:00", { ...EXEMPT, punches: [["12 08:00"]] });
+  await app.tap("Shift");
+  await seeLabel(app, "Cycle left: 69 h");
+  await app.tap("Add a missed shift");
+  await app.fill("In time", "06:00");
+  await app.fill("Out time", "08:30");
+  await app.tap("Save");
+  await app.see("This overlaps the shift that began Jan 12, 2027, 08:00.");
+  await app.fill("Date", "2027-01-11");
+  await app.fill("Out time", "16:30");
+  await app.see("That makes a shift of 10 h 30 min.");
+  await app.assertAccessible();
+  await saveSheet(app);
+  await seeLabel(app, "Cycle left: 58 h 30 min");
+  await app.see("06:00 – 16:30: 10.5 h, added late Jan 12, 2027, 09:00");
+  await app.see("Still punched in");
+  assert.equal((await stored("shiftPunches", 2))[0].addedAt, at("12 09:00"));
+});
+
 test("a driver switched to the logbook in mid-shift keeps the punched hours", async () => {
   const punches = [["11 06:00", "11 16:00"], ["12 06:00"]];
   const { app, stored, switchTo } = await begin("12 10:00", { ...EXEMPT, punches });

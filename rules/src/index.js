@@ -20,6 +20,7 @@ export * from "./words.js";
 export {
   checkCorrection,
   checkLateEntry,
+  checkMissedShift,
   checkOutTime,
   checkPriorHours,
   checkStatusChange,

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import {
   checkCorrection,
   checkLateEntry,
+  checkMissedShift,
   checkOutTime,
   checkPriorHours,
   checkStatusChange,
@@ -73,6 +74,24 @@ test("a real out time lies between the in time and now", () => {
   assert.deepEqual(out("2027-01-14", "16:30").record, punch("14 06:00", "14 16:30"));
   assert.match(out("2027-01-14", "5:00").errors.time, /after the in time, Jan 14, 2027, 06:00/);
   assert.match(out("2027-01-15", "19:00").errors.time, /future/);
+});
+
+test("a missed shift is past, may cross midnight, and overlaps no other", () => {
+  const shiftPunches = [punch("13 08:00:30", "13 16:30:05"), punch("15 12:00")];
+  const add = (day, time, outTime) =>
+    checkMissedShift({ date: `2027-01-${day}`, time, outTime }, { ...context, shiftPunches });
+  const shift = (inAt, outAt) => ({ inAt: jan(inAt), outAt: jan(outAt), addedAt: context.now });
+  assert.deepEqual(add(14, "6 am", "4:30 pm").record, shift("14 06:00", "14 16:30"));
+  assert.deepEqual(add(14, "20:00", "530").record, shift("14 20:00", "15 05:30"));
+  assert.deepEqual(add(13, "06:00", "08:00").record, shift("13 06:00", "13 08:00"));
+  assert.deepEqual(add(13, "16:30", "18:00").record, shift("13 16:30", "13 18:00"));
+
+  assert.match(add(13, "06:00", "08:01").errors.outTime, /overlaps .* Jan 13, 2027, 08:00/);
+  assert.match(add(15, "13:00", "14:00").errors.outTime, /overlaps .* Jan 15, 2027, 12:00/);
+  assert.match(add(14, "06:00", "06:00").errors.outTime, /after the in time/);
+  assert.match(add(14, "06:00", "").errors.outTime, /Enter a time/);
+  assert.match(add(15, "09:00", "08:00").errors.outTime, /future/);
+  assert.match(add(16, "09:00", "10:00").errors.date, /future/);
 });
 
 test("hours are read as people type them", () => {

@@ -31,6 +31,7 @@ export function useHoursActions() {
     punchIn: once(() => add("shiftPunch", { inAt: time(), outAt: null })),
     punchOut: once((punch) => closePunch(punchedOut(punch, time()))),
     closePunch: once(closePunch),
+    addShift: once((shift) => add("shiftPunch", shift)),
     certify: once((date) => add("dayCertification", { date, certifiedAt: time() })),
     declarePriorHours: once((statement) => add("priorHours", statement)),
   };

@@ -34,7 +34,7 @@ export const ENTITIES = {
   shiftPunch: {
     request: post("/shift-punches"),
     time: (punch) => punch.outAt ?? punch.inAt,
-    label: (punch) => (punch.outAt ? "Punch out" : "Punch in"),
+    label: (punch) => (punch.addedAt ? "Missed shift" : `Punch ${punch.outAt ? "out" : "in"}`),
     localId: (punch) => (punch.outAt ? `${punch.id}:out` : punch.id),
     downloadedAs: "shiftPunches",
   },

@@ -5,7 +5,9 @@ import { addDays, dateOf, formatDateTime, formatTime, startOfDate, toIso, toMs }
 import { calendarOf, dayOfDate, minuteOf } from "./calendar.js";
 import { dailyLogs } from "./dailyLogs.js";
 import { LAW } from "./law.js";
-import { instantsAt, parseHours } from "./typed.js";
+import { overlap } from "./spans.js";
+import { timelineOf } from "./timeline.js";
+import { instantsAt, isEarlierInDay, parseHours } from "./typed.js";
 
 // Each check gives `{record}`, which lacks only its ids, or `{errors}`, a message by field name.
 
@@ -41,17 +43,20 @@ function entryAt(at, form, now, errors) {
   return { errors, entry: { ...data, at, recordedAt: toIso(now) } };
 }
 
-function checkEntry(form, context, original) {
-  const { timezone, now } = context;
+/** The first of `instants`, if it lies in the days that the phone keeps. */
+function firstIfRecent([instant], { timezone, now }) {
   const earliest = startOfDate(addDays(dateOf(now, timezone), -LIMITS.phoneHistoryDays), timezone);
+  if (instant >= earliest) return instant;
+  throw new RuleError("date", `Enter a date in the last ${LIMITS.phoneHistoryDays} days.`);
+}
+
+function checkEntry(form, context, original) {
   const { at, errors } = pastInstant(form, context, (instants) => {
     // An unchanged time keeps its seconds, and so its place among the entries of that minute.
     const unchanged = original && instants.map(minuteOf).includes(minuteOf(toMs(original.at)));
-    if (unchanged) return original.at;
-    if (instants[0] >= earliest) return instants[0];
-    throw new RuleError("date", `Enter a date in the last ${LIMITS.phoneHistoryDays} days.`);
+    return unchanged ? original.at : firstIfRecent(instants, context);
   });
-  return entryAt(at, form, now, errors);
+  return entryAt(at, form, context.now, errors);
 }
 
 /** A change of status made as it happens. `form` is `{status, location}`. */
@@ -86,6 +91,31 @@ export function checkOutTime(form, { punch, timezone, now }) {
     throw new RuleError("time", `The out time must be after the in time, ${inTime}.`);
   });
   return outcome(errors, { ...punch, outAt: at });
+}
+
+/**
+ * A shift that was not punched. `form` is `{date, time, outTime}`, and an out time before the in
+ * time is on the next day. `context` has the driver's records.
+ */
+export function checkMissedShift({ outTime, ...start }, context) {
+  const { timezone, now } = context;
+  const begun = pastInstant(start, context, (instants) => firstIfRecent(instants, context));
+  if (!begun.at) return { errors: begun.errors };
+
+  const punch = { inAt: begun.at, addedAt: toIso(now) };
+  const daysLater = isEarlierInDay(outTime, start.time) ? 1 : 0;
+  const date = addDays(dateOf(begun.at, timezone), daysLater);
+  const { record, errors } = checkOutTime({ date, time: outTime }, { punch, timezone, now });
+  if (errors) return { errors: { outTime: errors.time ?? "This time is in the future." } };
+
+  const inMinutes = (from, to) => ({ start: minuteOf(toMs(from)), end: minuteOf(toMs(to)) });
+  const added = inMinutes(record.inAt, record.outAt);
+  const clash = timelineOf(context, toMs(now)).shifts.find(
+    ({ from, to }) => overlap(added, inMinutes(from, Math.min(to, toMs(now)))) > 0,
+  );
+  if (!clash) return { record };
+  const began = formatDateTime(clash.from, timezone);
+  return { errors: { outTime: `This overlaps the shift that began ${began}.` } };
 }
 
 /** Punch Out closes the punch now, and never before it began, whatever the clock did since. */

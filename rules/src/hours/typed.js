@@ -13,13 +13,22 @@ const tidy = (typed) =>
     .toLowerCase()
     .replace(/\s+/g, " ");
 
-function clockTime(typed) {
+/** Minutes on the clock since 00:00, or NaN for what is not a time. */
+function minuteOnClock(typed) {
   const [, hours, minutes = 0, half] = TIME.exec(tidy(typed).replaceAll(" ", "")) ?? [];
   const [hour, minute] = [Number(hours), Number(minutes)];
-  if (!(minute < 60 && (half ? hour >= 1 && hour <= 12 : hour < 24))) {
+  if (!(minute < 60 && (half ? hour >= 1 && hour <= 12 : hour < 24))) return NaN;
+  return (half ? (hour % 12) + (half === "p" ? 12 : 0) : hour) * 60 + minute;
+}
+
+export const isEarlierInDay = (typed, other) => minuteOnClock(typed) < minuteOnClock(other);
+
+function clockTime(typed) {
+  const minutes = minuteOnClock(typed);
+  if (Number.isNaN(minutes)) {
     throw new RuleError("time", "Enter a time from 00:00 to 23:59, such as 16:30.");
   }
-  return { hour: half ? (hour % 12) + (half === "p" ? 12 : 0) : hour, minute };
+  return { hour: Math.floor(minutes / 60), minute: minutes % 60 };
 }
 
 function calendarDate(typed) {

@@ -63,10 +63,11 @@ export const timeOnDay = (at, { date, timezone }) =>
 export function punchWords({ punch, state, minutes, minutesInDay }, day) {
   const noOut = state === "running" ? "Still punched in" : "No out time";
   const part = minutesInDay < minutes ? ` (${formatHours(minutesInDay)} on this day)` : "";
+  const late = punch.addedAt ? `, added late ${formatDateTime(punch.addedAt, day.timezone)}` : "";
   return {
     start: timeOnDay(punch.inAt, day),
     end: punch.outAt ? timeOnDay(punch.outAt, day) : noOut,
-    total: `${formatHours(minutes)}${state === "unclosed" ? " assumed" : ""}${part}`,
+    total: `${formatHours(minutes)}${state === "unclosed" ? " assumed" : ""}${part}${late}`,
   };
 }
 

@@ -16,7 +16,16 @@ export const dutyEventSchema = ownRecord.extend({
 });
 
 export const shiftPunchSchema = ownRecord
-  .extend({ inAt: field.timestamp, outAt: field.timestamp.nullish() })
+  .extend({
+    inAt: field.timestamp,
+    outAt: field.timestamp.nullish(),
+    // When the driver typed in a shift that they had not punched.
+    addedAt: field.timestamp.nullish(),
+  })
+  .refine(({ outAt, addedAt }) => outAt || !addedAt, {
+    path: ["outAt"],
+    error: "A shift that is added late needs its out time.",
+  })
   .refine(({ inAt, outAt }) => !outAt || outAt >= inAt, {
     path: ["outAt"],
     error: "The out time is before the in time.",

@@ -23,7 +23,9 @@ export async function closeShiftPunch(db, { id, driverId, inAt, outAt, keptUntil
 }
 
 const punches = (db) =>
-  db.selectFrom("shiftPunches").select(["id", "driverId", "inAt", "outAt", "receivedAt"]);
+  db
+    .selectFrom("shiftPunches")
+    .select(["id", "driverId", "inAt", "outAt", "addedAt", "receivedAt"]);
 
 export const findShiftPunch = (db, id) => punches(db).where("id", "=", id).executeTakeFirst();
 

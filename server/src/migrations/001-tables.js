@@ -165,6 +165,7 @@ const schema = ({ text, bytes }) => `
     "driverId" ${text} not null references users,
     "inAt" ${text} not null,
     "outAt" ${text},
+    "addedAt" ${text},
     "receivedAt" ${text} not null,
     "keptUntil" ${text} not null
   );

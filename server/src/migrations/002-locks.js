@@ -40,7 +40,7 @@ function refusals(daysAgo) {
     shiftPunches: {
       ...hours,
       update: `old."outAt" is not null or new."outAt" is null or new."keptUntil" < old."keptUntil"
-        or ${changed("id", "driverId", "inAt", "receivedAt")}`,
+        or ${changed("id", "driverId", "inAt", "addedAt", "receivedAt")}`,
     },
   };
 }

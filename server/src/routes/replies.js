@@ -146,7 +146,7 @@ const hours = {
     late: z.boolean(),
     note: text,
   }),
-  shiftPunches: hoursRecords({ inAt: time, outAt: time.nullable() }),
+  shiftPunches: hoursRecords({ inAt: time, outAt: time.nullable(), addedAt: time.nullable() }),
   dayCertifications: hoursRecords({ date, certifiedAt: time }),
   priorHours: hoursRecords({ recordedAt: time, days: list(z.object({ date, onDutyMin: count })) }),
 };

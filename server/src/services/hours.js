@@ -46,9 +46,10 @@ export const addDayCertification = addWith(insertDayCertification, "certifiedAt"
 export const addPriorHours = addWith(insertPriorHours, "recordedAt");
 
 /** Punch In and Punch Out share an id, so a resend is told by its times and not by its hash. */
-export async function addShiftPunch({ db, now }, caller, { id, inAt, outAt = null }) {
-  const punch = received({ id, inAt, outAt }, caller, now());
-  const row = { ...punch, keptUntil: keptFrom(punch, outAt ?? inAt) };
+export async function addShiftPunch({ db, now }, caller, record) {
+  const { id, inAt, outAt = null, addedAt = null } = record;
+  const punch = received({ id, inAt, outAt, addedAt }, caller, now());
+  const row = { ...punch, keptUntil: keptFrom(punch, outAt ?? inAt, addedAt ?? inAt) };
   if (await punches.insertShiftPunch(db, row)) return punch;
   const closedNow = outAt && (await punches.closeShiftPunch(db, row));
   const stored = await punches.findShiftPunch(db, id);

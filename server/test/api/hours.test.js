@@ -89,6 +89,14 @@ describe("a punch", () => {
     assertFields((await bootstrap(driver)).shiftPunches[0], punchOut);
   });
 
+  it("that is added late keeps its mark, and must be whole", async () => {
+    const { driver } = await server.createFleet();
+    const open = { id: randomUUID(), inAt: daysAgo(1), addedAt: daysAgo(0) };
+    assertReply(await driver.client.post("/shift-punches", open), 422, { field: "outAt" });
+    const added = await upload(driver, "/shift-punches", { ...open, outAt: daysAgo(0.6) });
+    assertFields((await bootstrap(driver)).shiftPunches[0], added);
+  });
+
   it("cannot end before it starts, or be closed by another driver", async () => {
     const { driver, drivers } = await server.createFleet();
     const punch = await upload(driver, "/shift-punches", { inAt: daysAgo(1) });

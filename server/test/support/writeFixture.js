@@ -52,6 +52,7 @@ await upload(
 const event = await upload("/duty-events", { status: "driving", at: at(12), location: "Ajax" });
 await upload("/duty-events", { status: "driving", at: at(13), editedFrom: event.id });
 await upload("/shift-punches", { inAt: at("01"), outAt: at("02") });
+await upload("/shift-punches", { inAt: at("03"), outAt: at("04"), addedAt: at(10) });
 await upload("/day-certifications", { date: "2027-01-04", certifiedAt: at(12) });
 await upload("/prior-hours", {
   recordedAt: at(10),

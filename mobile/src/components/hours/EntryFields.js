@@ -15,12 +15,19 @@ export const LocationField = ({ form, ...input }) => (
   />
 );
 
-export function WhenFields({ form }) {
+export function WhenFields({ form, timeLabel = "Time" }) {
   const hint = `In the fleet's time zone, ${useTimezone()}.`;
   return (
     <>
       <FormField form={form} name="date" as={DateTimeField} mode="date" label="Date" />
-      <FormField form={form} name="time" as={DateTimeField} mode="time" label="Time" hint={hint} />
+      <FormField
+        form={form}
+        name="time"
+        as={DateTimeField}
+        mode="time"
+        label={timeLabel}
+        hint={hint}
+      />
     </>
   );
 }

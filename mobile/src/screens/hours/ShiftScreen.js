@@ -5,6 +5,7 @@ import { NotAnEld } from "../../components/hours/DayParts.js";
 import { ForgottenPunch } from "../../components/hours/ForgottenPunch.js";
 import { HoursLeft } from "../../components/hours/HoursLeft.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
+import { MissedShiftButton } from "../../components/hours/MissedShift.js";
 import { PriorHours } from "../../components/hours/PriorHours.js";
 import { PunchButtons } from "../../components/hours/PunchButtons.js";
 import { Button } from "../../components/ui/Button.js";
@@ -44,6 +45,7 @@ function Today({ day }) {
           <LabelValue label="Total today" value={formatHours(day.punchedMin)} />
         </>
       )}
+      <MissedShiftButton />
     </Card>
   );
 }
