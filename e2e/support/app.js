@@ -30,8 +30,12 @@ export async function eventually(check) {
 export async function openApp(browser, url, { time, ...options } = {}) {
   // Far from Ontario, to show up any use of the device's zone.
   const context = await browser.newContext({ timezoneId: "Asia/Tokyo", ...PHONE, ...options });
-  context.setDefaultTimeout(TIMEOUT_MS);
   if (time) await context.clock.install({ time });
+  return openAppIn(context, url);
+}
+
+export async function openAppIn(context, url) {
+  context.setDefaultTimeout(TIMEOUT_MS);
   const page = await context.newPage();
   const errors = [];
   page.on("pageerror", (error) => errors.push(error));

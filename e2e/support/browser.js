@@ -10,8 +10,14 @@ export const findChromium = () =>
     )
     .find((path) => existsSync(path));
 
-export function launchBrowser() {
+function launchOptions() {
   const executablePath = findChromium();
   if (!executablePath) throw new Error("Chromium was not found. Install it, or set CHROMIUM_PATH.");
-  return chromium.launch({ executablePath, args: ["--disable-quic"] });
+  return { executablePath, args: ["--disable-quic"] };
 }
+
+export const launchBrowser = () => chromium.launch(launchOptions());
+
+/** A browser whose profile stays in `folder`. */
+export const launchProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });
