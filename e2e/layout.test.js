@@ -1,6 +1,8 @@
+import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sampleInspection } from "@tih/rules/samples";
 import { makeJpeg } from "../server/test/support/index.js";
+import { eventually } from "./support/app.js";
 import { addPhoto, drawSignature, finishWalkAround, goToStop } from "./support/driver.js";
 import { checkLayout, SETTINGS } from "./support/layout.js";
 import { setUpStage } from "./support/stage.js";
@@ -81,3 +83,12 @@ for (const [setting, options, textSize] of SETTINGS) {
     await check("No connection");
   });
 }
+
+test("the app replaces its launch screen, and turns dark with the system while it is open", async () => {
+  const { app } = await stage.driverAtHome({ colorScheme: "light" });
+  assert.equal(await app.count("Opening…"), 0);
+  const ink = () => app.page.getByText("Truck 101").evaluate((it) => getComputedStyle(it).color);
+  assert.equal(await ink(), "rgb(44, 62, 80)");
+  await app.page.emulateMedia({ colorScheme: "dark" });
+  await eventually(async () => assert.equal(await ink(), "rgb(236, 237, 238)"));
+});

@@ -12,14 +12,18 @@
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="manifest" href="/manifest.json" />
+    <script src="/early.js" async></script>
     <style>
       html, body, #root { height: 100%; }
       body { overflow: hidden; overscroll-behavior: none; background: #1b1b33; }
       #root { display: flex; }
+      #launch { margin: auto; text-align: center; color: #fff; font: 1.0625rem/1.6 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="launch"><b>Truck Inspection Hours</b><br />Opening…</p>
+    </div>
   </body>
 </html>

@@ -4,6 +4,7 @@ import { CrashBoundary, Failure } from "./components/ui/CrashBoundary.js";
 import { Providers } from "./context/Providers.js";
 import { useLifecycle } from "./hooks/useLifecycle.js";
 import { RootNavigator } from "./navigation/RootNavigator.js";
+import { ThemeProvider } from "./styles/theme.js";
 
 function Running({ core }) {
   useLifecycle(core);
@@ -29,12 +30,17 @@ export function App({ core, opening }) {
   }, [attempt]);
 
   if (!outcome) return null;
-  if (!outcome.error) return <Running core={core} />;
   return (
-    <Failure
-      title="This device's storage could not be read"
-      error={outcome.error}
-      onRetry={() => setAttempt(core.open())}
-    />
+    <ThemeProvider>
+      {outcome.error ? (
+        <Failure
+          title="This device's storage could not be read"
+          error={outcome.error}
+          onRetry={() => setAttempt(core.open())}
+        />
+      ) : (
+        <Running core={core} />
+      )}
+    </ThemeProvider>
   );
 }

@@ -81,8 +81,10 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
 
   /** Reads the device. The screens can show as soon as this resolves. */
   async function open() {
-    await store.load();
-    await account.resume();
+    // Both are slow, so they are read at once. A failure to read the tokens is for `resume`.
+    const tokens = secrets.read();
+    await Promise.all([store.load(), Promise.allSettled([tokens])]);
+    await account.resume(() => tokens);
     drafts.dropSigned();
     countOfflineTime();
     account.followOtherTabs();

@@ -13,7 +13,8 @@ const calendarDay = (date) => DateTime.fromISO(date, { zone: "utc", locale: "en-
 
 export const isTimezone = (zone) => IANAZone.isValidZone(zone);
 export const dateOf = (time, zone) => inZone(time, zone).toISODate();
-export const startOfDate = (date, zone) => DateTime.fromISO(date, { zone }).toMillis();
+export const startOfDate = (date, zone) =>
+  DateTime.fromISO(date, { zone, locale: "en-US" }).toMillis();
 export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODate();
 
 export const formatDate = (date) => calendarDay(date).toFormat("ccc, LLL d, yyyy");

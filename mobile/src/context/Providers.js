@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { GestureRoot } from "../device/index.js";
 import { isSignedIn } from "../sync/account.js";
 import { CoreContext } from "./CoreContext.js";
 
@@ -26,12 +26,12 @@ export function Providers({ core, children }) {
   );
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <CoreContext.Provider value={core}>
           <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
         </CoreContext.Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 // What differs between the installed app and the page that the server serves.
 
 export { randomUUID as newId } from "expo-crypto";
+export { GestureHandlerRootView as GestureRoot } from "react-native-gesture-handler";
 
 export const defaultServer = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 

@@ -1,6 +1,9 @@
 // expo-crypto makes uuids in a browser only over HTTPS or on localhost.
 export { v4 as newId } from "uuid";
 
+// Gestures need no root in a browser, so their library waits until the signature pad opens.
+export { View as GestureRoot } from "react-native";
+
 export const defaultServer = window.location.origin;
 
 // The content security policy lets the page call only the server that served it.

@@ -9,6 +9,7 @@ export {
   defaultServer,
   finishLaunch,
   followBackButton,
+  GestureRoot,
   holdLaunchScreen,
   newId,
   scalable,

@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 import { scalable } from "../device/index.js";
 
@@ -53,7 +54,14 @@ export const font = (size, fontWeight = "400") => ({
   fontWeight,
 });
 
-export const useColors = () => (useColorScheme() === "dark" ? dark : light);
+const Colors = createContext(light);
+
+/** Follows the system's light or dark setting, once for every component below it. */
+export const ThemeProvider = ({ children }) => (
+  <Colors value={useColorScheme() === "dark" ? dark : light}>{children}</Colors>
+);
+
+export const useColors = () => useContext(Colors);
 
 /** Makes a hook that returns the style sheet for the system's light or dark setting. */
 export function themed(makeStyles) {

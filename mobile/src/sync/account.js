@@ -57,10 +57,10 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     return client;
   }
 
-  async function resume() {
+  async function resume(readTokens = () => secrets.read()) {
     if (!session() || session().ended) return;
     try {
-      const tokens = await secrets.read();
+      const tokens = await readTokens();
       if (tokens?.owner !== ownerOf(session())) throw new Error("The saved sign-in is missing.");
       connect(session().server, tokens);
       store.setState({ tokensUnreadable: null });

@@ -68,7 +68,9 @@ const violationLines = (day) =>
 const punchLines = (day) =>
   day.punches.map((punch) => {
     const { start, end, total } = punchWords(punch, day);
-    return html`<div>Punched ${start} – ${end}: ${total}</div>`;
+    // In a tagged template the minifier would leave this dash, which doubles the bundle in memory.
+    const line = `Punched ${start} – ${end}: ${total}`;
+    return html`<div>${line}</div>`;
   });
 
 function certificationLine({ certification: { state, certifiedAt }, timezone }) {
