@@ -67,11 +67,17 @@ test("a phone's storage in format 1 opens whole, and what it holds is sent", asy
   assert.deepEqual(defects.map(({ note }) => note).sort(), [
     "Sample: in the draft",
     "Sample: on the road",
+    // This server never had it, so the phone sends it again.
+    "Sample: sent before",
     "Sample: unsent",
   ]);
+  const arrived = {};
   for (const { photoIds, photoUris } of defects) {
-    assert.equal((await client.read(photoUris[0])).toString("base64"), photos[photoIds[0]]);
+    for (const [index, id] of photoIds.entries()) {
+      arrived[id] = (await client.read(photoUris[index])).toString("base64");
+    }
   }
+  assert.deepEqual(arrived, photos);
   const hours = [
     stored.dutyEvents,
     stored.shiftPunches,
