@@ -2,13 +2,12 @@ import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { setTimeout as sleep } from "node:timers/promises";
+import { START_DELAY_MS } from "../../mobile/src/core.js";
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
 export const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
 
 const TIMEOUT_MS = 20_000;
-// As long as the app waits before its first sync.
-const QUIET_MS = 500;
 
 /** Polls until `check` stops throwing. */
 export async function eventually(check) {
@@ -93,7 +92,10 @@ export async function openAppIn(context, url) {
     async settled() {
       for (let before; before !== requests.begun || requests.ended < requests.begun;) {
         before = requests.begun;
-        await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), QUIET_MS);
+        await page.evaluate(
+          (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+          START_DELAY_MS,
+        );
         await app.storedRows();
       }
     },

@@ -10,6 +10,9 @@ import { createAccount, isSignedIn } from "./sync/account.js";
 import { download } from "./sync/download.js";
 import { createQueue } from "./sync/queue.js";
 
+/** How long `start` is put off, so that the first screen and the first tap come before the network. */
+export const START_DELAY_MS = 500;
+
 const HEARTBEAT_MS = MINUTE_MS;
 const REFRESH_EVERY_BEATS = 10;
 
@@ -26,7 +29,7 @@ const systemClock = {
 export function createCore(device, { clock = systemClock, makeGate = serverGate } = {}) {
   const { keyValue, photoFiles, secrets, camera, newId } = device;
   const store = createLocalStore(keyValue);
-  const records = createRecords(store, { onAdded: () => queue.flush() });
+  const records = createRecords(store, { onQueued: () => queue.flush() });
   const account = createAccount({ store, secrets, clock, makeGate });
   const queue = createQueue({ store, records, account, photoFiles, clock });
   const drafts = createDrafts({ store, records, clock, newId });
@@ -43,9 +46,7 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
     try {
       await account.checkSubscription();
       if (wasOffline) queue.flush();
-      if (account.canSend() && (await download({ store, records, account, photoFiles }))) {
-        queue.flush();
-      }
+      if (account.canSend()) await download({ store, records, account, photoFiles });
       store.setState({ refreshing: false, refreshError: null });
     } catch (error) {
       store.setState({ refreshing: false, refreshError: error });

@@ -1,10 +1,8 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+import { START_DELAY_MS } from "../core.js";
 import { finishLaunch, watchConnection } from "../device/index.js";
-
-// The first screen and the first tap come before the network.
-const START_DELAY_MS = 500;
 
 /** Starts the background work, and syncs when the app returns or the connection does. */
 export function useLifecycle(core) {

@@ -33,7 +33,7 @@ export function outboxFor(row) {
   }));
 }
 
-export function createRecords(store, { onAdded }) {
+export function createRecords(store, { onQueued }) {
   let lastSeq = 0;
 
   /** Orders what happens on this phone, in any of a browser's tabs, without trusting its clock. */
@@ -55,7 +55,7 @@ export function createRecords(store, { onAdded }) {
     const row = newRow(session, entity, payload);
     const queued = () => ({ ...row, seq: nextSeq(), outbox: outboxFor(row) });
     await store.insert("records", row.key, queued, otherChanges);
-    onAdded();
+    onQueued();
   }
 
   // Losing one of the changes below costs only a repeated send, which the server recognises.
@@ -76,14 +76,18 @@ export function createRecords(store, { onAdded }) {
     }));
 
   /** Queues sends that were made before. A photo that was refused for want of its record is retried. */
-  const queueAgain = (key, ids) =>
-    changeRow(key, (row) => ({
-      outbox: outboxFor(row).flatMap((send) => {
-        const waiting = row.outbox.find(({ id }) => id === send.id);
-        if (waiting) return { ...waiting, refused: false };
-        return ids.includes(send.id) ? { ...send, sentBefore: true } : [];
-      }),
-    }));
+  function queueAgain(sends) {
+    for (const { key, id } of sends) {
+      changeRow(key, (row) => ({
+        outbox: outboxFor(row).flatMap((send) => {
+          const waiting = row.outbox.find((other) => other.id === send.id);
+          if (waiting) return { ...waiting, refused: false };
+          return send.id === id ? { ...send, sentBefore: true } : [];
+        }),
+      }));
+    }
+    if (sends.length > 0) onQueued();
+  }
 
   return { add, markSent, changeSend, queueAgain, nextSeq };
 }

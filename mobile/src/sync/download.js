@@ -32,7 +32,6 @@ const recordChanges = (rows, records) =>
     return [["records", fresh.key, { ...held, payload }]];
   });
 
-/** Resolves to whether it found anything that the server has lost, and queued it again. */
 export async function download({ store, records, account, photoFiles }) {
   const askedBy = ownerOf(currentSession(store.getState()));
   // Taken before asking: whatever was sent after this may be missing from the answer.
@@ -41,7 +40,7 @@ export async function download({ store, records, account, photoFiles }) {
   const bootstrap = await account.api().request(BOOTSTRAP);
   const state = store.getState();
   const session = currentSession(state);
-  if (ownerOf(session) !== askedBy) return false;
+  if (ownerOf(session) !== askedBy) return;
 
   const { user, fleet, vehicles, openDefects, serverTime } = bootstrap;
   const { checklistVersion, checklist, busChecklist } = bootstrap;
@@ -59,8 +58,8 @@ export async function download({ store, records, account, photoFiles }) {
   }
   await store.stage(changes);
 
-  const photosAtHand = new Set(await photoFiles.list());
-  const lost = findLostSends(asked, rows, { session, serverTime, openDefects, photosAtHand });
-  for (const [key, ids] of lost) records.queueAgain(key, ids);
-  return lost.size > 0;
+  const lost = findLostSends(asked, rows, { session, serverTime, openDefects });
+  // A photo that was taken on the driver's other phone is that phone's to send.
+  const atHand = new Set(lost.some((send) => send.photoOf) ? await photoFiles.list() : []);
+  records.queueAgain(lost.filter((send) => !send.photoOf || atHand.has(send.id)));
 }

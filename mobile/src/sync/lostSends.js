@@ -11,11 +11,10 @@ const COMPARED_MS = (LIMITS.phoneHistoryDays - 1) * DAY_MS;
 const lastPart = (uri) => uri.split("/").pop();
 
 /**
- * The acknowledged sends that a download should show and does not, as a Map from a row's key to
- * their ids. `asked` holds the records as they were before the download was asked for, and `listed`
- * the download's own rows.
+ * The acknowledged sends that a download should show and does not, each with its row's `key`.
+ * `asked` holds the records as they were before the download was asked for, and `listed` its rows.
  */
-export function findLostSends(asked, listed, { session, serverTime, openDefects, photosAtHand }) {
+export function findLostSends(asked, listed, { session, serverTime, openDefects }) {
   // A closed punch stands for its Punch In too.
   const held = new Set(
     listed.flatMap((row) => [row.key, recordKey(row.owner, row.entity, row.payload.id)]),
@@ -34,16 +33,12 @@ export function findLostSends(asked, listed, { session, serverTime, openDefects,
 
   function isLost(row, { id, photoOf }) {
     if (row.entity === "repair") return open.has(id);
-    const isMissing = photoOf ? photosAtHand.has(id) && !photos.has(id) : !held.has(row.key);
-    return isMissing && shouldBeListed(row);
+    return !(photoOf ? photos.has(id) : held.has(row.key)) && shouldBeListed(row);
   }
 
-  const lost = new Map();
-  for (const row of rowsOf(asked, session)) {
-    const ids = outboxFor(row)
+  return rowsOf(asked, session).flatMap((row) =>
+    outboxFor(row)
       .filter((send) => !row.outbox.some(({ id }) => id === send.id) && isLost(row, send))
-      .map((send) => send.id);
-    if (ids.length > 0) lost.set(row.key, ids);
-  }
-  return lost;
+      .map((send) => ({ ...send, key: row.key })),
+  );
 }
