@@ -3,13 +3,7 @@ import { test } from "node:test";
 import { DAY_MS } from "@tih/rules";
 import { makeJpeg } from "../server/test/support/index.js";
 import { eventually } from "./support/app.js";
-import {
-  addDefect,
-  beginWalkAround,
-  finishWalkAround,
-  inspect,
-  signAndSubmit,
-} from "./support/driver.js";
+import { addDefect, beginWalkAround, inspect, signAndGoHome } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
@@ -76,9 +70,7 @@ test("A1 and A2: unsent records survive a sign-out, flag the unit for the next d
   const outage = failUploads({ status: 503 });
   await beginWalkAround(app);
   await addDefect(app, "Steering", "Steering wheel is not secure");
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await signOut(app);
   await app.see("1 record not sent yet");
   await app.tap("Sign out anyway");
@@ -177,9 +169,7 @@ test("a new phone gets the driver's reports back, with signatures and photos", a
   const { fleet, app } = await driverAtHome();
   await beginWalkAround(app);
   await addDefect(app, "Horn", "No horn", { photo: await makeJpeg() });
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.see(/^0 pending$/);
 
   const newPhone = await stage.open(fleet.driver);

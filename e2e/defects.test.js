@@ -11,6 +11,7 @@ import {
   finishWalkAround,
   goToStop,
   inspect,
+  signAndGoHome,
   signAndSubmit,
 } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
@@ -42,9 +43,7 @@ async function driverAtHome({ openDefect, ...fleetOptions } = {}) {
 }
 
 async function signAndSend(app) {
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.see(/^0 pending$/);
 }
 

@@ -9,7 +9,7 @@ import {
   finishWalkAround,
   goToStop,
   inspect,
-  signAndSubmit,
+  signAndGoHome,
 } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
 
@@ -173,9 +173,7 @@ test("D8 and D9: the odometer is read as typed, and an odd reading is confirmed,
   await type("4124000");
   await app.tap("It is right");
   await goToStop(app, "Front");
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await inspect(app, "412 450");
   await app.see(/^0 pending$/);
   assert.deepEqual(

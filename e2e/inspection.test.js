@@ -9,6 +9,7 @@ import {
   finishWalkAround,
   goToStop,
   inspect,
+  signAndGoHome,
   signAndSubmit,
 } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
@@ -91,9 +92,7 @@ test("Check 3: a signed inspection opens with nothing to edit", async () => {
   const { app } = await driverAtHome();
   await beginWalkAround(app);
   await addDefect(app, "Horn", "No horn", { note: "Silent", photo: await makeJpeg() });
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.menu("Inspections");
   await app.tap(/^Truck 101/);
   await app.see("Note: Silent");
@@ -147,9 +146,7 @@ test("a repeat inspection takes at most 12 taps, and a defect with a photo at mo
   await app.fill("Place", "Barrie");
   await app.fill("Odometer (km)", "412330");
   await app.tap("Begin walk-around");
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
 
   async function tapsToSigned(odometer, extra) {
     app.taps = 0;

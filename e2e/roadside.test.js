@@ -1,14 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { makeJpeg } from "../server/test/support/index.js";
-import {
-  addDefect,
-  beginWalkAround,
-  finishWalkAround,
-  goToStop,
-  inspect,
-  signAndSubmit,
-} from "./support/driver.js";
+import { addDefect, beginWalkAround, goToStop, inspect, signAndGoHome } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
@@ -35,9 +28,7 @@ test("one report covers a truck and three trailers, and each defect names its un
   await app.see("Choose the unit");
   await app.tap("Trailer 103");
   await app.tap("Save defect");
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.see("major defect on Trailer 103");
   await app.tap("Drop Trailer 103");
   await app.gone("Do not operate");
@@ -72,9 +63,7 @@ test("a customer's trailer is hooked offline, gets its own short inspection, and
   assert.equal(await app.count("Odometer"), 0);
   await app.tap("Begin walk-around");
   await app.see("0 of 22");
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.gone("Inspection required");
 
   await app.tap("Roadside View");
@@ -117,9 +106,7 @@ test("Roadside View has every legal field, the schedule and the PDF with no requ
   const { app } = await driverAtHome({ time: "2027-01-11T10:12:00Z" });
   await beginWalkAround(app);
   await addDefect(app, "Horn", "No horn", { note: `<b>&"`, photo: await makeJpeg() });
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.see(/^0 pending$/);
 
   const requests = [];
@@ -160,8 +147,6 @@ test("a trailer hooked during a walk-around is still in use after it, and needs 
   await app.tap("Back");
   await hook(app, "Trailer 102");
   await app.tap("Resume Inspection");
-  await finishWalkAround(app);
-  await signAndSubmit(app);
-  await app.tap("Done");
+  await signAndGoHome(app);
   await app.control("Inspect this trailer: Trailer 102").waitFor();
 });

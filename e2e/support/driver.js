@@ -62,10 +62,15 @@ export async function signAndSubmit(app) {
   await app.see("Signed and locked");
 }
 
-/** From Home, through an inspection with no defects, back to Home. */
-export async function inspect(app, odometer) {
-  await beginWalkAround(app, odometer);
+/** From any stop, marks the rest OK and signs. */
+export async function signAndGoHome(app) {
   await finishWalkAround(app);
   await signAndSubmit(app);
   await app.tap("Done");
+}
+
+/** From Home, through an inspection with no defects, back to Home. */
+export async function inspect(app, odometer) {
+  await beginWalkAround(app, odometer);
+  await signAndGoHome(app);
 }
