@@ -197,3 +197,20 @@ test("each screen in the driver's menu and the admin's opens", async () => {
   await see("Dashboard");
   await tour();
 });
+
+test("an exempt driver punches in, and the sheet for a missed shift opens and checks its times", async () => {
+  const fleet = await newFleet();
+  const { items } = await fleet.asAdmin({ url: "/users", params: { role: "driver" } });
+  const data = { logMode: "exempt160" };
+  await fleet.asAdmin({ method: "patch", url: `/users/${items[0].id}`, data });
+  const core = launch();
+  await signInAs(fleet.signIn);
+  await tap("Shift");
+  await tap("Punch In");
+  await see("Still punched in");
+  await tap("Add a missed shift");
+  await tap(/^Out time: \d\d:\d\d$/);
+  await tap("Save");
+  await see(/The out time must be after the in time/);
+  await settled(core);
+});
