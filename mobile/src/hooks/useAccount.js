@@ -1,3 +1,4 @@
+import { can } from "@tih/rules";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { blockOf } from "../storage/access.js";
 import { currentSession } from "../storage/tables.js";
@@ -19,7 +20,11 @@ export const useEndReason = () =>
 export const useMayShowRoadside = () =>
   useLocal((state) => {
     const session = currentSession(state);
-    return session?.user.role === "driver" && !["signedOut", "deactivated"].includes(session.ended);
+    return (
+      Boolean(session) &&
+      can(session.user, "drive") &&
+      !["signedOut", "deactivated"].includes(session.ended)
+    );
   });
 
 export function useAccount() {

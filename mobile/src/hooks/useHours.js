@@ -10,7 +10,7 @@ import {
 } from "@tih/rules";
 import { useMemo } from "react";
 import { useLocal } from "../context/CoreContext.js";
-import { ownHours } from "../storage/views.js";
+import { ownHours } from "../storage/hoursRecords.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
 

@@ -3,6 +3,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { rowsOf } from "../storage/records.js";
 import { currentSession } from "../storage/tables.js";
+import { ENTITIES, timeOf } from "../sync/entities.js";
 import { countPending, queueItems } from "../sync/queueItems.js";
 import { useSession } from "./useSession.js";
 
@@ -20,7 +21,15 @@ export function useQueue() {
   const { queue } = useCore();
   const session = useSession();
   const records = useLocal((state) => state.records);
-  const items = useMemo(() => queueItems(records, session), [records, session]);
+  const items = useMemo(
+    () =>
+      queueItems(records, session).map((item) => ({
+        ...item,
+        label: ENTITIES[item.entity].label(item.payload),
+        time: timeOf(item),
+      })),
+    [records, session],
+  );
   return { items, sendAgain: queue.sendAgain };
 }
 

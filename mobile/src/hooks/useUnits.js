@@ -1,6 +1,8 @@
+import { rigOf } from "@tih/rules";
 import { useMemo } from "react";
 import { useCore, useLocal } from "../context/CoreContext.js";
-import { fleetData, openDefects, rigOf } from "../storage/views.js";
+import { ownerOf } from "../storage/tables.js";
+import { fleetData } from "../storage/views.js";
 import { useInspections } from "./useInspections.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
@@ -9,14 +11,6 @@ import { useSession } from "./useSession.js";
 export function useVehicles() {
   const session = useSession();
   return useLocal((state) => fleetData(state.fleets, session).vehicles);
-}
-
-/** The open defects of every unit in the fleet, major first. */
-export function useOpenDefects() {
-  const session = useSession();
-  const records = useLocal((state) => state.records);
-  const fleets = useLocal((state) => state.fleets);
-  return useMemo(() => openDefects(records, fleets, session), [records, fleets, session]);
 }
 
 /** The units in use, and the way to hook or drop a trailer. */
@@ -28,7 +22,13 @@ export function useRig() {
   const rigs = useLocal((state) => state.rigs);
   const now = useNow();
   return useMemo(() => {
-    const rig = rigOf({ inspections, vehicles, rigs, session, now });
+    const rig = rigOf({
+      inspections,
+      vehicles,
+      rig: rigs[ownerOf(session)],
+      assignedVehicleId: session.user.assignedVehicleId,
+      now,
+    });
     return {
       ...rig,
       hook: (trailer) => drafts.setTrailers([...rig.trailers, trailer]),

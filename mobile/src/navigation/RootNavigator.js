@@ -6,9 +6,9 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
-import { useCore } from "../context/CoreContext.js";
 import { followBackButton } from "../device/index.js";
 import { useGate, useMayShowRoadside } from "../hooks/useAccount.js";
+import { useScreenToResume } from "../hooks/useScreenToResume.js";
 import { useSession } from "../hooks/useSession.js";
 import { BlockedScreen } from "../screens/account/BlockedScreen.js";
 import { FirstPasswordScreen } from "../screens/account/FirstPasswordScreen.js";
@@ -30,21 +30,19 @@ const GATES = {
 const only = (name, state) => ({ routes: [{ name, state }] });
 
 /** An app that was killed in the middle of a draft reopens there. */
-function stateToResume(drafts) {
-  const name =
-    (drafts.get("road")?.open && "RoadDefect") || (drafts.get("inspection")?.open && "Checklist");
-  if (!name) return undefined;
+function stateToResume(name) {
+ if (!name) return undefined;
   return only("Main", only("Screens", { index: 1, routes: [{ name: "Home" }, { name }] }));
 }
 
 export function RootNavigator() {
-  const { drafts } = useCore();
+  const screenToResume = useScreenToResume();
   const navigation = useNavigationContainerRef();
   const colors = useColors();
   const gate = useGate();
   const { user } = useSession();
   const mayShowRoadside = useMayShowRoadside();
-  const [initialState] = useState(() => (gate === "open" ? stateToResume(drafts) : undefined));
+  const [initialState] = useState(() => (gate === "open" ? stateToResume(screenToResume()) : undefined));
   const base = colors.dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer

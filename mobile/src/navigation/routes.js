@@ -1,3 +1,4 @@
+import { can } from "@tih/rules";
 import { ChecklistScreen } from "../screens/driver/ChecklistScreen.js";
 import { HomeScreen } from "../screens/driver/HomeScreen.js";
 import { PastInspectionsScreen } from "../screens/driver/PastInspectionsScreen.js";
@@ -30,7 +31,7 @@ const driverRoutes = (user) => [
 ];
 
 export const routesFor = (user) => [
-  ...(user.role === "admin" ? adminRoutes : driverRoutes(user)),
+  ...(can(user, "drive") ? driverRoutes(user) : adminRoutes),
   { name: "Sync", getComponent: () => SyncScreen, menu: { label: "Sync", icon: "sync" } },
   ...settingsRoutes,
 ];

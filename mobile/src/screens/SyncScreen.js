@@ -10,12 +10,10 @@ import { Screen } from "../components/ui/Screen.js";
 import { Text } from "../components/ui/Text.js";
 import { useTimezone } from "../hooks/useSession.js";
 import { useDamaged, usePendingCount, useQueue, useSync } from "../hooks/useSync.js";
-import { ENTITIES, timeOf } from "../sync/entities.js";
 
 function QueueCard({ item, onSendAgain }) {
   const timezone = useTimezone();
-  const { entity, payload, photoOf, attempts, lastError, refused, blocked } = item;
-  const label = ENTITIES[entity].label(payload);
+  const { label, time, photoOf, attempts, lastError, refused, blocked } = item;
   return (
     <Card style={{ marginHorizontal: 12, marginBottom: 12, gap: 4 }}>
       {refused && (
@@ -23,7 +21,7 @@ function QueueCard({ item, onSendAgain }) {
       )}
       <Text variant="strong">{photoOf ? `Photo: ${label}` : label}</Text>
       <Text variant="detail">
-        {formatDateTime(timeOf(item), timezone)} ·{" "}
+        {formatDateTime(time, timezone)} ·{" "}
         {blocked ? "follows its record" : plural(attempts, "try", "tries")}
       </Text>
       {lastError && <Text tone={refused ? "danger" : "caution"}>{lastError}</Text>}

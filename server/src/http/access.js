@@ -1,16 +1,17 @@
+import { can, isVerb } from "@tih/rules";
 import { errors } from "../errors.js";
 import { identify } from "../services/auth.js";
 
 /**
  * Guards every route of a scope. A route's `config` says who may call it: `access` is "public",
- * "user" or "admin"; `whileUnpaid` and `withTemporaryPassword` lift those two blocks.
+ * "user" or a verb of `can`; `whileUnpaid` and `withTemporaryPassword` lift those two blocks.
  */
 export function guardRoutes(app, context) {
   app.decorateRequest("caller", null);
 
   app.addHook("onRoute", (route) => {
     const { access, whileUnpaid, withTemporaryPassword } = route.config ?? {};
-    if (!["public", "user", "admin"].includes(access)) {
+    if (!["public", "user"].includes(access) && !isVerb(access)) {
       throw new Error(`${route.method} ${route.url} does not say who may call it.`);
     }
     if (access === "public") return;
@@ -22,7 +23,7 @@ export function guardRoutes(app, context) {
         throw errors.passwordChangeRequired();
       if (caller.subscriptionStatus !== "active" && !whileUnpaid)
         throw errors.subscriptionInactive();
-      if (access === "admin" && caller.role !== "admin") throw errors.forbidden();
+      if (access !== "user" && !can(caller, access)) throw errors.forbidden();
       request.caller = caller;
     };
   });

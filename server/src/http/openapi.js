@@ -1,7 +1,7 @@
 import swagger from "@fastify/swagger";
 import * as z from "zod";
 import manifest from "../../package.json" with { type: "json" };
-import { errorReply } from "../routes/replies.js";
+import { errorReply } from "../routes/replies/common.js";
 
 const jsonSchema = (schema, io) =>
   schema instanceof z.ZodType

@@ -2,7 +2,9 @@ import { loginSchema, passwordChangeSchema } from "@tih/rules";
 import * as z from "zod";
 import { limitPasswordAttempts } from "../http/passwordAttempts.js";
 import { changePassword, refresh, signIn, signOut } from "../services/auth.js";
-import { nothing, session, user } from "./replies.js";
+import { session } from "./replies/auth.js";
+import { nothing } from "./replies/common.js";
+import { user } from "./replies/users.js";
 
 const tokenBody = z.object({ refreshToken: z.string("The refresh token is required.") });
 

@@ -1,5 +1,5 @@
 import { readBootstrap } from "../services/bootstrap.js";
-import { bootstrap } from "./replies.js";
+import { bootstrap } from "./replies/sync.js";
 
 export async function bootstrapRoutes(app, { context }) {
   app.get(

@@ -4,10 +4,11 @@ import * as z from "zod";
 import { pageOfAlerts } from "../data/alerts.js";
 import { getDefectWithReports, repairDefect } from "../services/defects.js";
 import { idParams, listQuery, searchWords } from "./inputs.js";
-import { alert, defect, page } from "./replies.js";
+import { page } from "./replies/common.js";
+import { alert, defect } from "./replies/defects.js";
 
 export async function defectRoutes(app, { context }) {
-  const config = { access: "admin" };
+  const config = { access: "manageDefects" };
 
   app.get(
     "/defects",

@@ -4,7 +4,8 @@ import {
   requestDeletion,
 } from "../services/deletionRequests.js";
 import { idParams, listQuery } from "./inputs.js";
-import { deletionRequest, page } from "./replies.js";
+import { page } from "./replies/common.js";
+import { deletionRequest } from "./replies/deletionRequests.js";
 
 export async function deletionRequestRoutes(app, { context }) {
   const config = { access: "user", whileUnpaid: true };
@@ -40,7 +41,7 @@ export async function deletionRequestRoutes(app, { context }) {
   app.post(
     "/deletion-requests/:id/complete",
     {
-      config: { ...config, access: "admin" },
+      config: { ...config, access: "manageUsers" },
       schema: {
         summary: "Close the account. Its records are erased as their retention ends",
         params: idParams,

@@ -1,6 +1,6 @@
 import { fleetChangeSchema } from "@tih/rules";
 import { findFleet, updateFleet } from "../data/fleets.js";
-import { fleet } from "./replies.js";
+import { fleet } from "./replies/fleets.js";
 
 export async function fleetRoutes(app, { context: { db } }) {
   app.get(
@@ -15,7 +15,7 @@ export async function fleetRoutes(app, { context: { db } }) {
   app.patch(
     "/fleet",
     {
-      config: { access: "admin" },
+      config: { access: "changeSettings" },
       schema: {
         summary: "Set the dispatch number",
         body: fleetChangeSchema,

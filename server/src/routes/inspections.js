@@ -3,7 +3,8 @@ import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { getInspection, searchInspections } from "../services/inspections.js";
 import { day, idParams, listQuery, searchWords } from "./inputs.js";
-import { file, inspection, inspectionSummary, page } from "./replies.js";
+import { file, page } from "./replies/common.js";
+import { inspection, inspectionSummary } from "./replies/inspections.js";
 
 const bound = z.union([day, fields.timestamp], "Give a date, or an ISO 8601 time with an offset.");
 

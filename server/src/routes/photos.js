@@ -6,7 +6,7 @@ import { errors } from "../errors.js";
 import { parse } from "../validation.js";
 import { addPhoto, getPhoto } from "../services/photos.js";
 import { idParams, pathId, queryOf } from "./inputs.js";
-import { file } from "./replies.js";
+import { file } from "./replies/common.js";
 import { uploadOptions } from "./uploads.js";
 
 const form = z.object({

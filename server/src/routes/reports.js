@@ -2,7 +2,7 @@ import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { readReport } from "../services/reports.js";
 import { day, queryOf } from "./inputs.js";
-import { report } from "./replies.js";
+import { report } from "./replies/reports.js";
 
 const idList = z
   .string("Give the ids in one parameter, with commas between them.")
@@ -22,7 +22,7 @@ export async function reportRoutes(app, { context }) {
   app.get(
     "/reports",
     {
-      config: { access: "admin" },
+      config: { access: "audit" },
       schema: {
         summary: "The records of an audit report",
         querystring: queryOf(reportQuery),

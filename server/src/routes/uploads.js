@@ -1,5 +1,5 @@
 import { RECORD_KINDS } from "../services/uploads.js";
-import { stored } from "./replies.js";
+import { stored } from "./replies/common.js";
 
 /** A signed record is taken from any user, whatever the state of the subscription. */
 export const uploadOptions = (schema) => ({

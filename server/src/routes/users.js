@@ -4,11 +4,12 @@ import { pageOfUsers } from "../data/users.js";
 import { resetPassword } from "../services/auth.js";
 import { addUser, changeUser, getUser } from "../services/users.js";
 import { flag, idParams as params, listQuery, searchWords } from "./inputs.js";
-import { page, user, userWithPassword } from "./replies.js";
+import { page } from "./replies/common.js";
+import { user, userWithPassword } from "./replies/users.js";
 
 export async function userRoutes(app, { context }) {
   const { db } = context;
-  const config = { access: "admin" };
+  const config = { access: "manageUsers" };
 
   app.get(
     "/users",

@@ -2,7 +2,8 @@ import { newVehicleSchema, vehicleChangeSchema } from "@tih/rules";
 import { pageOfVehicles } from "../data/vehicles.js";
 import { addVehicle, changeVehicle, getVehicle } from "../services/vehicles.js";
 import { flag, idParams as params, listQuery, searchWords } from "./inputs.js";
-import { page, vehicle } from "./replies.js";
+import { page } from "./replies/common.js";
+import { vehicle } from "./replies/vehicles.js";
 
 export async function vehicleRoutes(app, { context }) {
   app.get(
@@ -21,7 +22,7 @@ export async function vehicleRoutes(app, { context }) {
   app.post(
     "/vehicles",
     {
-      config: { access: "admin" },
+      config: { access: "manageVehicles" },
       schema: { summary: "Add a vehicle", body: newVehicleSchema, replies: { 201: vehicle } },
     },
     ({ caller, body }, reply) => {
@@ -42,7 +43,7 @@ export async function vehicleRoutes(app, { context }) {
   app.patch(
     "/vehicles/:id",
     {
-      config: { access: "admin" },
+      config: { access: "manageVehicles" },
       schema: {
         summary: "Edit or retire a vehicle",
         params,

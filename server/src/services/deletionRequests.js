@@ -21,7 +21,7 @@ export async function requestDeletion(context, caller) {
 }
 
 export async function listDeletionRequests(context, caller, page) {
-  const { fleetId, driverId: userId } = scopeOf(caller);
+  const { fleetId, driverId: userId } = scopeOf(caller, "manageUsers");
   const { rows, next } = await requests.pageOfDeletionRequests(
     context.db,
     { fleetId, userId },

@@ -1,5 +1,7 @@
-/** The records that a caller may read: the fleet's for an admin, their own for a driver. */
-export const scopeOf = ({ id, fleetId, role }) => ({
-  fleetId,
-  driverId: role === "admin" ? undefined : id,
+import { can } from "@tih/rules";
+
+/** The records that a caller may read: the fleet's if they can do `verb`, or else their own. */
+export const scopeOf = (caller, verb = "readInspections") => ({
+  fleetId: caller.fleetId,
+  driverId: can(caller, verb) ? undefined : caller.id,
 });

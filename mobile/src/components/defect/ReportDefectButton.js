@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { unitName, unitPlate } from "@tih/rules";
+import { latestFor, unitName, unitPlate } from "@tih/rules";
 import { useState } from "react";
 import { useDraft, useDraftLifecycle } from "../../hooks/useDraft.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useRig } from "../../hooks/useUnits.js";
-import { latestFor } from "../../storage/views.js";
 import { Sheet } from "../sheet/Sheet.js";
 import { Button, share } from "../ui/Button.js";
 import { ListRow } from "../ui/ListRow.js";

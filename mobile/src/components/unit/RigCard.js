@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { unitName } from "@tih/rules";
+import { latestFor, unitName } from "@tih/rules";
 import { Fragment } from "react";
 import { useInspections } from "../../hooks/useInspections.js";
-import { useOpenDefects, useRig } from "../../hooks/useUnits.js";
-import { latestFor } from "../../storage/views.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useRig } from "../../hooks/useUnits.js";
 import { Button } from "../ui/Button.js";
 import { Card, Divider } from "../ui/Card.js";
 import { Badge } from "../ui/Badge.js";

@@ -11,7 +11,8 @@ import {
 } from "@tih/rules";
 import { useState } from "react";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { useOpenDefects, useVehicles } from "../../hooks/useUnits.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useVehicles } from "../../hooks/useUnits.js";
 import { FormField } from "../form/FormField.js";
 import { FormFooter } from "../form/FormFooter.js";
 import { JurisdictionField } from "../form/PickerField.js";

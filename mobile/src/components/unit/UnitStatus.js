@@ -1,4 +1,5 @@
 import {
+  defectsOn,
   formatDateTime,
   formatMinutes,
   hasMajor,
@@ -9,7 +10,6 @@ import {
 } from "@tih/rules";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
-import { defectsOn } from "../../storage/views.js";
 import { DefectSummaryBadge } from "../record/InspectionRow.js";
 import { Badge, DoNotOperateBadge } from "../ui/Badge.js";
 import { Fill, Row, Stack } from "../ui/Row.js";

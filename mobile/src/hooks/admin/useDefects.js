@@ -1,5 +1,5 @@
 import { defectPlace, matchesWords } from "@tih/rules";
-import { useOpenDefects } from "../useUnits.js";
+import { useOpenDefects } from "../useOpenDefects.js";
 import { useServerList, useServerQuery } from "./useServer.js";
 
 const passes = (defect, filters, search) =>

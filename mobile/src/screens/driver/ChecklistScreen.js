@@ -12,7 +12,7 @@ import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
 import { useDraft, useDraftActions, useResumable } from "../../hooks/useDraft.js";
 import { useChecklistOf } from "../../hooks/useInspections.js";
-import { useOpenDefects } from "../../hooks/useUnits.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 
 export function ChecklistScreen() {
   useResumable("inspection");

@@ -1,3 +1,4 @@
+import { defectsOn } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { OperatingNotices } from "../../components/defect/DefectNotices.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
@@ -12,8 +13,8 @@ import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useHoursSummary } from "../../hooks/useHours.js";
-import { useOpenDefects, useRig, useVehicles } from "../../hooks/useUnits.js";
-import { defectsOn } from "../../storage/views.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useRig, useVehicles } from "../../hooks/useUnits.js";
 
 export function HomeScreen({ navigation }) {
   const hasDraft = useDraft("inspection", () => true);

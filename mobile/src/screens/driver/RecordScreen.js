@@ -1,4 +1,4 @@
-import { walkAroundTime } from "@tih/rules";
+import { defectsOn, walkAroundTime } from "@tih/rules";
 import { DefectLine } from "../../components/defect/DefectLine.js";
 import { OperatingNotices, ReportNowNotice } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
@@ -10,8 +10,7 @@ import { EmptyState } from "../../components/ui/EmptyState.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { useInspections } from "../../hooks/useInspections.js";
-import { useOpenDefects } from "../../hooks/useUnits.js";
-import { defectsOn } from "../../storage/views.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 
 /** A locked record. `params.just` is "signed" or "reported" straight after the driver added to it. */
 export function RecordScreen({ navigation, route: { params } }) {

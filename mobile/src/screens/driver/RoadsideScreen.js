@@ -1,4 +1,13 @@
-import { expiresAt, formatDateTime, minutesValid, unitName, unitPlate } from "@tih/rules";
+import {
+  defectsOn,
+  expiresAt,
+  formatDateTime,
+  latestFor,
+  minutesValid,
+  roadsideReports,
+  unitName,
+  unitPlate,
+} from "@tih/rules";
 import { Fragment, useDeferredValue, useState } from "react";
 import { DefectList } from "../../components/defect/DefectList.js";
 import { OperatingNotices } from "../../components/defect/DefectNotices.js";
@@ -14,9 +23,9 @@ import { Screen } from "../../components/ui/Screen.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
-import { useOpenDefects, useRig } from "../../hooks/useUnits.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useRig } from "../../hooks/useUnits.js";
 import { useWayBack } from "../../navigation/useWayBack.js";
-import { defectsOn, latestFor, roadsideReports } from "../../storage/views.js";
 
 function Validity({ report }) {
   const timezone = useTimezone();

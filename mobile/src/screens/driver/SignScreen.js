@@ -1,8 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import {
+  defectsOn,
+  defectsToContinue,
   describeDefect,
   draftProgress,
-  defectsToContinue,
   isSectionDone,
   LIMITS,
   looksSigned,
@@ -25,9 +26,9 @@ import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
 import { useChecklistOf } from "../../hooks/useInspections.js";
-import { useOpenDefects, useRig } from "../../hooks/useUnits.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useRig } from "../../hooks/useUnits.js";
 import { showSignedRecord } from "../../navigation/showSignedRecord.js";
-import { defectsOn } from "../../storage/views.js";
 
 export function SignScreen({ navigation }) {
   const draft = useDraft("inspection");

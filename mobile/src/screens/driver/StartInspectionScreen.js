@@ -1,9 +1,11 @@
 import {
+  defectsOn,
   formatKm,
   isTrailerOnly,
   KIND_LABELS,
   LIMITS,
   odometerDoubt,
+  odometerReadings,
   startFormSchema,
   unitName,
 } from "@tih/rules";
@@ -24,8 +26,8 @@ import { useInspections } from "../../hooks/useInspections.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useSync } from "../../hooks/useSync.js";
-import { useOpenDefects, useRig, useVehicles } from "../../hooks/useUnits.js";
-import { defectsOn, odometerReadings } from "../../storage/views.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useRig, useVehicles } from "../../hooks/useUnits.js";
 
 /** With `params.trailer` it starts that trailer's own inspection; with `params.amend` it changes the draft's details. */
 export function StartInspectionScreen({ navigation, route: { params } }) {

@@ -1,4 +1,4 @@
-import { formatDateTime } from "@tih/rules";
+import { can, formatDateTime } from "@tih/rules";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
 import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsButton.js";
 import { ErasureDates, WHAT_IS_ERASED } from "../../components/admin/Erasure.js";
@@ -37,7 +37,7 @@ export function DeletionCard() {
           onConfirm={ask}
         />
       )}
-      {user.role === "admin" && <DeletionRequestsButton />}
+      {can(user, "manageUsers") && <DeletionRequestsButton />}
     </Card>
   );
 }

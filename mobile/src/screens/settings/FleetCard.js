@@ -1,4 +1,4 @@
-import { fleetChangeSchema } from "@tih/rules";
+import { can, fleetChangeSchema } from "@tih/rules";
 import { useState } from "react";
 import { FormSheet } from "../../components/sheet/FormSheet.js";
 import { FormField } from "../../components/form/FormField.js";
@@ -36,7 +36,7 @@ export function FleetCard() {
       <LabelValue label="Operator" value={fleet.name} />
       <LabelValue label="Time zone" value={fleet.timezone} />
       <LabelValue label="Dispatch number" value={fleet.dispatchPhone ?? "Not set"} />
-      {user.role === "admin" && (
+      {can(user, "changeSettings") && (
         <Button
           label="Set dispatch number"
           icon="call-outline"

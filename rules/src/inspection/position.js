@@ -1,0 +1,14 @@
+// Where on its unit a defect is: `{side, axle, wheel, lamp}`, each part optional.
+
+const PARTS = ["side", "axle", "wheel", "lamp"];
+
+/** The same text for the same spot, and "" for none. */
+export const positionKey = (position) =>
+  PARTS.flatMap((part) => (position?.[part] ? `${part}=${position[part]}` : [])).join(",");
+
+/** "axle 2, left outer", or "" for none. */
+export function positionWords(position) {
+  const { side, axle, wheel, lamp } = position ?? {};
+  const spot = [side, wheel, lamp].filter(Boolean).join(" ");
+  return [axle && `axle ${axle}`, spot].filter(Boolean).join(", ");
+}

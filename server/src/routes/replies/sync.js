@@ -1,0 +1,23 @@
+import * as z from "zod";
+import { count, list, text, time } from "./common.js";
+import { openDefect } from "./defects.js";
+import { fleet } from "./fleets.js";
+import { hours } from "./hours.js";
+import { inspection } from "./inspections.js";
+import { user } from "./users.js";
+import { vehicle } from "./vehicles.js";
+
+const checklist = list(z.looseObject({ code: count, section: text, title: text }));
+
+export const bootstrap = z.object({
+  checklistVersion: count,
+  checklist,
+  busChecklist: checklist,
+  user,
+  fleet,
+  vehicles: list(vehicle.extend({ lastOdometer: z.object({ km: count, at: time }).nullable() })),
+  openDefects: list(openDefect),
+  inspections: list(inspection),
+  ...hours,
+  serverTime: time,
+});

@@ -1,0 +1,17 @@
+import * as z from "zod";
+import { count, text } from "./common.js";
+
+export const unit = z.object({
+  id: text,
+  type: text,
+  unitNumber: text,
+  plate: text,
+  jurisdiction: text,
+});
+
+export const vehicle = unit.extend({
+  fleetId: text,
+  vin: text,
+  active: z.boolean(),
+  openMajorCount: count,
+});
