@@ -31,7 +31,7 @@ const only = (name, state) => ({ routes: [{ name, state }] });
 
 /** An app that was killed in the middle of a draft reopens there. */
 function stateToResume(name) {
- if (!name) return undefined;
+  if (!name) return undefined;
   return only("Main", only("Screens", { index: 1, routes: [{ name: "Home" }, { name }] }));
 }
 
@@ -42,7 +42,9 @@ export function RootNavigator() {
   const gate = useGate();
   const { user } = useSession();
   const mayShowRoadside = useMayShowRoadside();
-  const [initialState] = useState(() => (gate === "open" ? stateToResume(screenToResume()) : undefined));
+  const [initialState] = useState(() =>
+    gate === "open" ? stateToResume(screenToResume()) : undefined,
+  );
   const base = colors.dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
