@@ -47,7 +47,7 @@ test("a double tap passes one section, and a mark ticks", async () => {
     window.ticks = 0;
     navigator.vibrate = () => (window.ticks += 1);
   });
-  await app.control(/^Mark 9 OK/).dblclick();
+  await app.doubleTap(/^Mark 9 OK/);
   await app.see("Stop 2 of 7");
   await app.tap("Headlamps: OK");
   await app.see("10 of 37");

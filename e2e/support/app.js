@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { setTimeout as sleep } from "node:timers/promises";
+import { DOUBLE_TAP_MS } from "../../mobile/src/components/ui/doubleTap.js";
 import { START_DELAY_MS } from "../../mobile/src/core.js";
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true };
@@ -42,6 +43,9 @@ export async function openAppIn(context, url) {
   page.on("request", () => (requests.begun += 1));
   page.on("requestfinished", () => (requests.ended += 1));
   page.on("requestfailed", () => (requests.ended += 1));
+  await page.addInitScript(() =>
+    window.addEventListener("click", (event) => (window.lastClick = event), true),
+  );
   await page.goto(url);
 
   const visible = (locator) => locator.filter({ visible: true });
@@ -65,9 +69,38 @@ export async function openAppIn(context, url) {
     fill: (label, value) => app.field(label).fill(value),
     setOffline: (offline) => context.setOffline(offline),
 
-    async tap(name) {
+    /**
+     * One tap on a control's name or on a locator. A test is quicker than any thumb, so when the app
+     * takes the click for the second half of a double tap, it waits and clicks again.
+     */
+    async tap(target) {
+      const locator = target.click ? target : control(target);
       app.taps += 1;
-      await control(name).click();
+      await locator.click();
+      if (await page.evaluate(() => window.lastClick?.defaultPrevented)) {
+        await sleep(DOUBLE_TAP_MS);
+        await locator.click();
+      }
+    },
+
+    /** A finger that lands twice on the same spot, whatever is there the second time. */
+    async doubleTap(target, apartMs = 150) {
+      const locator = target.click ? target : control(target);
+      await sleep(DOUBLE_TAP_MS);
+      await locator.click({ trial: true });
+      const { x, y, width, height } = await locator.boundingBox();
+      const spot = { x: x + width / 2, y: y + height / 2, button: "left", clickCount: 1 };
+      const input = await context.newCDPSession(page);
+      // Each touch carries its own time, as a real one does, however busy the machine is.
+      const start = Date.now();
+      for (const after of [0, apartMs]) {
+        await sleep(start + after - Date.now());
+        for (const type of ["mousePressed", "mouseReleased"]) {
+          const timestamp = (start + after) / 1000;
+          await input.send("Input.dispatchMouseEvent", { ...spot, type, timestamp });
+        }
+      }
+      await input.detach();
     },
 
     async signIn({ email, password }) {
@@ -79,7 +112,7 @@ export async function openAppIn(context, url) {
     /** Opens an entry of the drawer, or of the sidebar at a desk. */
     async menu(entry) {
       if (page.viewportSize().width < 900) await app.tap("Menu");
-      await page.getByRole("navigation").getByRole("button", { name: entry, exact: true }).click();
+      await app.tap(page.getByRole("navigation").getByRole("button", { name: entry, exact: true }));
     },
 
     /** Waits until the app can start with no network. */

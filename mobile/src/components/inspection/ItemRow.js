@@ -43,7 +43,7 @@ export const ItemRow = memo(function ItemRow({ item, units, openDefects }) {
           <Text variant="detail">{item.look}</Text>
         </View>
         <View style={styles.buttons}>
-          <MarkButton {...markAs("ok", "OK")} tone="good" icon="checkmark" />
+          <MarkButton {...markAs("ok", "OK")} inPlace tone="good" icon="checkmark" />
           <MarkButton
             {...markAs("defect", "Defect")}
             tone="danger"

@@ -6,24 +6,9 @@ import {
   NO_BRAKES_MESSAGE,
   remainingAnswers,
 } from "@tih/rules";
-import { useEffect, useState } from "react";
 import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
 import { Button, ButtonRow } from "../ui/Button.js";
 import { Text } from "../ui/Text.js";
-
-// A glove often lands twice, and the second tap would pass a section that nobody has looked at.
-const SETTLE_MS = 350;
-
-/** False for a moment after the section changes or a sheet closes over the button. */
-function useSettled(section) {
-  const view = useDraft("inspection", ({ editing }) => (editing ? "sheet" : section));
-  const [settledOn, setSettledOn] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledOn(view), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [view]);
-  return settledOn === section;
-}
 
 /** Says exactly what the section's button will record, such as "Mark 3 OK, 2 not fitted". */
 function describeRemaining(draft, items) {
@@ -46,7 +31,6 @@ function nextSection(draft, sections) {
 export function SectionFooter({ items, sections, section }) {
   const navigation = useNavigation();
   const actions = useDraftActions("inspection");
-  const settled = useSettled(section);
   const { canSign, noBrakes, remaining, next } =
     useDraft("inspection", (draft) => {
       const { canSign, noBrakes } = draftProgress(draft, items);
@@ -80,7 +64,6 @@ export function SectionFooter({ items, sections, section }) {
           <Button
             label={remaining ?? then}
             detail={remaining && then}
-            held={!settled}
             style={{ flex: 1, minWidth: 160, minHeight: 64 }}
             onPress={finishSection}
           />

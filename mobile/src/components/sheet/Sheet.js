@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, themed } from "../../styles/theme.js";
 import { IconButton } from "../ui/Button.js";
+import { onceOnly } from "../ui/doubleTap.js";
 import { Fill } from "../ui/Row.js";
 import { SaveFailure } from "../ui/SaveFailure.js";
 import { Footer } from "../ui/Screen.js";
@@ -21,7 +22,7 @@ export function Sheet({ title, detail, onClose, footer, flush, list, children })
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={onceOnly(onClose)}
           style={[!list && styles.grow, { minHeight: top + 24 }]}
         />
         <View style={[styles.sheet, list && styles.list, !footer && { paddingBottom: bottom }]}>
