@@ -93,7 +93,8 @@ test("the search takes a driver from the fault to its item", async () => {
   await beginWalkAround(app);
   await app.tap("Find a defect");
   await app.fill("Search all defects", "flat tyre");
-  await app.tap(/^Tire is flat Right side/);
+  await app.tap(/^Tire is flat/);
+  await app.tap(/^Right tires Right side/);
   await app.tap("Save defect");
   await app.see("Stop 6 of 7");
   assert.equal(await app.control("Right tires: Defect").isChecked(), true);

@@ -6,7 +6,6 @@ export * from "./hours/index.js";
 export * from "./inspection/odometer.js";
 export * from "./inspection/position.js";
 export * from "./inspection/seal.js";
-export * from "./inspection/search.js";
 export * from "./inspection/signature.js";
 export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";
@@ -20,7 +19,7 @@ export * from "./time.js";
 export * from "./units.js";
 export * from "./words.js";
 
-// These need zod. `export *` would load it as the app starts; a name is loaded when first used.
+// These need zod or another large library. `export *` would load it as the app starts; a name is loaded when first used.
 export {
   checkCorrection,
   checkLateEntry,
@@ -41,6 +40,7 @@ export {
   auditTitle,
   clockNote,
 } from "./report/audit.js";
+export { searchDefects } from "./inspection/search.js";
 export { email, loginSchema, passwordChangeSchema, signInFormSchema } from "./schemas/account.js";
 export {
   dayCertificationSchema,

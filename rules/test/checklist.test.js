@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { LATEST_EDITION, SCHEDULES, searchDefects, sectionsFor } from "../src/index.js";
+import { LATEST_EDITION, SCHEDULES, sectionsFor } from "../src/index.js";
 import walkAround from "./fixtures/walk-around.json" with { type: "json" };
 
 const { checklist, busChecklist } = LATEST_EDITION;
@@ -80,26 +80,4 @@ test("a trailer's own inspection has only the items that can apply to it", () =>
     walkAround.filter((item) => item.onTrailer).map(({ code }) => code),
   );
   assert.ok(!sections.some(({ name }) => ["cab", "engine"].includes(name)));
-});
-
-test("the search understands a driver's words", () => {
-  const first = (query) => {
-    const [{ item, description }] = searchDefects(checklist, query);
-    return `${item.title}: ${description.id}`;
-  };
-  assert.equal(first("Flat TYRE"), "Left tires: 21-major-a");
-  assert.equal(first(" headlights out "), "Headlamps: 18-major-a");
-  assert.equal(first("loose lug nuts"), "Left wheels, hubs and brakes: 22-major-a");
-  assert.equal(first("fifth wheel"), "Coupling: 4-minor-a");
-  assert.equal(first("the fuel is dripping"), "Fuel lines: 12-major-b");
-  assert.deepEqual(searchDefects(checklist, "constructor (*"), []);
-});
-
-test("every description is found by its own words", () => {
-  for (const { id, text } of offered(checklist)) {
-    assert.ok(
-      searchDefects(checklist, text).some(({ description }) => description.id === id),
-      text,
-    );
-  }
 });

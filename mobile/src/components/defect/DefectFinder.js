@@ -1,29 +1,65 @@
-import { capitalize, searchDefects } from "@tih/rules";
+import { capitalize, plural, searchDefects } from "@tih/rules";
+import { useState } from "react";
 import { SearchList } from "../sheet/SearchSheet.js";
+import { Sheet } from "../sheet/Sheet.js";
 import { SeverityBadge } from "../ui/Badge.js";
+import { ListRow } from "../ui/ListRow.js";
 
 const itemOption = (item) => ({
   key: String(item.code),
   title: item.title,
   detail: capitalize(item.section),
-  item,
+  places: [{ item }],
 });
 
-const defectOption = ({ item, description }) => ({
-  key: `${item.code} ${description.id}`,
-  title: description.text,
-  detail: `${capitalize(item.section)} · ${item.title}`,
-  badges: <SeverityBadge severity={description.severity} />,
-  item,
-  description,
-});
+function whereabouts(places) {
+  if (places.length > 2) return plural(places.length, "place");
+  return places.map(({ item }) => item.title).join(" or ");
+}
 
-/** For a driver who knows the fault but not its place. `onPick` gets `{item, description?}`. */
-export const DefectFinder = ({ items, onPick }) => (
-  <SearchList
-    searchLabel="Search all defects"
-    options={items.map(itemOption)}
-    search={(query) => searchDefects(items, query).map(defectOption)}
-    onPick={onPick}
-  />
-);
+/** One row for each description, with the `places` that offer it. */
+function defectOptions(pairs) {
+  const byId = new Map();
+  for (const pair of pairs) {
+    byId.set(pair.description.id, [...(byId.get(pair.description.id) ?? []), pair]);
+  }
+  return [...byId].map(([key, places]) => ({
+    key,
+    title: places[0].description.text,
+    detail: whereabouts(places),
+    badges: <SeverityBadge severity={places[0].description.severity} />,
+    places,
+  }));
+}
+
+/** For a driver who knows the fault but not its item. `onPick` gets `{item, description?}`. */
+export function DefectFinder({ items, onPick }) {
+  const [asking, setAsking] = useState(null);
+  function pick(place) {
+    setAsking(null);
+    onPick(place);
+  }
+  return (
+    <>
+      <SearchList
+        searchLabel="Search all defects"
+        options={items.map(itemOption)}
+        search={(query) => defectOptions(searchDefects(items, query))}
+        onPick={(option) => (option.places.length > 1 ? setAsking(option) : pick(option.places[0]))}
+      />
+      {asking && (
+        <Sheet flush title="Where is it?" detail={asking.title} onClose={() => setAsking(null)}>
+          {asking.places.map((place) => (
+            <ListRow
+              key={place.item.code}
+              title={place.item.title}
+              detail={capitalize(place.item.section)}
+              icon={null}
+              onPress={() => pick(place)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
