@@ -1,6 +1,8 @@
 export * from "./access.js";
 export * from "./checklist.js";
 export * from "./defects/fault.js";
+export * from "./equipment/choices.js";
+export * from "./equipment/fitted.js";
 export * from "./inspection/draft.js";
 export * from "./hours/index.js";
 export * from "./inspection/odometer.js";
@@ -42,6 +44,7 @@ export {
 } from "./report/audit.js";
 export { searchDefects } from "./inspection/search.js";
 export { email, loginSchema, passwordChangeSchema, signInFormSchema } from "./schemas/account.js";
+export { equipmentSchema, unitEquipmentSchema } from "./schemas/equipment.js";
 export {
   dayCertificationSchema,
   dutyEventSchema,

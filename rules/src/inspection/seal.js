@@ -7,8 +7,10 @@ import {
   scheduleFor,
   unitsForItem,
 } from "../checklist.js";
+import { withEquipment } from "../equipment/fitted.js";
 import { RuleError } from "../RuleError.js";
 import { isPowerUnit } from "../units.js";
+import { positionKey } from "./position.js";
 
 export const NO_BRAKES_MESSAGE =
   "Every brake system is marked not fitted. Mark the one that this vehicle has.";
@@ -99,6 +101,7 @@ export function describeDefect(defect, items, units) {
     itemCode: item.code,
     itemTitle: item.title,
     defectId: defect.defectId,
+    ...(positionKey(defect.position) && { position: defect.position }),
     text,
     severity,
     warning,
@@ -118,7 +121,8 @@ function sealDefect(defect, items, units, fieldPrefix, origin) {
  * Checks a parsed inspection against its checklist and units, and returns the locked record with
  * everything derived. The phone calls this at signing and the server at receipt.
  */
-export function sealInspection(record, { edition, units }) {
+export function sealInspection(record, { edition, units: named }) {
+  const units = withEquipment(named, (id) => record.units?.find((it) => it.id === id)?.equipment);
   const items = checklistFor(edition, units);
   checkUnits(record, units);
   if (record.signedAt < record.startedAt) {

@@ -1,8 +1,10 @@
 import * as z from "zod";
+import { MOST_AXLES } from "../equipment/choices.js";
 import { parseOdometer } from "../inspection/odometer.js";
 import { countPoints } from "../inspection/signature.js";
 import { LIMITS } from "../limits.js";
 import { UNIT_TYPES } from "../units.js";
+import { equipmentSchema, odometerUnit } from "./equipment.js";
 import * as field from "./fields.js";
 
 const coordinate = z.number().min(-10_000).max(10_000);
@@ -27,11 +29,21 @@ const signature = z
     error: `A signature can have at most ${LIMITS.signaturePoints} points.`,
   });
 
+const AXLE_RANGE = `The axle must be a whole number from 1 to ${MOST_AXLES}.`;
+
+const position = z.object({
+  side: field.oneOf(["left", "right"], "The side").optional(),
+  axle: z.int(AXLE_RANGE).min(1, AXLE_RANGE).max(MOST_AXLES, AXLE_RANGE).optional(),
+  wheel: field.oneOf(["inner", "outer"], "The wheel").optional(),
+  lamp: field.requiredText(40, "The lamp").optional(),
+});
+
 const defect = z.object({
   id: field.uuid,
   vehicleId: field.reference,
   itemCode: z.int(),
   defectId: field.reference,
+  position: position.nullish(),
   note: field.text(LIMITS.noteChars, "The note").default(""),
   photoIds: z
     .array(field.uuid)
@@ -46,6 +58,7 @@ const unitAtSigning = z.object({
   unitNumber: field.text(LIMITS.nameChars, "The unit number").optional(),
   plate: field.plate.optional(),
   jurisdiction: field.jurisdiction.optional(),
+  equipment: equipmentSchema.optional(),
 });
 
 /** The shape of a signed inspection. `sealInspection` checks it against the checklist. */
@@ -66,6 +79,7 @@ export const inspectionSchema = z.object({
     .optional(),
   kind,
   odometerKm: z.int("The odometer must be in whole km.").min(0).max(LIMITS.odometerKm).nullable(),
+  odometerUnit: odometerUnit.optional(),
   location,
   startedAt: field.timestamp,
   signedAt: field.timestamp,
@@ -91,12 +105,17 @@ export const repairSchema = z.object({
   repairedAt: field.timestamp.optional(),
 });
 
-const typedOdometer = z.string().transform((typed, context) => {
-  const { km, problem } = parseOdometer(typed);
-  if (problem) context.addIssue(problem);
-  return km;
-});
+const typedOdometer = (unit) =>
+  z.string().transform((typed, context) => {
+    const { km, problem } = parseOdometer(typed, unit);
+    if (problem) context.addIssue(problem);
+    return km;
+  });
 
 /** What the driver types before the walk-around. A trailer has no odometer. */
-export const startFormSchema = (hasOdometer) =>
-  z.object({ kind, location, odometerKm: hasOdometer ? typedOdometer : z.transform(() => null) });
+export const startFormSchema = (hasOdometer, unit) =>
+  z.object({
+    kind,
+    location,
+    odometerKm: hasOdometer ? typedOdometer(unit) : z.transform(() => null),
+  });

@@ -1,3 +1,4 @@
+import { equipmentSchema } from "@tih/rules";
 import * as z from "zod";
 import { count, text } from "./common.js";
 
@@ -7,6 +8,7 @@ export const unit = z.object({
   unitNumber: text,
   plate: text,
   jurisdiction: text,
+  equipment: equipmentSchema.optional(),
 });
 
 export const vehicle = unit.extend({
