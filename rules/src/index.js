@@ -16,6 +16,7 @@ export * from "./limits.js";
 export * from "./report/inspection.js";
 export * from "./retention.js";
 export * from "./rig.js";
+export * from "./roster/register.js";
 export * from "./RuleError.js";
 export * from "./time.js";
 export * from "./units.js";

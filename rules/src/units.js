@@ -1,6 +1,6 @@
 import { JURISDICTIONS } from "./jurisdictions.js";
 import { RuleError } from "./RuleError.js";
-import { capitalize } from "./words.js";
+import { capitalize, VIN_CHARS } from "./words.js";
 
 export const UNIT_TYPES = ["truck", "trailer", "bus"];
 
@@ -36,10 +36,28 @@ export const toUnit = ({ id, type, unitNumber, plate, jurisdiction }) => ({
   jurisdiction,
 });
 
-export const unitName = (unit) =>
-  unit.unitNumber
-    ? `${capitalize(unit.type)} ${unit.unitNumber}`
-    : `Customer trailer ${unit.plate}`;
+const NAMES_ITS_KIND = /(^|[^a-z])(truck|tractor|trailer|bus)($|[^a-z])/i;
+
+/** "Truck 21", whether the fleet numbers it "21", "Unit 21" or "Truck 21". */
+export function unitName({ type, unitNumber, plate }) {
+  if (!unitNumber) return `Customer trailer ${plate}`;
+  if (NAMES_ITS_KIND.test(unitNumber)) return capitalize(unitNumber);
+  return `${capitalize(type)} ${unitNumber.replace(/^unit\s+/i, "")}`;
+}
+
+/** The text by which a unit is found. */
+export const unitKeywords = ({ type, unitNumber, plate, formerPlates = [], vin = "" }) =>
+  [type, unitNumber, plate, ...formerPlates, vin].join(" ");
+
+/** A VIN never has the letters O and I, so they were meant as digits. A short serial may. */
+export const readVin = (vin) =>
+  vin.length === VIN_CHARS ? vin.replaceAll("O", "0").replaceAll("I", "1") : vin;
+
+/** Why a vehicle cannot have this VIN, if so. Older and home-built trailers have short serials. */
+export const vinProblem = ({ type, vin }) =>
+  vin.length === VIN_CHARS || (vin.length < VIN_CHARS && type === "trailer")
+    ? null
+    : `A VIN has ${VIN_CHARS} characters; this has ${vin.length}.`;
 
 export const unitPlate = (unit) => `${unit.plate} (${JURISDICTIONS[unit.jurisdiction]})`;
 

@@ -9,10 +9,56 @@ export const searchable = (text) =>
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 
-/** True when every word of the query occurs in the text. */
-export function matchesWords(text, query) {
+// How units and people are found, on the phone and in the database alike. Stored text is only
+// made `searchable`; all the tolerance is in the patterns, so it reaches rows of any age.
+
+const MARK = String.raw`[\s,;#/.:·'’‘ʼ\x60"“”()‐–—-]`;
+const MARKS = new RegExp(MARK, "g");
+export const VIN_CHARS = 17;
+const VIN_LOOKALIKES = { o: "[o0]", 0: "[o0]", i: "[i1]", 1: "[i1]" };
+
+// "Unit 7" and "plate AB 1234" say what the number is, and nothing stores that word.
+const LABEL = /(^|\s)(?:(?:unit|vehicle|tractor|plate|vin|number|no)[\s.:#]*)+(?=[a-z]{0,4}\W?\d)/g;
+
+const literal = (character) => character.replace(/[$*+?[\\\]^{|}]/, "\\$&");
+
+/** The word's characters, with any spaces and punctuation between them. */
+const spelledOut = (word) =>
+  [...word]
+    .map((it) => (word.length === VIN_CHARS && VIN_LOOKALIKES[it]) || literal(it))
+    .join(`${MARK}*`);
+
+// One or two characters occur inside nearly every plate and VIN. They count only where a word or
+// a unit's number begins, or straight after the word that was typed before them.
+function patternOf(word, before) {
+  if (word.length > 2) return spelledOut(word);
+  const alone = /^\d+$/.test(word)
+    ? String.raw`[a-z]?0*${word}\d*[a-z]?($|${MARK})`
+    : spelledOut(word);
+  const begins = `(^|${MARK})${alone}`;
+  return before ? `${begins}|${spelledOut(before + word)}` : begins;
+}
+
+/**
+ * What was typed, as regular expressions that JavaScript and PostgreSQL read alike. A `searchable`
+ * text is found when it matches them all.
+ */
+export const searchPatterns = (typed) =>
+  searchable(typed)
+    .replace(LABEL, " ")
+    .split(/[\s,;#/]+/)
+    .map((word) => word.replace(MARKS, ""))
+    .filter(Boolean)
+    .map((word, at, words) => patternOf(word, words[at - 1]));
+
+let last = { typed: "", patterns: [] };
+
+/** True when the text has every word that was typed, in any order, case and punctuation. */
+export function matchesWords(text, typed) {
+  // A list asks once for each of its rows.
+  if (typed !== last.typed) {
+    last = { typed, patterns: searchPatterns(typed).map((source) => new RegExp(source)) };
+  }
   const haystack = searchable(text);
-  return searchable(query)
-    .split(/\s+/)
-    .every((word) => haystack.includes(word));
+  return last.patterns.every((pattern) => pattern.test(haystack));
 }

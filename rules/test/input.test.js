@@ -10,6 +10,7 @@ import {
   parseOdometer,
   signInFormSchema,
   toIso,
+  unitName,
 } from "../src/index.js";
 import { sampleInspection, sampleSignature } from "../src/samples.js";
 
@@ -82,6 +83,30 @@ test("plates, VINs and jurisdictions are read in any case and spacing", () => {
   assert.equal(newVehicleSchema.parse({ ...typed, jurisdiction: "québec" }).jurisdiction, "QC");
   const [issue] = newVehicleSchema.safeParse({ ...typed, vin: "1FU" }).error.issues;
   assert.deepEqual([issue.path, issue.message], [["vin"], "A VIN has 17 characters; this has 3."]);
+});
+
+test("O and I in a full VIN are digits, and only a trailer has a short serial", () => {
+  const read = (type, vin) =>
+    newVehicleSchema.safeParse({ unitNumber: "1", plate: "A1", type, vin }).data?.vin;
+  assert.equal(read("truck", "IXKAD49XOEJ4ooo02"), "1XKAD49X0EJ400002");
+  assert.equal(read("trailer", "oi-48211"), "OI48211");
+  assert.equal(read("truck", "48211"), undefined);
+  assert.equal(read("trailer", ""), undefined);
+  assert.equal(read("trailer", "1".repeat(18)), undefined);
+});
+
+test("a unit's kind is printed once", () => {
+  const names = ["21", "Truck 21", "truck21", "Unit 21", "Dump truck 4", "Busy 1"].map(
+    (unitNumber) => unitName({ type: "truck", unitNumber }),
+  );
+  assert.deepEqual(names, [
+    "Truck 21",
+    "Truck 21",
+    "Truck21",
+    "Truck 21",
+    "Dump truck 4",
+    "Truck Busy 1",
+  ]);
 });
 
 test("a server's address is read with or without its scheme", () => {

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { JURISDICTIONS } from "../jurisdictions.js";
 import { toIso } from "../time.js";
+import { readVin } from "../units.js";
 
 /** Free text. PostgreSQL cannot store NUL, and no one means to type it. */
 export const text = (maxChars, label) =>
@@ -42,8 +43,9 @@ export const plate = compact("The plate").regex(
 );
 
 export const vin = compact("The VIN")
-  .length(17, { error: ({ input }) => `A VIN has 17 characters; this has ${input.length}.` })
-  .regex(/^[A-Z0-9]*$/, "A VIN has only letters and digits.");
+  .min(1, "The VIN is required.")
+  .regex(/^[A-Z0-9]*$/, "A VIN has only letters and digits.")
+  .overwrite(readVin);
 
 const jurisdictionCode = (typed) => {
   const upper = typed.trim().toUpperCase().replace("É", "E");

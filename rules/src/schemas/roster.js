@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { LIMITS } from "../limits.js";
-import { UNIT_TYPES } from "../units.js";
+import { UNIT_TYPES, vinProblem } from "../units.js";
 import { email } from "./account.js";
 import * as field from "./fields.js";
 
@@ -35,10 +35,12 @@ const vehicle = {
   type: field.oneOf(UNIT_TYPES, "The type"),
 };
 
-export const newVehicleSchema = z.object({
-  ...vehicle,
-  jurisdiction: vehicle.jurisdiction.default("ON"),
-});
+export const newVehicleSchema = z
+  .object({ ...vehicle, jurisdiction: vehicle.jurisdiction.default("ON") })
+  .refine((fields) => !vinProblem(fields), {
+    path: ["vin"],
+    error: ({ input }) => vinProblem(input),
+  });
 
 export const vehicleChangeSchema = z.object({ ...vehicle, active: z.boolean() }).partial();
 

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { readPage } from "../database/paging.js";
 import { whereGiven } from "../database/queries.js";
-import { whereWords } from "../database/search.js";
+import { replatedVehicles, whereWords } from "../database/search.js";
 import { toDefects } from "./defects.js";
 
 // An alert has no row of its own: the defect whose id is the alert's id stands for it.
@@ -24,9 +24,10 @@ const NEWEST_REPAIR = { keys: ["repairedAt", "id"], direction: "desc" };
 const MAJOR_THEN_NEWEST = { keys: ["urgency", "orderedAt", "id"], direction: "desc" };
 
 export async function pageOfAlerts(db, fleetId, { state, severity, vehicleId, q, ...page }) {
-  const query = whereWords(whereGiven(alerts(db, fleetId, state), { severity, vehicleId }), q)
-    .selectAll()
-    .select(timesReported);
+  const byOtherPlate = (pattern) => (eb) =>
+    eb("vehicleId", "in", replatedVehicles(db, fleetId, pattern));
+  const narrowed = whereGiven(alerts(db, fleetId, state), { severity, vehicleId });
+  const query = whereWords(narrowed, q, byOtherPlate).selectAll().select(timesReported);
   const order = state === "open" ? MAJOR_THEN_NEWEST : NEWEST_REPAIR;
   const { rows, next } = await readPage(query, order, page);
   const defects = await toDefects(db, rows);

@@ -1,7 +1,7 @@
 import { MINUTE_MS, orderingTime, toMs, unitName } from "@tih/rules";
 import { readPage } from "../database/paging.js";
 import { precompiled, whereGiven } from "../database/queries.js";
-import { searchText, whereWords } from "../database/search.js";
+import { replatedVehicles, searchText, whereWords } from "../database/search.js";
 import { listDefectsOf, toDefectRow } from "./defects.js";
 
 /** The rows that hold a sealed inspection: `{inspection, trailers, defects}`. */
@@ -90,7 +90,9 @@ function matching(db, { fleetId, driverIds, vehicleIds, ...period }) {
 }
 
 export async function pageOfInspections(db, filter, { q, ...page }) {
-  const query = whereWords(matching(db, filter), q).select(SUMMARY);
+  const byOtherPlate = (pattern) => (eb) =>
+    eb("id", "in", idsWithUnit(db, replatedVehicles(db, filter.fleetId, pattern), {}));
+  const query = whereWords(matching(db, filter), q, byOtherPlate).select(SUMMARY);
   const order = { keys: ["orderedAt", "id"], direction: "desc" };
   const { rows, next } = await readPage(query, order, page);
   return { items: await toInspections(db, rows), next };

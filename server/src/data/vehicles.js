@@ -1,3 +1,4 @@
+import { unitKeywords } from "@tih/rules";
 import { readPage } from "../database/paging.js";
 import { precompiled, toFlag, whereGiven } from "../database/queries.js";
 import { searchText, sortKey, whereWords } from "../database/search.js";
@@ -7,7 +8,8 @@ const toRow = ({ openMajorCount, ...vehicle }) => ({
   ...vehicle,
   active: toFlag(vehicle.active),
   sortKey: sortKey(vehicle.unitNumber),
-  search: searchText(vehicle.type, vehicle.unitNumber, vehicle.plate, vehicle.vin),
+  formerPlates: vehicle.formerPlates?.join(" ") ?? "",
+  search: searchText(unitKeywords(vehicle)),
 });
 
 async function toVehicles(db, fleetId, rows) {
@@ -15,6 +17,7 @@ async function toVehicles(db, fleetId, rows) {
   return rows.map(({ sortKey, search, ...row }) => ({
     ...row,
     active: row.active === 1,
+    formerPlates: row.formerPlates.split(" ").filter(Boolean),
     openMajorCount: openMajor.get(row.id) ?? 0,
   }));
 }
@@ -46,11 +49,12 @@ const unitRows = precompiled((db, { fleetId, id }) =>
 /** What a record keeps of a vehicle, retired or not. */
 export const findUnit = async (db, fleetId, id) => (await unitRows(db, { fleetId, id }))[0];
 
-/** The fleet's other vehicles that may share this one's VIN, plate or unit number. */
-export const findLookalikes = (db, { id, fleetId, vin, plate, unitNumber }) =>
-  ofFleet(db, fleetId)
-    .where("id", "!=", id)
-    .where((eb) => eb.or({ vin, plate, sortKey: sortKey(unitNumber) }))
+/** What tells each of the fleet's vehicles from the others, retired ones included. */
+export const listIdentities = (db, fleetId) =>
+  db
+    .selectFrom("vehicles")
+    .select(["id", "type", "unitNumber", "plate", "jurisdiction", "vin", "active"])
+    .where("fleetId", "=", fleetId)
     .execute();
 
 export async function pageOfVehicles(db, fleetId, { q, active, ...page }) {

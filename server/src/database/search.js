@@ -1,4 +1,4 @@
-import { searchable } from "@tih/rules";
+import { searchable, searchPatterns } from "@tih/rules";
 import { sql } from "kysely";
 
 /** What a row keeps in its `search` column. */
@@ -8,17 +8,24 @@ export const searchText = (...parts) => searchable(parts.filter(Boolean).join(" 
 export const sortKey = (text) =>
   searchable(text).replace(/\d+/g, (digits) => digits.padStart(10, "0"));
 
-// Plates are stored without the dash that people type in them.
-const spellings = (word) => [...new Set([word, word.replace(/(?<=\w)-(?=\w)/g, "")])];
+/** Whether a text matches a pattern of `searchPatterns`. SQLite is given this function as it opens. */
+export const matches = (text, pattern) => sql`textregexeq(${text}, ${pattern})`;
 
-const contains = (text) => sql`search like ${`%${text.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+/**
+ * Keeps the rows whose `search` column holds every word that was typed. `otherwise(pattern)(eb)` is
+ * a condition under which a row counts as holding a word anyway.
+ */
+export const whereWords = (query, typed = "", otherwise) =>
+  searchPatterns(typed).reduce((narrowed, pattern) => {
+    const holds = matches(sql.ref("search"), pattern);
+    return narrowed.where((eb) => (otherwise ? eb.or([holds, otherwise(pattern)(eb)]) : holds));
+  }, query);
 
-/** Keeps the rows whose `search` column holds every word that was typed. */
-export const whereWords = (query, typed = "") =>
-  searchable(typed)
-    .split(/\s+/)
-    .filter(Boolean)
-    .reduce(
-      (narrowed, word) => narrowed.where((eb) => eb.or(spellings(word).map(contains))),
-      query,
-    );
+/** A query for the ids of the vehicles that have changed plates, one of which matches `pattern`. */
+export const replatedVehicles = (db, fleetId, pattern) =>
+  db
+    .selectFrom("vehicles")
+    .select("id")
+    .where("fleetId", "=", fleetId)
+    .where("formerPlates", "!=", "")
+    .where(matches(sql`lower(plate || ' ' || "formerPlates")`, pattern));

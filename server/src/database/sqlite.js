@@ -16,6 +16,14 @@ function connect(file) {
   // What is erased must not linger in free pages.
   database.pragma("secure_delete = ON");
 
+  // The function behind PostgreSQL's "~", so that one query searches on both.
+  const patterns = new LruMap(100);
+  database.function("textregexeq", { deterministic: true }, (text, source) => {
+    let pattern = patterns.get(source);
+    if (!pattern) patterns.set(source, (pattern = new RegExp(source)));
+    return Number(pattern.test(text));
+  });
+
   // Kysely prepares a statement for each query, which costs more than running it.
   const statements = new LruMap(500);
   const prepare = database.prepare.bind(database);

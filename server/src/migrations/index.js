@@ -1,8 +1,10 @@
 import { createTables } from "./001-tables.js";
 import { lockRecords } from "./002-locks.js";
+import { addOffice } from "./007-office.js";
 
 /** A released migration never changes: add another. `engine` is "sqlite" or "postgres". */
 export const migrations = (engine) => ({
   "001-tables": { up: (db) => createTables(db, engine) },
   "002-locks": { up: (db) => lockRecords(db, engine) },
+  "007-office": { up: (db) => addOffice(db, engine) },
 });

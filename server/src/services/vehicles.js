@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { unitName, searchable } from "@tih/rules";
+import { isTrailer, VehicleRegister, vinProblem } from "@tih/rules";
 import { withFleetLock } from "../data/fleets.js";
 import { unassignVehicle } from "../data/users.js";
-import { findLookalikes, findVehicles, insertVehicle, saveVehicle } from "../data/vehicles.js";
+import { findVehicles, insertVehicle, listIdentities, saveVehicle } from "../data/vehicles.js";
 import { errors } from "../errors.js";
 
 export async function getVehicle(db, fleetId, id) {
@@ -11,27 +11,25 @@ export async function getVehicle(db, fleetId, id) {
   return vehicle;
 }
 
-// A retired vehicle's plate and unit number can pass to its successor. Its VIN cannot.
-async function checkUnique(trx, vehicle) {
-  const others = await findLookalikes(trx, vehicle);
-  const inService = vehicle.active ? others.filter((other) => other.active) : [];
-  const refuse = (field, label, other) => {
-    if (!other) return;
-    const name = other.active ? unitName(other) : `${unitName(other)}, which is retired,`;
-    throw errors.duplicate(field, `${name} already has this ${label}.`);
-  };
-  const sameNumber = (other) => searchable(other.unitNumber) === searchable(vehicle.unitNumber);
-  const samePlate = (other) =>
-    other.plate === vehicle.plate && other.jurisdiction === vehicle.jurisdiction;
-  const sameVin = (other) => other.vin === vehicle.vin;
-  refuse("unitNumber", "unit number", inService.find(sameNumber));
-  refuse("plate", "plate", inService.find(samePlate));
-  refuse("vin", "VIN", others.find(sameVin));
+/** Refuses a value that another vehicle has. One that `before` had already is not checked again. */
+async function checkUnique(trx, vehicle, before) {
+  const others = (await listIdentities(trx, vehicle.fleetId)).filter(({ id }) => id !== vehicle.id);
+  const [clash] = new VehicleRegister(others).clashes(vehicle, before);
+  if (clash) throw errors.duplicate(clash.field, clash.message);
 }
+
+export const newVehicle = (fleetId, fields) => ({
+  id: randomUUID(),
+  fleetId,
+  ...fields,
+  formerPlates: [],
+  active: true,
+  openMajorCount: 0,
+});
 
 export const addVehicle = ({ db }, fleetId, fields) =>
   withFleetLock(db, fleetId, async (trx) => {
-    const vehicle = { id: randomUUID(), fleetId, ...fields, active: true, openMajorCount: 0 };
+    const vehicle = newVehicle(fleetId, fields);
     await checkUnique(trx, vehicle);
     await insertVehicle(trx, vehicle);
     return vehicle;
@@ -39,9 +37,15 @@ export const addVehicle = ({ db }, fleetId, fields) =>
 
 export const changeVehicle = ({ db }, fleetId, id, changes) =>
   withFleetLock(db, fleetId, async (trx) => {
-    const vehicle = { ...(await getVehicle(trx, fleetId, id)), ...changes };
-    await checkUnique(trx, vehicle);
+    const before = await getVehicle(trx, fleetId, id);
+    const vehicle = { ...before, ...changes };
+    const plates = new Set([...before.formerPlates, before.plate]);
+    vehicle.formerPlates = [...plates].filter((plate) => plate !== vehicle.plate);
+    const problem = vinProblem(vehicle);
+    if (problem) throw errors.invalid("vin", problem);
+    await checkUnique(trx, vehicle, before);
     await saveVehicle(trx, vehicle);
-    if (!vehicle.active) await unassignVehicle(trx, fleetId, id);
+    // A trailer is hooked by its driver, never assigned.
+    if (!vehicle.active || isTrailer(vehicle)) await unassignVehicle(trx, fleetId, id);
     return vehicle;
   });

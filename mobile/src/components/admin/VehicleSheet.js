@@ -20,7 +20,14 @@ export function VehicleSheet({ title, vehicle = NEW_VEHICLE, onSave, onClose }) 
       <FormField form={form} name="unitNumber" label="Unit number" {...CODE} />
       <FormField form={form} name="plate" label="Plate" {...CODE} />
       <FormField form={form} as={JurisdictionField} name="jurisdiction" />
-      <FormField form={form} name="vin" label="VIN" onSubmitEditing={form.submit} {...CODE} />
+      <FormField
+        form={form}
+        name="vin"
+        label="VIN"
+        hint="For an older or home-built trailer, its serial number."
+        onSubmitEditing={form.submit}
+        {...CODE}
+      />
     </FormSheet>
   );
 }

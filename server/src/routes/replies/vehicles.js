@@ -1,6 +1,6 @@
 import { equipmentSchema } from "@tih/rules";
 import * as z from "zod";
-import { count, text } from "./common.js";
+import { count, list, text } from "./common.js";
 
 export const unit = z.object({
   id: text,
@@ -14,6 +14,7 @@ export const unit = z.object({
 export const vehicle = unit.extend({
   fleetId: text,
   vin: text,
+  formerPlates: list(text),
   active: z.boolean(),
   openMajorCount: count,
 });

@@ -1,0 +1,31 @@
+import { runAll } from "./statements.js";
+
+/** Plates that were replaced before they were kept are still on the reports signed under them. */
+async function recoverFormerPlates(db) {
+  const oneOfEachRig = db
+    .selectFrom("inspections")
+    .select((eb) => eb.fn.min("id").as("id"))
+    .groupBy(["vehicleId", "search"]);
+  const reports = db.selectFrom("inspections").select("content").where("id", "in", oneOfEachRig);
+  const signedPlates = new Map();
+  for (const { content } of await reports.orderBy("orderedAt").execute()) {
+    for (const { id, plate } of JSON.parse(content).units) {
+      signedPlates.set(id, (signedPlates.get(id) ?? new Set()).add(plate));
+    }
+  }
+  const vehicles = await db.selectFrom("vehicles").select(["id", "plate", "search"]).execute();
+  for (const { id, plate, search } of vehicles) {
+    const formerPlates = [...(signedPlates.get(id) ?? [])].filter((it) => it !== plate).join(" ");
+    if (!formerPlates) continue;
+    await db
+      .updateTable("vehicles")
+      .set({ formerPlates, search: `${search} ${formerPlates.toLowerCase()}` })
+      .where("id", "=", id)
+      .execute();
+  }
+}
+
+export async function addOffice(db) {
+  await runAll(db, [`alter table vehicles add column "formerPlates" text not null default ''`]);
+  await recoverFormerPlates(db);
+}
