@@ -46,7 +46,8 @@ export function buildApp(context, options = {}) {
   const app = Fastify({
     logger: Boolean(options.log) && { stream: options.log, serializers: { err: logError } },
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: options.trustProxy ?? false,
+    // Or else all who come through a proxy on this computer would share its address, and its limits.
+    trustProxy: options.trustProxy ?? "loopback",
     bodyLimit: LIMITS.bodyBytes,
     // A report can name a thousand drivers in its query.
     http: { maxHeaderSize: 64 * 1024 },

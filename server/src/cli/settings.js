@@ -9,7 +9,7 @@ Settings, from the environment:
   HOST          the address to listen on (127.0.0.1)
   TIH_DATA      the folder of the SQLite database (./data)
   DATABASE_URL  a postgres:// URL, to use PostgreSQL instead
-  TRUST_PROXY   the addresses or ranges of your reverse proxies, with commas (none)
+  TRUST_PROXY   the addresses or ranges of your reverse proxies, with commas (loopback)
   TIH_WEB_ROOT  the folder of the built browser app (the one that came with tih)`;
 
 const PORT_RULE = "must be a whole number from 0 to 65535";

@@ -9,7 +9,7 @@ import { user } from "./replies/users.js";
 const tokenBody = z.object({ refreshToken: z.string("The refresh token is required.") });
 
 export async function authRoutes(app, { context, signInLimit }) {
-  const limited = await limitPasswordAttempts(app, signInLimit);
+  const limited = await limitPasswordAttempts(app, context, signInLimit);
   const config = { access: "public" };
 
   app.post(

@@ -162,8 +162,8 @@ describe("passwords and tokens", () => {
   });
 });
 
-const direct = await serverForSuite({ signInLimit: 5 });
-const proxied = await serverForSuite({ signInLimit: 5, trustProxy: ["127.0.0.1"] });
+const direct = await serverForSuite({ signInLimit: 5, trustProxy: ["192.0.2.254"] });
+const proxied = await serverForSuite({ signInLimit: 5 });
 
 describe("guessing passwords", () => {
   const attempt = ({ anonymous }, { email }, password, address = "192.0.2.1") =>
@@ -195,7 +195,7 @@ describe("guessing passwords", () => {
     assert.deepEqual(statusesOf(await guesses(2, () => from(driver, "guess"))), [401, 429]);
   });
 
-  it("from one address behind a trusted proxy does not lock the account's owner out", async () => {
+  it("from one address behind a proxy on loopback does not lock the account's owner out", async () => {
     const { driver } = await proxied.createFleet();
     await guesses(80, () => attempt(proxied, driver, "guess", "192.0.2.7"));
     assertReply(await attempt(proxied, driver, driver.password, "192.0.2.8"), 200);
@@ -205,6 +205,14 @@ describe("guessing passwords", () => {
     const { driver } = await proxied.createFleet();
     const replies = await guesses(51, (n) => attempt(proxied, driver, "guess", `198.51.100.${n}`));
     assert.deepEqual(statusesOf(replies).slice(-2), [401, 429]);
+  });
+
+  it("no longer locks an account once an admin has reset its password", async () => {
+    const { driver, admin } = await proxied.createFleet();
+    await guesses(51, (n) => attempt(proxied, driver, "guess", `203.0.113.${n % 10}`));
+    assertReply(await attempt(proxied, driver, driver.password, "203.0.113.1"), 429);
+    const reset = await admin.client.must("POST", `/users/${driver.id}/password-reset`);
+    assertReply(await attempt(proxied, driver, reset.temporaryPassword, "203.0.113.1"), 200);
   });
 
   it("on a phone that is signed in is stopped as well", async () => {
