@@ -13,6 +13,7 @@ export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";
 export * from "./jurisdictions.js";
 export * from "./limits.js";
+export * from "./records/index.js";
 export * from "./report/inspection.js";
 export * from "./retention.js";
 export * from "./rig.js";

@@ -1,9 +1,9 @@
+import { labelOf, timeOf } from "@tih/rules";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { rowsOf } from "../storage/records.js";
 import { currentSession } from "../storage/tables.js";
-import { ENTITIES, timeOf } from "../sync/entities.js";
 import { countPending, queueItems } from "../sync/queueItems.js";
 import { useSession } from "./useSession.js";
 
@@ -25,7 +25,7 @@ export function useQueue() {
     () =>
       queueItems(records, session).map((item) => ({
         ...item,
-        label: ENTITIES[item.entity].label(item.payload),
+        label: labelOf(item),
         time: timeOf(item),
       })),
     [records, session],

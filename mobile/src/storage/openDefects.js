@@ -1,5 +1,4 @@
-import { majorFirst } from "@tih/rules";
-import { defectsOf } from "../sync/entities.js";
+import { defectsOf, majorFirst } from "@tih/rules";
 import { isUnsent } from "./records.js";
 import { fleetOf } from "./tables.js";
 import { fleetData } from "./views.js";

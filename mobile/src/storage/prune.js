@@ -1,5 +1,4 @@
-import { DAY_MS, LIMITS, toMs } from "@tih/rules";
-import { defectsOf, timeOf } from "../sync/entities.js";
+import { DAY_MS, LIMITS, photosOf, timeOf, toMs } from "@tih/rules";
 import { fleetOf, ownerOf } from "./tables.js";
 
 // One day more than the server sends, so that a download and a prune never undo each other.
@@ -29,11 +28,9 @@ export function pruneChanges(records, { session, stillSent, serverTime, seq }) {
 
 /** Of these photo files, the ones that no record, draft or damaged row mentions. */
 export function unusedPhotos(photoIds, { records, drafts, damaged }) {
-  const defects = [
-    ...Object.values(records).flatMap(defectsOf),
-    ...Object.values(drafts).flatMap((draft) => draft.defects),
-  ];
-  const used = new Set(defects.flatMap((defect) => defect.photoIds));
+  const drafted = Object.values(drafts).flatMap((draft) => draft.defects);
+  const used = new Set(drafted.flatMap((defect) => defect.photoIds));
+  for (const { id } of Object.values(records).flatMap(photosOf)) used.add(id);
   for (const draft of Object.values(drafts)) used.add(draft.pendingPhoto?.id);
   const damagedText = Object.values(damaged).map((row) => row.text);
   return photoIds.filter((id) => !used.has(id) && !damagedText.some((text) => text.includes(id)));

@@ -1,4 +1,4 @@
-import { defectsOf, ENTITIES } from "../sync/entities.js";
+import { localIdOf, photosOf } from "@tih/rules";
 import { currentSession, fleetOf, ownerOf } from "./tables.js";
 
 // A record's row holds the record and its `outbox`: the sends still to make, first the record and
@@ -8,7 +8,7 @@ export const recordKey = (owner, entity, id) => `${owner}|${entity}|${id}`;
 
 export function newRow(session, entity, payload) {
   const owner = ownerOf(session);
-  const key = recordKey(owner, entity, ENTITIES[entity].localId?.(payload) ?? payload.id);
+  const key = recordKey(owner, entity, localIdOf({ entity, payload }));
   return { key, owner, fleet: fleetOf(session), entity, payload, seq: 0, sentSeq: 0, outbox: [] };
 }
 
@@ -22,10 +22,7 @@ export const rowsOf = (records, session) => {
 
 /** Every send that a record needs. */
 export function outboxFor(row) {
-  const photos = defectsOf(row).flatMap((defect) =>
-    defect.photoIds.map((id) => ({ id, photoOf: defect.id })),
-  );
-  return [{ id: row.payload.id }, ...photos].map((send) => ({
+  return [{ id: row.payload.id }, ...photosOf(row)].map((send) => ({
     ...send,
     attempts: 0,
     lastError: null,

@@ -1,4 +1,4 @@
-import { defectsOf, ENTITIES } from "../sync/entities.js";
+import { photosOf, RECORD_KINDS } from "@tih/rules";
 
 const hasArrays = (value, ...keys) => keys.every((key) => Array.isArray(value?.[key]));
 
@@ -11,12 +11,12 @@ const ROW_CHECKS = {
   session: (row) => row.user?.id && row.fleet?.id && row.access,
   // One row per signed record, holding its own place in the queue.
   records: (row) =>
-    row.entity in ENTITIES &&
+    row.entity in RECORD_KINDS &&
     [row.key, row.owner, row.fleet, row.payload?.id].every(Boolean) &&
     [row.seq, row.sentSeq].every(Number.isInteger) &&
     hasArrays(row, "outbox") &&
     (row.entity !== "inspection" || isInspection(row.payload)) &&
-    defectsOf(row).every((defect) => hasArrays(defect, "photoIds")),
+    photosOf(row).every((photo) => photo.id),
   // Per driver: the inspection under way, and a road defect being written.
   drafts: (row) => row.marks && hasArrays(row, "units", "defects"),
   // Per driver: the trailers that are hooked.

@@ -1,8 +1,7 @@
-import { findEdition, MINUTE_MS } from "@tih/rules";
+import { findEdition, FLEET_LISTS, kindsWith, MINUTE_MS } from "@tih/rules";
 import { pruneChanges } from "../storage/prune.js";
 import { isUnsent, newRow } from "../storage/records.js";
 import { currentSession, fleetOf, ownerOf } from "../storage/tables.js";
-import { ENTITIES } from "./entities.js";
 import { findLostSends } from "./lostSends.js";
 
 const BOOTSTRAP = {
@@ -12,15 +11,13 @@ const BOOTSTRAP = {
 };
 
 /** The bootstrap's records as `[entity, payload]` pairs. */
-const downloadedRecords = (bootstrap) => [
-  ...bootstrap.inspections.flatMap(({ laterDefects, ...inspection }) => [
-    ["inspection", inspection],
-    ...laterDefects.map((defect) => ["defect", defect]),
-  ]),
-  ...Object.entries(ENTITIES).flatMap(([entity, { downloadedAs }]) =>
-    downloadedAs ? bootstrap[downloadedAs].map((payload) => [entity, payload]) : [],
-  ),
-];
+const downloadedRecords = (bootstrap) =>
+  kindsWith("list").flatMap(([entity, { list }]) =>
+    bootstrap[list].flatMap(({ laterDefects = [], ...payload }) => [
+      [entity, payload],
+      ...laterDefects.map((defect) => ["defect", defect]),
+    ]),
+  );
 
 /** The server's copy replaces a record only once that record was sent. */
 const recordChanges = (rows, records) =>
@@ -42,14 +39,15 @@ export async function download({ store, records, account, photoFiles }) {
   const session = currentSession(state);
   if (ownerOf(session) !== askedBy) return;
 
-  const { user, fleet, vehicles, openDefects, serverTime } = bootstrap;
+  const { user, fleet, openDefects, serverTime } = bootstrap;
+  const lists = Object.fromEntries(Object.keys(FLEET_LISTS).map((name) => [name, bootstrap[name]]));
   const { checklistVersion, checklist, busChecklist } = bootstrap;
   const rows = downloadedRecords(bootstrap).map((record) => newRow(session, ...record));
   const stillSent = new Set(rows.map((row) => row.key));
   const changes = [
     ...recordChanges(rows, state.records),
     ...pruneChanges(state.records, { session, stillSent, serverTime, seq }),
-    ["fleets", fleetOf(session), { vehicles, openDefects, seq }],
+    ["fleets", fleetOf(session), { ...lists, seq }],
     ["session", "current", { ...session, user, fleet, downloaded: true }],
   ];
   if (!findEdition(checklistVersion)) {

@@ -1,6 +1,5 @@
-import { DAY_MS, LIMITS, toMs } from "@tih/rules";
+import { DAY_MS, defectsOf, LIMITS, RECORD_KINDS, timeOf, toMs } from "@tih/rules";
 import { outboxFor, recordKey, rowsOf } from "../storage/records.js";
-import { defectsOf, ENTITIES, timeOf } from "./entities.js";
 
 // A server that is restored from a backup forgets what it acknowledged since. The phone still has
 // it, and finds the gap by comparing its sent records with each download.
@@ -27,12 +26,13 @@ export function findLostSends(asked, listed, { session, serverTime, openDefects 
       const report = asked[recordKey(row.owner, "inspection", row.payload.inspectionId)];
       return Boolean(report) && shouldBeListed(report);
     }
-    const time = ENTITIES[row.entity].listedBy?.(row.payload) ?? timeOf(row);
+    const time = RECORD_KINDS[row.entity].listedBy?.(row.payload) ?? timeOf(row);
     return held.has(row.key) || toMs(time) > toMs(serverTime) - COMPARED_MS;
   }
 
   function isLost(row, { id, photoOf }) {
     if (row.entity === "repair") return open.has(id);
+    if (!RECORD_KINDS[row.entity].list && row.entity !== "defect") return false;
     return !(photoOf ? photos.has(id) : held.has(row.key)) && shouldBeListed(row);
   }
 

@@ -1,7 +1,6 @@
-import { HOUR_MS, MINUTE_MS } from "@tih/rules";
+import { HOUR_MS, MINUTE_MS, RECORD_KINDS, requestFor } from "@tih/rules";
 import { ApiError } from "../api/ApiError.js";
 import { currentSession } from "../storage/tables.js";
-import { ENTITIES } from "./entities.js";
 import { nextToSend } from "./queueItems.js";
 
 const BACKOFF_MS = [5000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
@@ -15,7 +14,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
   let serverAskedToWait = false;
   let flushedMeanwhile = false;
 
-  async function photoRequest({ id, photoOf }) {
+  async function photoRequest({ id, photoOf, entity, payload }) {
     const file = await photoFiles.formPart(id);
     if (!file) throw new ApiError("refused", "This photo is no longer on this device.");
     const data = new FormData();
@@ -23,7 +22,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
     data.append("photo", file);
     return {
       method: "post",
-      url: `/defects/${photoOf}/photos`,
+      url: RECORD_KINDS[entity].photos.route(photoOf, payload),
       data,
       // React Native's axios does not set this by itself.
       headers: { "Content-Type": "multipart/form-data" },
@@ -32,9 +31,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
   }
 
   async function send(api, item) {
-    const request = item.photoOf
-      ? await photoRequest(item)
-      : ENTITIES[item.entity].request(item.payload);
+    const request = item.photoOf ? await photoRequest(item) : requestFor(item);
     await api.request({ ...request, acceptStored: true, isAnswer: ({ id }) => id === item.id });
   }
 

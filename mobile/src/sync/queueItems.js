@@ -1,11 +1,10 @@
+import { parentsOf } from "@tih/rules";
 import { isUnsent, recordKey, rowsOf } from "../storage/records.js";
-import { ENTITIES } from "./entities.js";
 
-function waitsForParent(row, records) {
-  const parent = ENTITIES[row.entity].parent?.(row.payload);
-  const parentRow = parent && records[recordKey(row.owner, ...parent)];
-  return Boolean(parentRow) && isUnsent(parentRow);
-}
+const waitsForParent = (row, records) =>
+  parentsOf(row)
+    .map((parent) => records[recordKey(row.owner, ...parent)])
+    .some((parentRow) => parentRow && isUnsent(parentRow));
 
 /**
  * The user's SyncQueue, in sending order. Records go before any photo, so that on a weak signal a

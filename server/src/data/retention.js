@@ -1,4 +1,7 @@
-const HOURS_TABLES = ["dutyEvents", "shiftPunches", "dayCertifications", "priorHours"];
+import { kindsWith } from "@tih/rules";
+import { authorOf } from "./records.js";
+
+const DATED_KINDS = kindsWith("retention").map(([, kind]) => kind);
 
 /** What decides how long each of a driver's reports is kept. */
 export const listReportAges = (db, driverId) =>
@@ -15,16 +18,16 @@ export const listReportAges = (db, driverId) =>
     .groupBy(["inspections.id", "inspections.orderedAt"])
     .execute();
 
-/** For each kind of hours record that the driver has, when the last one's retention ends. */
-export async function listHoursKeptUntil(db, driverId) {
+/** For each kind with a `keptUntil` that the user has, its `retention` and when the last `end`s. */
+export async function listRetentionEnds(db, userId) {
   const ends = [];
-  for (const table of HOURS_TABLES) {
+  for (const kind of DATED_KINDS) {
     const { end } = await db
-      .selectFrom(table)
+      .selectFrom(kind.table)
       .select((eb) => eb.fn.max("keptUntil").as("end"))
-      .where("driverId", "=", driverId)
+      .where(authorOf(kind), "=", userId)
       .executeTakeFirst();
-    if (end) ends.push(end);
+    if (end) ends.push({ retention: kind.retention, end });
   }
   return ends;
 }
@@ -41,21 +44,21 @@ export async function eraseInspections(trx, ids) {
   return alerts;
 }
 
-// An event and its corrections are one record, which goes when the youngest of them may.
+// A record and its corrections go together, when the youngest of them may.
 const chain = (eb) => eb.fn.coalesce("originalId", "id");
 
-export async function eraseExpiredHours(db, driverId, now) {
-  const youngChains = db
-    .selectFrom("dutyEvents")
-    .select((eb) => chain(eb).as("chain"))
-    .where("driverId", "=", driverId)
-    .where("keptUntil", ">", now);
-  for (const table of HOURS_TABLES) {
+export async function eraseExpiredRecords(db, userId, now) {
+  for (const kind of DATED_KINDS) {
+    const youngChains = db
+      .selectFrom(kind.table)
+      .select((eb) => chain(eb).as("chain"))
+      .where(authorOf(kind), "=", userId)
+      .where("keptUntil", ">", now);
     await db
-      .deleteFrom(table)
-      .where("driverId", "=", driverId)
+      .deleteFrom(kind.table)
+      .where(authorOf(kind), "=", userId)
       .where("keptUntil", "<=", now)
-      .$if(table === "dutyEvents", (query) => query.where(chain, "not in", youngChains))
+      .$if(Boolean(kind.corrected), (query) => query.where(chain, "not in", youngChains))
       .execute();
   }
 }

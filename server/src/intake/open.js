@@ -3,7 +3,7 @@ import { createReceiver, createWriter } from "./stages.js";
 import { onThread } from "./threads.js";
 
 /**
- * `receive({kind, caller, json, receivedAt})` resolves with the reply once a record is on disk.
+ * `receive({kind, caller, json, params, receivedAt})` resolves with the reply once a record is on disk.
  * SQLite blocks its thread while it syncs a file. So one more thread checks the uploads, and
  * goes on checking while a third writes the inspections.
  */

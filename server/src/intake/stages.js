@@ -7,5 +7,5 @@ export const createWriter = (db) => groupCommit((batch) => writeInspections(db, 
 
 export const createReceiver =
   (db, writeInspection) =>
-  ({ kind, caller, json, receivedAt }) =>
-    receiveRecord({ db, writeInspection, now: () => receivedAt }, kind, caller, json);
+  ({ kind, caller, json, params, receivedAt }) =>
+    receiveRecord({ db, writeInspection, now: () => receivedAt }, kind, caller, json, params);

@@ -1,21 +1,19 @@
-import { RECORD_KINDS } from "../services/uploads.js";
+import { kindsWith } from "@tih/rules";
+import * as z from "zod";
+import { pathId } from "./inputs.js";
 import { stored } from "./replies/common.js";
 
-/** A signed record is taken from any user, whatever the state of the subscription. */
-export const uploadOptions = (schema) => ({
-  config: { access: "user", whileUnpaid: true },
+/** A signed record is taken whatever the state of the subscription. */
+export const uploadOptions = (schema, access = "user") => ({
+  config: { access, whileUnpaid: true },
   compress: false,
   schema: { ...schema, replies: { 201: stored } },
 });
 
-const UPLOADS = [
-  ["/inspections", "inspections", "Store a signed inspection with its defects"],
-  ["/defects", "defects", "Store a defect found after signing"],
-  ["/duty-events", "dutyEvents", "Store a change of duty status, or a correction of one"],
-  ["/shift-punches", "shiftPunches", "Store a punch in, or its punch out"],
-  ["/day-certifications", "dayCertifications", "Store the certification of a day's log"],
-  ["/prior-hours", "priorHours", "Store a new driver's on-duty time on the previous 14 days"],
-];
+function paramsOf(route) {
+  const names = route.match(/(?<=:)\w+/g);
+  return names && { params: z.object(Object.fromEntries(names.map((name) => [name, pathId]))) };
+}
 
 export async function uploadRoutes(app, { context: { intake, now } }) {
   // The intake may be on another thread, to which text passes faster than objects.
@@ -24,11 +22,12 @@ export async function uploadRoutes(app, { context: { intake, now } }) {
     done(null, json),
   );
 
-  for (const [url, kind, summary] of UPLOADS) {
-    const options = uploadOptions({ summary, upload: RECORD_KINDS[kind].schema });
-    app.post(url, options, ({ caller, body: json }, reply) => {
+  for (const [kind, { route, summary, schema, access }] of kindsWith("schema")) {
+    const inPath = paramsOf(route);
+    const options = uploadOptions({ summary, upload: schema(), ...inPath }, access);
+    app.post(route, options, ({ caller, params, body: json }, reply) => {
       reply.code(201);
-      return intake.receive({ kind, caller, json, receivedAt: now() });
+      return intake.receive({ kind, caller, json, params: inPath && params, receivedAt: now() });
     });
   }
 }

@@ -6,21 +6,41 @@ import { findUser } from "../data/users.js";
 import { listActiveVehicles } from "../data/vehicles.js";
 import { hoursWindow, readHoursRecords } from "./hours.js";
 
-/** All that a phone needs to work offline. */
-export async function readBootstrap({ db, now }, { id, fleetId, timezone }) {
-  const serverTime = now();
-  const firstDate = addDays(dateOf(serverTime, timezone), -LIMITS.phoneHistoryDays);
-  const window = hoursWindow(timezone, firstDate);
-  const latest = await lastInspectedAt(db, id);
+async function readOwnInspections({ db, caller, window }) {
+  const latest = await lastInspectedAt(db, caller.id);
   const from = latest && latest < window.from ? latest : window.from;
-  return {
-    ...LATEST_EDITION,
-    user: await findUser(db, fleetId, id),
-    fleet: await findFleet(db, fleetId),
-    vehicles: await listActiveVehicles(db, fleetId),
-    openDefects: await listOpenAlerts(db, fleetId),
-    inspections: (await listInspections(db, { fleetId, driverIds: [id], from })).reverse(),
-    ...(await readHoursRecords(db, id, window)),
-    serverTime,
-  };
+  const filter = { fleetId: caller.fleetId, driverIds: [caller.id], from };
+  return (await listInspections(db, filter)).reverse();
+}
+
+const ofHours = (list) => async (reading) => {
+  reading.hours ??= readHoursRecords(reading.db, reading.caller.id, reading.window);
+  return (await reading.hours)[list];
+};
+
+/**
+ * How each part of a download is read: the user, the fleet, each of FLEET_LISTS and each kind's
+ * `list`. A reader gets `{db, caller, serverTime, window}`. When only some rows have changed it
+ * also gets their keys, and need not read the others.
+ */
+const READERS = {
+  user: ({ db, caller }) => findUser(db, caller.fleetId, caller.id),
+  fleet: ({ db, caller }) => findFleet(db, caller.fleetId),
+  vehicles: ({ db, caller }, ids) => listActiveVehicles(db, caller.fleetId, ids),
+  openDefects: ({ db, caller }, ids) => listOpenAlerts(db, caller.fleetId, ids),
+  inspections: readOwnInspections,
+  dutyEvents: ofHours("dutyEvents"),
+  shiftPunches: ofHours("shiftPunches"),
+  dayCertifications: ofHours("dayCertifications"),
+  priorHours: ofHours("priorHours"),
+};
+
+/** All that a phone needs to work offline. */
+export async function readBootstrap({ db, now }, caller) {
+  const serverTime = now();
+  const firstDate = addDays(dateOf(serverTime, caller.timezone), -LIMITS.phoneHistoryDays);
+  const reading = { db, caller, serverTime, window: hoursWindow(caller.timezone, firstDate) };
+  const bootstrap = { ...LATEST_EDITION, serverTime };
+  for (const [name, read] of Object.entries(READERS)) bootstrap[name] = await read(reading);
+  return bootstrap;
 }

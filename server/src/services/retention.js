@@ -22,10 +22,19 @@ export async function forecastErasure({ db, now }, userId, timezone) {
   const settled = reports.filter((report) => report.openDefects === 0);
   const sweptBy = (ends) =>
     ends.length === 0 ? null : dateOf(toMs(latest([...ends, now()])) + SWEEP_INTERVAL_MS, timezone);
+  const ends = [
+    ...(await retention.listRetentionEnds(db, userId)),
+    ...settled.map((report) => ({
+      retention: report.lastRepairedAt ? "repairs" : "inspections",
+      end: reportKeptUntil(report),
+    })),
+  ];
+  const erasedBy = (period) =>
+    sweptBy(ends.flatMap((it) => (it.retention === period ? it.end : [])));
   return {
-    inspectionsErasedBy: sweptBy(settled.filter((it) => !it.lastRepairedAt).map(reportKeptUntil)),
-    hoursErasedBy: sweptBy(await retention.listHoursKeptUntil(db, userId)),
-    repairsErasedBy: sweptBy(settled.filter((it) => it.lastRepairedAt).map(reportKeptUntil)),
+    inspectionsErasedBy: erasedBy("inspections"),
+    hoursErasedBy: erasedBy("hours"),
+    repairsErasedBy: erasedBy("repairs"),
     openDefects: reports.reduce((sum, report) => sum + report.openDefects, 0),
   };
 }
@@ -37,10 +46,10 @@ async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
     // Other drivers' reports of the same defect stay, and one of them now stands for the alert.
     for (const alert of await retention.eraseInspections(trx, ids)) await regroup(trx, alert);
   }
-  await retention.eraseExpiredHours(trx, userId, now);
+  await retention.eraseExpiredRecords(trx, userId, now);
 
-  const hoursLeft = await retention.listHoursKeptUntil(trx, userId);
-  if (due.length < reports.length || hoursLeft.length > 0) return;
+  const left = await retention.listRetentionEnds(trx, userId);
+  if (due.length < reports.length || left.length > 0) return;
   const user = await findUser(trx, fleetId, userId);
   await saveUser(trx, { ...user, name: "Deleted user", homeTerminal: "" });
   await updateDeletionRequest(trx, id, { erasedAt: now });

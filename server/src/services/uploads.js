@@ -1,4 +1,4 @@
-import * as rules from "@tih/rules";
+import { kindsWith, RECORD_KINDS, RuleError } from "@tih/rules";
 import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { findReceipt } from "../data/records.js";
@@ -9,20 +9,22 @@ import { contentHash } from "./hashes.js";
 import { addDayCertification, addDutyEvent, addPriorHours, addShiftPunch } from "./hours.js";
 import { addInspection } from "./inspections.js";
 
-const kindOf = (schema, add, options) => ({ schema, compiled: z.compile(schema), add, ...options });
-
 /**
- * The records that phones upload, by table. `add(context, caller, record, contentHash)` returns
+ * How each kind of record is stored. `add(context, caller, record, contentHash, params)` returns
  * the reply, or nothing if the id is taken.
  */
-export const RECORD_KINDS = {
-  inspections: kindOf(rules.inspectionSchema, addInspection),
-  defects: kindOf(rules.roadDefectSchema, addRoadDefect),
-  dutyEvents: kindOf(rules.dutyEventSchema, addDutyEvent),
-  shiftPunches: kindOf(rules.shiftPunchSchema, addShiftPunch, { knowsItsRetries: true }),
-  dayCertifications: kindOf(rules.dayCertificationSchema, addDayCertification),
-  priorHours: kindOf(rules.priorHoursSchema, addPriorHours),
+const RECEIVERS = {
+  inspection: { add: addInspection },
+  defect: { add: addRoadDefect },
+  dutyEvent: { add: addDutyEvent },
+  shiftPunch: { add: addShiftPunch, knowsItsRetries: true },
+  dayCertification: { add: addDayCertification },
+  priorHours: { add: addPriorHours },
 };
+
+const SCHEMAS = Object.fromEntries(
+  kindsWith("schema").map(([kind, { schema }]) => [kind, z.compile(schema())]),
+);
 
 function parseJson(json) {
   try {
@@ -38,27 +40,27 @@ function parseJson(json) {
  */
 async function checkNotResent(db, kind, caller, body, hash) {
   const { data: id } = fields.uuid.safeParse(body?.id);
-  const receipt = id && (await findReceipt(db, kind, id));
-  if (receipt?.driverId !== caller.id) return;
+  const receipt = id && (await findReceipt(db, RECORD_KINDS[kind], id));
+  if (receipt?.authorId !== caller.id) return;
   throw receipt.contentHash === hash ? errors.alreadyStored(id) : errors.idConflict();
 }
 
 /** Checks an upload and stores it once, however often it is sent. */
-export async function receiveRecord(context, kind, caller, json) {
-  const { compiled, add, knowsItsRetries } = RECORD_KINDS[kind];
+export async function receiveRecord(context, kind, caller, json, params) {
+  const { add, knowsItsRetries } = RECEIVERS[kind];
   const body = parseJson(json);
-  const hash = contentHash(body);
+  const hash = contentHash(params ? [params, body] : body);
   try {
-    const record = parse(compiled, body);
+    const record = parse(SCHEMAS[kind], body);
     if ((record.driverId ?? caller.id) !== caller.id) {
       throw errors.invalid("driverId", "This is another driver's record.");
     }
-    const reply = await add(context, caller, record, hash);
+    const reply = await add(context, caller, record, hash, params);
     if (!reply) throw errors.idConflict();
     return reply;
   } catch (error) {
     // Looking for an earlier copy only now spares each new record a query.
     if (!knowsItsRetries) await checkNotResent(context.db, kind, caller, body, hash);
-    throw error instanceof rules.RuleError ? errors.invalid(error.field, error.message) : error;
+    throw error instanceof RuleError ? errors.invalid(error.field, error.message) : error;
   }
 }

@@ -1,0 +1,127 @@
+import { orderingTime } from "../inspection/validity.js";
+import { KIND_LABELS } from "../inspection/wording.js";
+import {
+  dayCertificationSchema,
+  dutyEventSchema,
+  priorHoursSchema,
+  shiftPunchSchema,
+} from "../schemas/hours.js";
+import { inspectionSchema, roadDefectSchema } from "../schemas/inspection.js";
+import { formatDate } from "../time.js";
+import { unitName } from "../units.js";
+
+/**
+ * Every kind of record that a phone makes. A kind's name is stored on phones, so it never changes.
+ * The app loads a module when one of its names is first used. So a row names what it imports only
+ * inside a function, and the table brings no zod into the app's start.
+ *
+ * route      where it is posted. `params(record)` fills in a `:name`
+ * summary    the route's line in the OpenAPI document
+ * schema     gives the schema of the body
+ * access     the verb that the caller needs, if not every user may send it
+ * table      where the server keeps it, with `id`, `contentHash` and its `author` ("driverId")
+ * list       the list in which a download gives the author their own
+ * retention  the period after which it is erased with a closed account. The table then has
+ *            `keptUntil`. Without it, a record goes with the report or the unit that it is about
+ * corrected  its table has `originalId`, and a record is erased together with its corrections
+ * time       when it happened
+ * label      its name on the Sync screen
+ * parents    the `[kind, id]` of each record that must arrive before it
+ * localId    tells apart two sends with one id
+ * defects    the defects that it reports
+ * photos     its photos: `of(record)` gives each as `{id, photoOf}`, and `route(photoOf, record)`
+ *            takes them. The server's `table` has the photo's `id`, and `photoOf` in `column`
+ */
+export const RECORD_KINDS = {
+  inspection: {
+    route: "/inspections",
+    summary: "Store a signed inspection with its defects",
+    schema: () => inspectionSchema,
+    table: "inspections",
+    list: "inspections",
+    time: (inspection) => inspection.signedAt,
+    listedBy: ({ signedAt, receivedAt }) => orderingTime(signedAt, receivedAt),
+    label: ({ kind, units }) => `${KIND_LABELS[kind]} inspection, ${unitName(units[0])}`,
+    ...reporting((inspection) => inspection.defects),
+  },
+  defect: {
+    route: "/defects",
+    summary: "Store a defect found after signing",
+    schema: () => roadDefectSchema,
+    table: "defects",
+    time: (defect) => defect.foundAt,
+    label: (defect) => `Defect found on the road, ${unitName(defect.unit)}`,
+    parents: (defect) => [["inspection", defect.inspectionId]],
+    ...reporting((defect) => [defect]),
+  },
+  dutyEvent: {
+    route: "/duty-events",
+    summary: "Store a change of duty status, or a correction of one",
+    schema: () => dutyEventSchema,
+    table: "dutyEvents",
+    list: "dutyEvents",
+    retention: "hours",
+    corrected: true,
+    time: (event) => event.at,
+    label: (event) => (event.editedFrom ? "Log correction" : "Duty status change"),
+    parents: (event) => (event.editedFrom ? [["dutyEvent", event.editedFrom]] : []),
+  },
+  shiftPunch: {
+    route: "/shift-punches",
+    summary: "Store a punch in, or its punch out",
+    schema: () => shiftPunchSchema,
+    table: "shiftPunches",
+    list: "shiftPunches",
+    retention: "hours",
+    time: (punch) => punch.outAt ?? punch.inAt,
+    label: (punch) => (punch.addedAt ? "Missed shift" : `Punch ${punch.outAt ? "out" : "in"}`),
+    localId: (punch) => (punch.outAt ? `${punch.id}:out` : punch.id),
+  },
+  dayCertification: {
+    route: "/day-certifications",
+    summary: "Store the certification of a day's log",
+    schema: () => dayCertificationSchema,
+    table: "dayCertifications",
+    list: "dayCertifications",
+    retention: "hours",
+    time: (certification) => certification.certifiedAt,
+    listedBy: (certification) => certification.date,
+    label: (certification) => `Certification of ${formatDate(certification.date)}`,
+  },
+  priorHours: {
+    route: "/prior-hours",
+    summary: "Store a new driver's on-duty time on the previous 14 days",
+    schema: () => priorHoursSchema,
+    table: "priorHours",
+    list: "priorHours",
+    retention: "hours",
+    time: (statement) => statement.recordedAt,
+    listedBy: ({ days }) =>
+      days
+        .map((day) => day.date)
+        .sort()
+        .pop(),
+    label: () => "Hours of the previous 14 days",
+  },
+  // Queued by 0.1.0 under the id of its defect. With no table, it has no upload route of its own.
+  repair: {
+    method: "patch",
+    route: "/defects/:id",
+    params: ({ id }) => ({ id }),
+    time: (repair) => repair.repairedAt,
+    label: (repair) => `Repair, ${unitName(repair.unit)}`,
+  },
+};
+
+function reporting(defects) {
+  const photosOfDefect = ({ id: photoOf, photoIds }) => photoIds.map((id) => ({ id, photoOf }));
+  return {
+    defects,
+    photos: {
+      of: (record) => defects(record).flatMap(photosOfDefect),
+      route: (defectId) => `/defects/${defectId}/photos`,
+      table: "photos",
+      column: "defectId",
+    },
+  };
+}
