@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { CONTENT_WIDTH, themed } from "../../styles/theme.js";
 import { IconButton } from "../ui/Button.js";
 import { onceOnly } from "../ui/doubleTap.js";
@@ -10,22 +11,30 @@ import { Text } from "../ui/Text.js";
 import { Overlay } from "./Overlay.js";
 
 /**
- * Slides up when it is rendered. `flush` leaves out the padding, for rows; `list` fills the height
- * and leaves the scrolling to its child.
+ * Slides up when it is rendered, or at a desk shows as a dialog. `flush` leaves out the padding, for
+ * rows; `list` fills the height and leaves the scrolling to its child.
  */
 export function Sheet({ title, detail, onClose, footer, flush, list, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const atDesk = useHasSidebar();
   return (
-    <Overlay transparent animationType="slide" label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <Overlay transparent animationType={atDesk ? "fade" : "slide"} label={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, atDesk && styles.centred]}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onceOnly(onClose)}
-          style={[!list && styles.grow, { minHeight: top + 24 }]}
+          style={atDesk ? StyleSheet.absoluteFill : [!list && styles.grow, { minHeight: top + 24 }]}
         />
-        <View style={[styles.sheet, list && styles.list, !footer && { paddingBottom: bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            atDesk && styles.dialog,
+            list && styles.list,
+            !footer && { paddingBottom: bottom },
+          ]}
+        >
           <View style={styles.head}>
             <Fill>
               <Text variant="heading">{title}</Text>
@@ -54,6 +63,7 @@ export function Sheet({ title, detail, onClose, footer, flush, list, children })
 
 const useStyles = themed((colors) => ({
   overlay: { flex: 1, backgroundColor: colors.scrim },
+  centred: { justifyContent: "center" },
   grow: { flexGrow: 1 },
   list: { flex: 1 },
   sheet: {
@@ -66,6 +76,7 @@ const useStyles = themed((colors) => ({
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
   },
+  dialog: { maxWidth: 560, maxHeight: "85%", borderRadius: 16 },
   head: {
     flexDirection: "row",
     alignItems: "center",

@@ -6,10 +6,13 @@ import { SaveFailure } from "./SaveFailure.js";
 
 /**
  * A whole screen: the bar, `pinned` content under it, the scrolling body, and a `footer` in reach
- * of the thumb. With `list`, the body is a list that scrolls by itself.
+ * of the thumb. With `list`, the body is a list that scrolls by itself. `wide` makes room for a
+ * table, and `flush` leaves out the padding, for rows. `scrollProps` go to the scrolling body.
  */
-export function Screen({ pinned, footer, list, scrollRef, scrollEnabled, children, ...header }) {
+export function Screen(props) {
+  const { pinned, footer, list, wide, flush, scrollRef, scrollProps, children, ...header } = props;
   const styles = useStyles();
+  const column = [styles.column, wide && styles.wide];
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -18,36 +21,36 @@ export function Screen({ pinned, footer, list, scrollRef, scrollEnabled, childre
         <SaveFailure />
         {pinned}
         {list ? (
-          <View style={[styles.body, styles.column, !footer && { paddingBottom: bottom }]}>
+          <View style={[styles.body, column, !footer && { paddingBottom: bottom }]}>
             {children}
           </View>
         ) : (
           <ScrollView
             ref={scrollRef}
-            scrollEnabled={scrollEnabled}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
-              styles.column,
-              styles.content,
+              column,
+              !flush && styles.content,
               !footer && { paddingBottom: 12 + bottom },
             ]}
+            {...scrollProps}
           >
             {children}
           </ScrollView>
         )}
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? <Footer wide={wide}>{footer}</Footer> : null}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-export function Footer({ children }) {
+export function Footer({ wide, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(10, bottom) }]}>
-      <View style={[styles.column, styles.actions]}>{children}</View>
+      <View style={[styles.column, wide && styles.wide, styles.actions]}>{children}</View>
     </View>
   );
 }
@@ -56,6 +59,7 @@ const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   column: { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" },
+  wide: { maxWidth: 1200 },
   content: { padding: 12, gap: 12 },
   footer: {
     paddingTop: 10,

@@ -85,7 +85,7 @@ function SignForm({ draft, signing, onBack }) {
     <Screen
       title="Sign"
       scrollRef={scroll}
-      scrollEnabled={!drawing}
+      scrollProps={{ scrollEnabled: !drawing }}
       footer={
         <>
           <ErrorNotice error={signing.error} />
