@@ -7,8 +7,8 @@ import { unusedPhotos } from "./storage/prune.js";
 import { createRecords } from "./storage/records.js";
 import { currentSession } from "./storage/tables.js";
 import { createAccount, isSignedIn } from "./sync/account.js";
-import { download } from "./sync/download.js";
 import { createQueue } from "./sync/queue.js";
+import { createRefresh } from "./sync/refresh.js";
 
 /** How long `start` is put off, so that the first screen and the first tap come before the network. */
 export const START_DELAY_MS = 500;
@@ -32,37 +32,12 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   const records = createRecords(store, { onQueued: () => queue.flush() });
   const account = createAccount({ store, secrets, clock, makeGate });
   const queue = createQueue({ store, records, account, photoFiles, clock });
+  const refresh = createRefresh({ store, records, account, queue, photoFiles, clock });
   const drafts = createDrafts({ store, records, clock, newId });
   const photos = createDraftPhotos({ drafts, camera, photoFiles, newId });
   store.setState({ online: true, sending: false, refreshing: false, refreshError: null });
 
-  let refreshing = null;
-  let nextRefresh = null;
   let heartbeat = null;
-
-  async function checkAndDownload() {
-    const wasOffline = !store.getState().online;
-    store.setState({ refreshing: true });
-    try {
-      await account.checkSubscription();
-      if (wasOffline) queue.flush();
-      if (account.canSend()) await download({ store, records, account, photoFiles });
-      store.setState({ refreshing: false, refreshError: null });
-    } catch (error) {
-      store.setState({ refreshing: false, refreshError: error });
-    }
-  }
-
-  /** A download under way may be older than what the caller wants to see, so another follows it. */
-  function refresh() {
-    if (!account.isConnected()) return Promise.resolve();
-    if (!refreshing) return (refreshing = checkAndDownload().finally(() => (refreshing = null)));
-    nextRefresh ??= refreshing.then(() => {
-      nextRefresh = null;
-      return refresh();
-    });
-    return nextRefresh;
-  }
 
   const countOfflineTime = () => isSignedIn(store.getState()) && account.countOfflineTime();
 
@@ -75,7 +50,9 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   function beat(count) {
     heartbeat = clock.setTimeout(() => {
       countOfflineTime();
-      if (count % REFRESH_EVERY_BEATS === 0 || store.getState().refreshError) refresh();
+      if (count % REFRESH_EVERY_BEATS === 0 || store.getState().refreshError) {
+        refresh({ routine: true });
+      }
       beat(count + 1);
     }, HEARTBEAT_MS);
   }

@@ -9,6 +9,10 @@ export const searchable = (text) =>
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase();
 
+/** Orders text as people do: "unit 9" before "Unit 10". */
+export const sortKey = (text) =>
+  searchable(text).replace(/\d+/g, (digits) => digits.padStart(10, "0"));
+
 // How units and people are found, on the phone and in the database alike. Stored text is only
 // made `searchable`; all the tolerance is in the patterns, so it reaches rows of any age.
 

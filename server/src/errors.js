@@ -37,6 +37,7 @@ export const errors = {
   forbidden: (message = "Only an admin can do this.") => new ApiError(403, "forbidden", message),
   notFound: (noun) => new ApiError(404, "not_found", `There is no such ${noun}.`),
   alreadyStored: (id) => new ApiError(409, "already_stored", "This is already stored.", { id }),
+  cursorGone: refusal(410, "cursor_gone", "This cursor cannot be honoured. Take a bootstrap."),
   bodyTooLarge: refusal(
     413,
     "too_large",

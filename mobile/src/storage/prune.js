@@ -1,4 +1,5 @@
-import { DAY_MS, LIMITS, photosOf, timeOf, toMs } from "@tih/rules";
+import { DAY_MS, LIMITS, parentsOf, photosOf, timeOf, toMs } from "@tih/rules";
+import { recordKey } from "./records.js";
 import { fleetOf, ownerOf } from "./tables.js";
 
 // One day more than the server sends, so that a download and a prune never undo each other.
@@ -6,24 +7,50 @@ const KEPT_MS = (LIMITS.phoneHistoryDays + 1) * DAY_MS;
 
 const rowTime = (row) => toMs(timeOf(row));
 
-/**
- * Removals for what the server holds and the phone no longer needs. It runs with a download in
- * hand, on the server's time, so a wrong clock deletes nothing. The signed-in user keeps whatever
- * the server still sends (their latest report, the duty status in force), however old.
- */
-export function pruneChanges(records, { session, stillSent, serverTime, seq }) {
-  const cutoff = toMs(serverTime) - KEPT_MS;
-  const latestReports = new Map();
-  const rows = Object.values(records).filter((row) => row.fleet === fleetOf(session));
+/** By the server's time, so that a wrong clock deletes nothing. */
+export const isOld = (row, serverTime) => rowTime(row) < toMs(serverTime) - KEPT_MS;
+
+function othersLatestReports(rows, session) {
+  const latest = new Map();
   for (const row of rows) {
     if (row.entity !== "inspection" || row.owner === ownerOf(session)) continue;
-    const latest = latestReports.get(row.owner);
-    if (!latest || rowTime(row) > rowTime(latest)) latestReports.set(row.owner, row);
+    const other = latest.get(row.owner);
+    if (!other || rowTime(row) > rowTime(other)) latest.set(row.owner, row);
   }
-  return rows
-    .filter((row) => row.outbox.length === 0 && row.sentSeq < seq && rowTime(row) < cutoff)
-    .filter((row) => !stillSent.has(row.key) && latestReports.get(row.owner) !== row)
-    .map((row) => ["records", row.key, undefined]);
+  return [...latest.values()];
+}
+
+const namesOf = (row) =>
+  [[row.entity, row.payload.id], ...parentsOf(row)].map((name) => recordKey(row.owner, ...name));
+
+/** A record stays or goes with those that it corrects or follows, and those that follow it. */
+function withRelatives(kept, rows) {
+  const byName = new Map();
+  for (const row of rows) {
+    for (const name of namesOf(row)) byName.set(name, [...(byName.get(name) ?? []), row]);
+  }
+  const family = new Set(kept);
+  for (const row of family) {
+    for (const relative of namesOf(row).flatMap((name) => byName.get(name))) family.add(relative);
+  }
+  return family;
+}
+
+/**
+ * Removals for what is old, and what the server has just said that it holds (`checked`). The
+ * signed-in user keeps whatever a bootstrap still `listed`, such as the duty status in force.
+ */
+export function pruneChanges(records, { session, listed, checked, serverTime }) {
+  const rows = Object.values(records).filter((row) => row.fleet === fleetOf(session));
+  const needed = new Set([...listed, ...othersLatestReports(rows, session)].map((row) => row.key));
+  const held = new Set(checked.map((row) => row.key));
+  const mayGo = (row) =>
+    held.has(row.key) && !row.toCheck && row.outbox.length === 0 && isOld(row, serverTime);
+  const kept = withRelatives(
+    rows.filter((row) => needed.has(row.key) || !mayGo(row)),
+    rows,
+  );
+  return rows.filter((row) => !kept.has(row)).map((row) => ["records", row.key, undefined]);
 }
 
 /** Of these photo files, the ones that no record, draft or damaged row mentions. */

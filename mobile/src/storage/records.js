@@ -65,6 +65,8 @@ export function createRecords(store, { onQueued }) {
     changeRow(key, (row) => ({
       outbox: row.outbox.filter((send) => send.id !== id),
       sentSeq: photoOf ? row.sentSeq : nextSeq(),
+      // The next download asks whether the server still has it.
+      toCheck: true,
     }));
 
   const changeSend = ({ key, id }, fields) =>
@@ -86,5 +88,28 @@ export function createRecords(store, { onQueued }) {
     if (sends.length > 0) onQueued();
   }
 
-  return { add, markSent, changeSend, queueAgain, nextSeq };
+  /** The server has these rows, as they stood when it was asked, but for the `lost` sends. */
+  function noteChecked(rows, lost) {
+    const { records } = store.getState();
+    const confirmed = rows.filter((row) => row.toCheck && records[row.key] === row);
+    if (confirmed.length > 0) {
+      store.stage(confirmed.map(({ toCheck, ...row }) => ["records", row.key, row]));
+    }
+    queueAgain(lost);
+  }
+
+  /** Gives a fleet's refused sends another try, now that the server may know what they name. */
+  function retryRefused(fleet) {
+    const rows = Object.values(store.getState().records).filter(
+      (row) => row.fleet === fleet && row.outbox.some((send) => send.refused),
+    );
+    for (const { key } of rows) {
+      changeRow(key, (row) => ({
+        outbox: row.outbox.map((send) => ({ ...send, refused: false })),
+      }));
+    }
+    if (rows.length > 0) onQueued();
+  }
+
+  return { add, markSent, changeSend, noteChecked, retryRefused, nextSeq };
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS, toMs } from "@tih/rules";
 import { ApiError } from "../api/ApiError.js";
 import { createClient, requestTokens } from "../api/client.js";
 import { agedAccess, checkedAccess } from "../storage/access.js";
@@ -120,8 +121,17 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     if (isCurrent(asking)) change({ access: checkedAccess(result) });
   }
 
+  /** The server read its clock at some moment between the asking and now. */
+  function compareClock(askedAt, serverTime) {
+    const [least, most] = [askedAt, clock.now()].map((time) => time - toMs(serverTime));
+    const clockAheadMin = Math.round((Math.max(least, 0) + Math.min(most, 0)) / MINUTE_MS);
+    if (clockAheadMin !== store.getState().clockAheadMin) store.setState({ clockAheadMin });
+  }
+
   return {
     api,
+    change,
+    compareClock,
     resume,
     followOtherTabs,
     signIn,

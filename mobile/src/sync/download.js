@@ -1,21 +1,44 @@
-import { findEdition, FLEET_LISTS, kindsWith, MINUTE_MS } from "@tih/rules";
-import { pruneChanges } from "../storage/prune.js";
+import { DAY_MS, findEdition, FLEET_LISTS, kindsWith, replaceRows, toMs } from "@tih/rules";
+import { isOld, pruneChanges } from "../storage/prune.js";
 import { isUnsent, newRow } from "../storage/records.js";
 import { currentSession, fleetOf, ownerOf } from "../storage/tables.js";
-import { findLostSends } from "./lostSends.js";
+import { findLostSends, rowsToCheck } from "./lostSends.js";
 
-const BOOTSTRAP = {
-  url: "/sync/bootstrap",
-  timeout: MINUTE_MS,
-  isAnswer: (reply) => reply.serverTime,
-};
+// Only a bootstrap says which old records the phone still needs, so pruning waits for one.
+const BOOTSTRAP_EVERY_MS = 7 * DAY_MS;
 
-/** The bootstrap's records as `[entity, payload]` pairs. */
-const downloadedRecords = (bootstrap) =>
+const isAnswer = (reply) => reply.serverTime;
+
+const countDamaged = (state) => Object.keys(state.damaged).length;
+
+/** The changes since the session's cursor, or else a bootstrap. */
+async function ask(api, state, session) {
+  const { cursor, bootstrapAt, damaged } = session.sync ?? {};
+  let wasForgotten = false;
+  if (cursor) {
+    try {
+      const reply = await api.request({
+        url: "/sync/changes",
+        params: { since: cursor },
+        isAnswer,
+      });
+      const isIntact = state.fleets[fleetOf(session)] && damaged === countDamaged(state);
+      const isRecent = toMs(reply.serverTime) - toMs(bootstrapAt) < BOOTSTRAP_EVERY_MS;
+      if (isIntact && isRecent) return { reply };
+    } catch (error) {
+      if (error.status !== 410) throw error;
+      wasForgotten = true;
+    }
+  }
+  const reply = await api.request({ url: "/sync/bootstrap", isAnswer });
+  return { reply, isWhole: true, wasForgotten };
+}
+
+const downloadedRows = (reply, session) =>
   kindsWith("list").flatMap(([entity, { list }]) =>
-    bootstrap[list].flatMap(({ laterDefects = [], ...payload }) => [
-      [entity, payload],
-      ...laterDefects.map((defect) => ["defect", defect]),
+    (reply[list] ?? []).flatMap(({ laterDefects = [], ...payload }) => [
+      newRow(session, entity, payload),
+      ...laterDefects.map((defect) => newRow(session, "defect", defect)),
     ]),
   );
 
@@ -29,35 +52,85 @@ const recordChanges = (rows, records) =>
     return [["records", fresh.key, { ...held, payload }]];
   });
 
-export async function download({ store, records, account, photoFiles }) {
-  const askedBy = ownerOf(currentSession(store.getState()));
-  // Taken before asking: whatever was sent after this may be missing from the answer.
-  const seq = records.nextSeq();
-  const asked = store.getState().records;
-  const bootstrap = await account.api().request(BOOTSTRAP);
+/** `seq` says that the lists take in whatever this phone had sent by then. */
+function fleetChanges(reply, { fleets, records }, fleet, seq) {
+  const held = fleets[fleet];
+  const lists = Object.keys(FLEET_LISTS)
+    .filter((list) => reply[list])
+    .map((list) => [
+      list,
+      replaceRows(list, held?.[list] ?? [], reply[list], reply.replaces?.[list] ?? "all"),
+    ]);
+  const wasSentSince = (row) => row.fleet === fleet && row.sentSeq > held.seq;
+  if (lists.length === 0 && !Object.values(records).some(wasSentSince)) return [];
+  return [["fleets", fleet, { ...held, ...Object.fromEntries(lists), seq }]];
+}
+
+function editionChanges({ checklistVersion, checklist, busChecklist }, { server }) {
+  if (!checklist || findEdition(checklistVersion)) return [];
+  const edition = { server, checklistVersion, checklist, busChecklist };
+  return [["editions", `${server}|${checklistVersion}`, edition]];
+}
+
+/** Whether the fleet has gained a unit, a plate or an alert, which a refused record may name. */
+function bringsNewNames({ vehicles = [], openDefects = [] }, held) {
+  if (vehicles.length + openDefects.length === 0) return false;
+  const nameOf = ({ id, plate }) => `${id} ${plate}`;
+  const known = new Set([...held.vehicles, ...held.openDefects].map(nameOf));
+  return [...vehicles, ...openDefects].some((row) => !known.has(nameOf(row)));
+}
+
+/** Stages a reply. `checked` are the rows that the server has just been asked about. */
+function apply({ store, records, account }, { reply, isWhole, seq }, checked) {
   const state = store.getState();
   const session = currentSession(state);
-  if (ownerOf(session) !== askedBy) return;
-
-  const { user, fleet, openDefects, serverTime } = bootstrap;
-  const lists = Object.fromEntries(Object.keys(FLEET_LISTS).map((name) => [name, bootstrap[name]]));
-  const { checklistVersion, checklist, busChecklist } = bootstrap;
-  const rows = downloadedRecords(bootstrap).map((record) => newRow(session, ...record));
-  const stillSent = new Set(rows.map((row) => row.key));
+  const { serverTime, user, fleet } = reply;
+  const listed = downloadedRows(reply, session);
+  const isNew = isWhole || bringsNewNames(reply, state.fleets[fleetOf(session)]);
   const changes = [
-    ...recordChanges(rows, state.records),
-    ...pruneChanges(state.records, { session, stillSent, serverTime, seq }),
-    ["fleets", fleetOf(session), { ...lists, seq }],
-    ["session", "current", { ...session, user, fleet, downloaded: true }],
+    ...editionChanges(reply, session),
+    ...recordChanges(listed, state.records),
+    ...(isWhole ? pruneChanges(state.records, { session, listed, checked, serverTime }) : []),
+    ...fleetChanges(reply, state, fleetOf(session), seq),
   ];
-  if (!findEdition(checklistVersion)) {
-    const edition = { server: session.server, checklistVersion, checklist, busChecklist };
-    changes.unshift(["editions", `${session.server}|${checklistVersion}`, edition]);
-  }
-  await store.stage(changes);
+  const saving = changes.length > 0 && store.stage(changes);
+  if (user) account.change({ user, ...(isWhole && { downloaded: true }) });
+  if (fleet) account.change({ fleet });
+  if (isNew) records.retryRefused(fleetOf(session));
+  return saving;
+}
 
-  const lost = findLostSends(asked, rows, { session, serverTime, openDefects });
-  // A photo that was taken on the driver's other phone is that phone's to send.
-  const atHand = new Set(lost.some((send) => send.photoOf) ? await photoFiles.list() : []);
-  records.queueAgain(lost.filter((send) => !send.photoOf || atHand.has(send.id)));
+/** Brings the phone up to date, and queues again what the server has lost. */
+export async function download(parts) {
+  const { store, records, account, photoFiles, clock } = parts;
+  const before = store.getState();
+  const session = currentSession(before);
+  const isStillWanted = () =>
+    account.isConnected() && ownerOf(currentSession(store.getState())) === ownerOf(session);
+  const api = account.api();
+  // Taken before asking: whatever was sent after this may be missing from the answer.
+  const seq = records.nextSeq();
+  const askedAt = clock.now();
+  const answer = { ...(await ask(api, before, session)), seq };
+  const { reply, isWhole, wasForgotten } = answer;
+  const { cursor, serverTime } = reply;
+  account.compareClock(askedAt, serverTime);
+
+  const isDue = (row) => wasForgotten || (isWhole && isOld(row, serverTime));
+  const checked = rowsToCheck(before.records, session, { isDue, serverTime });
+  const lost = await findLostSends(api, checked, photoFiles).catch(async (error) => {
+    // News of a defect is still worth having, unless the server may have lost one of ours.
+    if (!wasForgotten && isStillWanted()) await apply(parts, answer, []);
+    throw error;
+  });
+  if (!isStillWanted()) return;
+  // First, so that a defect which the server has lost goes on flagging its unit.
+  records.noteChecked(checked, lost);
+  await apply(parts, answer, checked);
+
+  // The cursor moves on only once all that it covers is on disk.
+  if (store.getState().saveError || !isStillWanted()) return;
+  if (cursor === session.sync?.cursor && !isWhole) return;
+  const since = isWhole ? { bootstrapAt: serverTime, damaged: countDamaged(before) } : session.sync;
+  await account.change({ sync: { ...since, cursor } });
 }

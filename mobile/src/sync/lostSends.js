@@ -1,44 +1,44 @@
-import { DAY_MS, defectsOf, LIMITS, RECORD_KINDS, timeOf, toMs } from "@tih/rules";
-import { outboxFor, recordKey, rowsOf } from "../storage/records.js";
+import { IDS_PER_QUESTION, keptUntil, localIdOf, RECORD_KINDS, timeOf } from "@tih/rules";
+import { outboxFor } from "../storage/records.js";
+import { fleetOf, ownerOf } from "../storage/tables.js";
 
-// A server that is restored from a backup forgets what it acknowledged since. The phone still has
-// it, and finds the gap by comparing its sent records with each download.
+// A server that is restored from a backup forgets what it acknowledged since. So the phone asks,
+// after a download, whether the server has what it was sent. From then on the cursor stands for
+// the answer: a server that loses the record cannot honour the cursor either.
 
-// One day less than the server sends, whatever the fleet's zone.
-const COMPARED_MS = (LIMITS.phoneHistoryDays - 1) * DAY_MS;
+/** The fleet's rows to ask about: those just sent, those that are due, or at first all one's own. */
+export const rowsToCheck = (records, session, { isDue, serverTime }) =>
+  Object.values(records).filter((row) => {
+    if (row.fleet !== fleetOf(session)) return false;
+    if (row.owner === ownerOf(session)) return row.toCheck || !session.sync || isDue(row);
+    // Another driver's account may have been closed, and their oldest records rightly erased.
+    return (row.toCheck || isDue(row)) && keptUntil("inspections", timeOf(row)) > serverTime;
+  });
 
-const lastPart = (uri) => uri.split("/").pop();
-
-/**
- * The acknowledged sends that a download should show and does not, each with its row's `key`.
- * `asked` holds the records as they were before the download was asked for, and `listed` its rows.
- */
-export function findLostSends(asked, listed, { session, serverTime, openDefects }) {
-  // A closed punch stands for its Punch In too.
-  const held = new Set(
-    listed.flatMap((row) => [row.key, recordKey(row.owner, row.entity, row.payload.id)]),
-  );
-  const photos = new Set(listed.flatMap(defectsOf).flatMap((it) => it.photoUris.map(lastPart)));
-  const open = new Set(openDefects.map((defect) => defect.id));
-
-  function shouldBeListed(row) {
-    if (row.entity === "defect") {
-      const report = asked[recordKey(row.owner, "inspection", row.payload.inspectionId)];
-      return Boolean(report) && shouldBeListed(report);
-    }
-    const time = RECORD_KINDS[row.entity].listedBy?.(row.payload) ?? timeOf(row);
-    return held.has(row.key) || toMs(time) > toMs(serverTime) - COMPARED_MS;
+/** The sends of these rows that the server acknowledged and now lacks, each with its row's `key`. */
+export async function findLostSends(api, rows, photoFiles) {
+  const acknowledged = rows
+    .filter((row) => RECORD_KINDS[row.entity].table)
+    .flatMap((row) =>
+      outboxFor(row)
+        .filter((send) => !row.outbox.some(({ id }) => id === send.id))
+        .map(({ id, photoOf }) => ({
+          send: { key: row.key, id, photoOf },
+          item: { kind: row.entity, id: photoOf ? id : localIdOf(row), photoOf },
+        })),
+    );
+  const missing = new Set();
+  for (let start = 0; start < acknowledged.length; start += IDS_PER_QUESTION) {
+    const { items } = await api.request({
+      method: "post",
+      url: "/sync/missing",
+      data: { items: acknowledged.slice(start, start + IDS_PER_QUESTION).map(({ item }) => item) },
+      isAnswer: (reply) => reply.items,
+    });
+    for (const { id } of items) missing.add(id);
   }
-
-  function isLost(row, { id, photoOf }) {
-    if (row.entity === "repair") return open.has(id);
-    if (!RECORD_KINDS[row.entity].list && row.entity !== "defect") return false;
-    return !(photoOf ? photos.has(id) : held.has(row.key)) && shouldBeListed(row);
-  }
-
-  return rowsOf(asked, session).flatMap((row) =>
-    outboxFor(row)
-      .filter((send) => !row.outbox.some(({ id }) => id === send.id) && isLost(row, send))
-      .map((send) => ({ ...send, key: row.key })),
-  );
+  const lost = acknowledged.filter(({ item }) => missing.has(item.id)).map(({ send }) => send);
+  // A photo that was taken on the driver's other phone is that phone's to send.
+  const atHand = new Set(lost.some((send) => send.photoOf) ? await photoFiles.list() : []);
+  return lost.filter((send) => !send.photoOf || atHand.has(send.id));
 }

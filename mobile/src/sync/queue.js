@@ -78,6 +78,7 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
 
   function stop() {
     clock.clearTimeout(timer);
+    timer = null;
     serverAskedToWait = false;
   }
 
@@ -95,5 +96,5 @@ export function createQueue({ store, records, account, photoFiles, clock }) {
     return flush({ evenIfAskedToWait: true });
   }
 
-  return { flush, sendAgain, stop };
+  return { flush, sendAgain, stop, isWaiting: () => timer !== null };
 }

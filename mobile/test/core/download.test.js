@@ -29,14 +29,13 @@ test("S10: a download leaves unsent records, their flag and the draft as they ar
 });
 
 test("S10: a download that was read before a record arrived does not clear its flag", async (t) => {
-  const { phone, truck, driver, server } = await scene(t);
-  const early = await driver.client.read("/sync/bootstrap");
+  const { phone, truck, addVehicle } = await scene(t);
+  await addVehicle();
   const api = phone.core.account.api();
   const { request } = api;
-  answerWith(t, server, "/sync/bootstrap", 200, early);
   t.mock.method(api, "request", async (call) => {
     const reply = await request(call);
-    if (call.url === "/sync/bootstrap") {
+    if (call.url === "/sync/changes") {
       await walkAround(phone.core, truck, { defects: [{}] });
       await sign(phone.core);
       await phone.core.queue.flush();
@@ -55,7 +54,7 @@ test("a download that is asked for during another sees what changed in between",
   let added, second;
   t.mock.method(api, "request", async (call) => {
     const reply = await request(call);
-    if (call.url === "/sync/bootstrap" && !added) {
+    if (call.url === "/sync/changes" && !added) {
       added = await addVehicle();
       second = phone.core.refresh();
     }
@@ -92,7 +91,7 @@ test("a new phone gets the last 30 days back, signatures included, and sends non
 });
 
 test("pruning takes only what is sent and old, with its photos, and never the latest report", async (t) => {
-  const { phone, truck, faults } = await scene(t, daysAgo(50));
+  const { phone, truck, faults, jumpServer } = await scene(t, daysAgo(50));
   const next = (options) => {
     phone.clock.jump(DAY_MS);
     return inspect(phone, truck, options);
@@ -107,6 +106,8 @@ test("pruning takes only what is sent and old, with its photos, and never the la
   phone.clock.jump(DAY_MS);
   const inForce = await logHours(phone, "dutyEvent", { status: "off" });
 
+  faults.fail({ path: /photos$|^\/inspections/, status: 422 });
+  jumpServer(7 * DAY_MS);
   await phone.sendNow();
   await phone.restart();
   assert.deepEqual(idsOf(phone.inspections()), idsOf([latest, photoUnsent, refused]));
@@ -135,6 +136,7 @@ test("S11: a draft stays on its checklist when a newer one arrives, and the next
   const bootstrap = await driver.client.read("/sync/bootstrap");
   const checklist = [...bootstrap.checklist, { ...bootstrap.checklist[0], code: 38 }];
   const revised = { ...bootstrap, checklistVersion: older + 1, checklist };
+  server.faults.fail({ path: "/sync/changes", status: 410, times: 1 });
   answerWith(t, server, "/sync/bootstrap", 200, revised);
   await phone.sendNow();
   await phone.open();

@@ -9,6 +9,7 @@ import { scene } from "../support/scene.js";
 test("the backoff is 5 s, 30 s, 2 min and then every 10 min, with attempts and lastError kept", async (t) => {
   const { phone, truck, faults } = await scene(t);
   const fault = faults.fail({ path: "/inspections", message: "The database is down." });
+  faults.fail({ path: "/sync/changes" });
   await inspect(phone, truck);
   const waits = [5000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS, 10 * MINUTE_MS];
   for (const [index, ms] of waits.entries()) {

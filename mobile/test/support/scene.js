@@ -3,7 +3,8 @@ import { createPhone } from "./phone.js";
 
 /** A server of its own for one test, a fleet, and a phone on which its first driver is signed in. */
 export async function scene(t, phoneOptions) {
-  const server = await startServer();
+  let serverAheadMs = 0;
+  const server = await startServer({ clock: () => Date.now() + serverAheadMs });
   const fleet = await server.createFleet();
   const phone = createPhone(server, phoneOptions);
   t.after(async () => {
@@ -22,9 +23,14 @@ export async function scene(t, phoneOptions) {
     faults,
     phone,
     admin,
+    /** Moves the server's clock, which ends the access tokens of the fleet's clients. */
+    jumpServer: (ms) => (serverAheadMs += ms),
     goOffline: () => faults.dropRequest(),
     /** The paths of the writes that reached the server's door, in order. */
-    posted: () => faults.requests.filter(({ method }) => method !== "GET").map(({ url }) => url),
+    posted: () =>
+      faults.requests
+        .filter(({ method, url }) => method !== "GET" && url !== "/sync/missing")
+        .map(({ url }) => url),
     storedIds: async () => (await admin.readAll("/inspections")).map(({ id }) => id),
     repair: (id) =>
       admin.must("PATCH", `/defects/${id}`, { state: "repaired", repairNote: "Replaced" }),
@@ -36,11 +42,12 @@ export async function hit(fault, times = 1) {
   while (fault.hits < times) await new Promise((resolve) => setTimeout(resolve, 2));
 }
 
-/** Answers a path with this JSON in the server's place. */
+/** Answers a path, or those that match a pattern, with this JSON in the server's place. */
 export function answerWith(t, { faults }, path, status, body) {
   const intercept = faults.intercept.bind(faults);
   const { mock } = t.mock.method(faults, "intercept", (request, response, pass) => {
-    if (request.url !== path) return intercept(request, response, pass);
+    const isMeant = typeof path === "string" ? request.url === path : path.test(request.url);
+    if (!isMeant) return intercept(request, response, pass);
     const headers = { "content-type": "application/json" };
     request.resume().on("end", () => response.writeHead(status, headers).end(JSON.stringify(body)));
   });

@@ -1,7 +1,10 @@
 import { RECORD_KINDS } from "./kinds.js";
 
-export { FLEET_LISTS } from "./fleetLists.js";
+export { FLEET_LISTS, replaceRows } from "./fleetLists.js";
 export { RECORD_KINDS };
+
+/** The most ids that one `POST /sync/missing` may name. */
+export const IDS_PER_QUESTION = 1000;
 
 /** The kinds that have this field, as `[name, kind]` pairs. */
 export const kindsWith = (field) => Object.entries(RECORD_KINDS).filter(([, kind]) => kind[field]);
@@ -22,7 +25,7 @@ export const defectsOf = ({ entity, payload }) => RECORD_KINDS[entity].defects?.
 export const photosOf = ({ entity, payload }) => RECORD_KINDS[entity].photos?.of(payload) ?? [];
 
 export function requestFor({ entity, payload }) {
-  const { method = "post", route, params } = RECORD_KINDS[entity];
+  const { method = "post", route, params, body } = RECORD_KINDS[entity];
   const url = route.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params(payload)[name]));
-  return { method, url, data: payload };
+  return { method, url, data: body?.(payload) ?? payload };
 }

@@ -1,4 +1,3 @@
-import { orderingTime } from "../inspection/validity.js";
 import { KIND_LABELS } from "../inspection/wording.js";
 import {
   dayCertificationSchema,
@@ -18,6 +17,7 @@ import { unitName } from "../units.js";
  * route      where it is posted. `params(record)` fills in a `:name`
  * summary    the route's line in the OpenAPI document
  * schema     gives the schema of the body
+ * body       what is sent, if not the record as the phone holds it
  * access     the verb that the caller needs, if not every user may send it
  * table      where the server keeps it, with `id`, `contentHash` and its `author` ("driverId")
  * list       the list in which a download gives the author their own
@@ -40,7 +40,6 @@ export const RECORD_KINDS = {
     table: "inspections",
     list: "inspections",
     time: (inspection) => inspection.signedAt,
-    listedBy: ({ signedAt, receivedAt }) => orderingTime(signedAt, receivedAt),
     label: ({ kind, units }) => `${KIND_LABELS[kind]} inspection, ${unitName(units[0])}`,
     ...reporting((inspection) => inspection.defects),
   },
@@ -85,7 +84,6 @@ export const RECORD_KINDS = {
     list: "dayCertifications",
     retention: "hours",
     time: (certification) => certification.certifiedAt,
-    listedBy: (certification) => certification.date,
     label: (certification) => `Certification of ${formatDate(certification.date)}`,
   },
   priorHours: {
@@ -96,11 +94,6 @@ export const RECORD_KINDS = {
     list: "priorHours",
     retention: "hours",
     time: (statement) => statement.recordedAt,
-    listedBy: ({ days }) =>
-      days
-        .map((day) => day.date)
-        .sort()
-        .pop(),
     label: () => "Hours of the previous 14 days",
   },
   // Queued by 0.1.0 under the id of its defect. With no table, it has no upload route of its own.

@@ -4,9 +4,7 @@ import { sql } from "kysely";
 /** What a row keeps in its `search` column. */
 export const searchText = (...parts) => searchable(parts.filter(Boolean).join(" "));
 
-/** Orders text as people do: "unit 9" before "Unit 10". */
-export const sortKey = (text) =>
-  searchable(text).replace(/\d+/g, (digits) => digits.padStart(10, "0"));
+export { sortKey } from "@tih/rules";
 
 /** Whether a text matches a pattern of `searchPatterns`. SQLite is given this function as it opens. */
 export const matches = (text, pattern) => sql`textregexeq(${text}, ${pattern})`;

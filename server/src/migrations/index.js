@@ -1,10 +1,12 @@
 import { createTables } from "./001-tables.js";
 import { lockRecords } from "./002-locks.js";
 import { addOffice } from "./007-office.js";
+import { addSync } from "./009-sync.js";
 
 /** A released migration never changes: add another. `engine` is "sqlite" or "postgres". */
 export const migrations = (engine) => ({
   "001-tables": { up: (db) => createTables(db, engine) },
   "002-locks": { up: (db) => lockRecords(db, engine) },
   "007-office": { up: (db) => addOffice(db, engine) },
+  "009-sync": { up: (db) => addSync(db, engine) },
 });

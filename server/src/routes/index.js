@@ -1,5 +1,4 @@
 import { authRoutes } from "./auth.js";
-import { bootstrapRoutes } from "./bootstrap.js";
 import { dashboardRoutes } from "./dashboard.js";
 import { defectRoutes } from "./defects.js";
 import { deletionRequestRoutes } from "./deletionRequests.js";
@@ -8,6 +7,7 @@ import { inspectionRoutes } from "./inspections.js";
 import { photoRoutes } from "./photos.js";
 import { reportRoutes } from "./reports.js";
 import { statusRoutes } from "./status.js";
+import { syncRoutes } from "./sync.js";
 import { uploadRoutes } from "./uploads.js";
 import { userRoutes } from "./users.js";
 import { vehicleRoutes } from "./vehicles.js";
@@ -16,7 +16,7 @@ export const routes = [
   statusRoutes,
   authRoutes,
   fleetRoutes,
-  bootstrapRoutes,
+  syncRoutes,
   uploadRoutes,
   inspectionRoutes,
   defectRoutes,

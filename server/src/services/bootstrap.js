@@ -1,5 +1,6 @@
-import { addDays, dateOf, LATEST_EDITION, LIMITS } from "@tih/rules";
+import { addDays, can, dateOf, FLEET_LISTS, LATEST_EDITION, LIMITS } from "@tih/rules";
 import { listOpenAlerts } from "../data/alerts.js";
+import { findLogEnd } from "../data/changes.js";
 import { findFleet } from "../data/fleets.js";
 import { lastInspectedAt, listInspections } from "../data/inspections.js";
 import { findUser } from "../data/users.js";
@@ -23,7 +24,7 @@ const ofHours = (list) => async (reading) => {
  * `list`. A reader gets `{db, caller, serverTime, window}`. When only some rows have changed it
  * also gets their keys, and need not read the others.
  */
-const READERS = {
+export const READERS = {
   user: ({ db, caller }) => findUser(db, caller.fleetId, caller.id),
   fleet: ({ db, caller }) => findFleet(db, caller.fleetId),
   vehicles: ({ db, caller }, ids) => listActiveVehicles(db, caller.fleetId, ids),
@@ -35,12 +36,26 @@ const READERS = {
   priorHours: ofHours("priorHours"),
 };
 
+export const listsFor = (caller) =>
+  Object.keys(READERS).filter((list) => {
+    const verb = FLEET_LISTS[list]?.access;
+    return !verb || can(caller, verb);
+  });
+
+export function startReading(caller, db, serverTime) {
+  const firstDate = addDays(dateOf(serverTime, caller.timezone), -LIMITS.phoneHistoryDays);
+  return { db, caller, serverTime, window: hoursWindow(caller.timezone, firstDate) };
+}
+
+/** A cursor lapses with the checklist's edition, so that a bootstrap brings the new one. */
+export const cursorOf = ({ seq, tag }) => `${LATEST_EDITION.checklistVersion}.${seq}.${tag}`;
+
 /** All that a phone needs to work offline. */
 export async function readBootstrap({ db, now }, caller) {
-  const serverTime = now();
-  const firstDate = addDays(dateOf(serverTime, caller.timezone), -LIMITS.phoneHistoryDays);
-  const reading = { db, caller, serverTime, window: hoursWindow(caller.timezone, firstDate) };
-  const bootstrap = { ...LATEST_EDITION, serverTime };
-  for (const [name, read] of Object.entries(READERS)) bootstrap[name] = await read(reading);
+  // Taken first: what is written while the lists are read comes again as a change.
+  const cursor = cursorOf(await findLogEnd(db, caller.fleetId));
+  const reading = startReading(caller, db, now());
+  const bootstrap = { ...LATEST_EDITION, cursor, serverTime: reading.serverTime };
+  for (const list of listsFor(caller)) bootstrap[list] = await READERS[list](reading);
   return bootstrap;
 }

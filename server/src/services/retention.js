@@ -1,4 +1,5 @@
 import { DAY_MS, dateOf, keptUntil, toMs } from "@tih/rules";
+import { trimLogs } from "../data/changes.js";
 import { listUnfinishedErasures, updateDeletionRequest } from "../data/deletionRequests.js";
 import { withFleetLock } from "../data/fleets.js";
 import * as retention from "../data/retention.js";
@@ -8,6 +9,8 @@ import { inChunks } from "../database/queries.js";
 import { regroup } from "./alerts.js";
 
 export const SWEEP_INTERVAL_MS = DAY_MS;
+
+const CHANGES_KEPT = 100_000;
 
 const latest = (times) => times.sort().at(-1);
 
@@ -55,9 +58,10 @@ async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
   await updateDeletionRequest(trx, id, { erasedAt: now });
 }
 
-/** Erases what closed accounts need no longer keep, and expired tokens. */
+/** Erases what closed accounts need no longer keep, expired tokens and old changes. */
 export async function sweep({ db, now }) {
   await deleteExpiredSessions(db, now());
+  await trimLogs(db, CHANGES_KEPT);
   for (const request of await listUnfinishedErasures(db)) {
     await withFleetLock(db, request.fleetId, (trx) => eraseWhatIsDue(trx, request, now()));
   }

@@ -32,6 +32,7 @@ async function newWorld() {
   const nobody = { email: "nobody@example.com", password: "none", client: server.anonymous };
   const people = { nobody, driver, colleague, admin: fleet.admin, outsider: other.driver };
   Object.assign(people, { outsideAdmin: other.admin, deactivated, newcomer });
+  fleet.cursor = (await driver.client.read("/sync/bootstrap")).cursor;
   return { fleet, driver, people, inspection, defect, photoId, deletion };
 }
 
@@ -71,6 +72,8 @@ const TABLE = [
   ["GET /fleet",                            "401 200 200 200 200 200 403 200  200"],
   ["PATCH /fleet",                          "401 403 403 200 403 200 403 403  402", () => ({ dispatchPhone: "905 555 0100" })],
   ["GET /sync/bootstrap",                   "401 200 200 200 200 200 403 403  402"],
+  ["GET /sync/changes",                     "401 200 200 200 410 410 403 403  402"],
+  ["POST /sync/missing",                    "401 200 200 200 200 200 403 403  402", () => ({ items: [] })],
   ["POST /inspections",                     "401 201 422 422 422 422 403 403  201", ({ fleet, driver }) => sampleInspection({ vehicleId: fleet.truck.id, driverId: driver.id })],
   ["GET /inspections",                      "401 200 200 200 200 200 403 403  402"],
   ["GET /inspections/{id}",                 "401 200 404 200 404 404 403 403  402"],
@@ -105,6 +108,7 @@ function pathIn({ fleet, driver, inspection, defect, photoId, deletion }, templa
   const byNoun = { inspections: inspection, defects: defect, users: driver, vehicles: fleet.truck };
   const { id } = byNoun[template.split("/")[1]] ?? deletion;
   const path = template.replace("{id}", id).replace("{photoId}", photoId);
+  if (path === "/sync/changes") return `${path}?since=${fleet.cursor}`;
   return path === "/reports" ? `${path}?from=${today}&to=${today}&driverIds=${driver.id}` : path;
 }
 

@@ -19,5 +19,12 @@ export const bootstrap = z.object({
   openDefects: list(openDefect),
   inspections: list(inspection),
   ...hours,
+  cursor: text,
   serverTime: time,
 });
+
+export const changes = bootstrap
+  .omit({ checklistVersion: true, checklist: true, busChecklist: true })
+  .partial()
+  .required({ cursor: true, serverTime: true })
+  .extend({ replaces: z.record(text, z.union([list(text), z.literal("all")])).optional() });
