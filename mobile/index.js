@@ -1,17 +1,9 @@
 import { registerRootComponent } from "expo";
 import { App } from "./src/App.js";
-import { createCore } from "./src/core.js";
-import {
-  camera,
-  holdLaunchScreen,
-  keyValue,
-  newId,
-  photoFiles,
-  secrets,
-} from "./src/device/index.js";
+import { holdLaunchScreen } from "./src/device/index.js";
+import { launch } from "./src/launch.js";
 
 holdLaunchScreen();
-const core = createCore({ camera, keyValue, newId, photoFiles, secrets });
-const opening = core.open();
+const launched = launch();
 
-registerRootComponent(() => <App core={core} opening={opening} />);
+registerRootComponent(() => <App {...launched} />);

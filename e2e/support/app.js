@@ -154,13 +154,12 @@ export async function openAppIn(context, url) {
     async printed(action) {
       await page.evaluate(() => {
         window.printedHtml = null;
-        document.addEventListener(
-          "load",
-          ({ target }) =>
-            target.contentWindow &&
-            (target.contentWindow.print = () => (window.printedHtml = target.srcdoc)),
-          true,
-        );
+        const { prototype } = window.DOMParser;
+        const parse = prototype.parseFromString;
+        prototype.parseFromString = function (html, type) {
+          window.print = () => (window.printedHtml = html);
+          return parse.call(this, html, type);
+        };
       });
       await action();
       return (await page.waitForFunction(() => window.printedHtml)).jsonValue();

@@ -3,7 +3,7 @@ import { serverGate } from "./api/subscriptionGate.js";
 import { createDraftPhotos } from "./storage/draftPhotos.js";
 import { createDrafts } from "./storage/drafts.js";
 import { createLocalStore } from "./storage/localStore.js";
-import { unusedPhotos } from "./storage/prune.js";
+import { createPhotoTidy } from "./storage/photoTidy.js";
 import { createRecords } from "./storage/records.js";
 import { currentSession } from "./storage/tables.js";
 import { createAccount, isSignedIn } from "./sync/account.js";
@@ -32,9 +32,10 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   const records = createRecords(store, { onQueued: () => queue.flush() });
   const account = createAccount({ store, secrets, clock, makeGate });
   const queue = createQueue({ store, records, account, photoFiles, clock });
-  const refresh = createRefresh({ store, records, account, queue, photoFiles, clock });
+  const tidyPhotos = createPhotoTidy({ store, photoFiles, clock });
+  const refresh = createRefresh({ store, records, account, queue, photoFiles, tidyPhotos, clock });
   const drafts = createDrafts({ store, records, clock, newId });
-  const photos = createDraftPhotos({ drafts, camera, photoFiles, newId });
+  const photos = createDraftPhotos({ store, drafts, camera, photoFiles, clock, newId });
   store.setState({ online: true, sending: false, refreshing: false, refreshError: null });
 
   let heartbeat = null;
@@ -68,17 +69,16 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
     account.followOtherTabs();
   }
 
-  async function tidyPhotos() {
+  async function recoverPhotos() {
     if (currentSession(store.getState())) await photos.recover();
-    const unused = unusedPhotos(await photoFiles.list(), store.getState());
-    for (const id of unused) await photoFiles.remove(id);
+    await tidyPhotos();
   }
 
   /** The work that can wait until the first screen is up. */
   function start() {
     beat(1);
-    const tidied = tidyPhotos().catch((photoError) => store.setState({ photoError }));
-    return Promise.all([tidied, sync()]);
+    const recovered = recoverPhotos().catch((photoError) => store.setState({ photoError }));
+    return Promise.all([recovered, sync()]);
   }
 
   function stop() {

@@ -8,6 +8,9 @@ export async function compressPhoto(uri) {
   const { width, height } = keptSize(upright);
   const canvas = new OffscreenCanvas(width, height);
   const drawing = canvas.getContext("2d", { alpha: false });
+  // A JPEG has no transparency, and a blank canvas is black.
+  drawing.fillStyle = "white";
+  drawing.fillRect(0, 0, width, height);
   drawing.imageSmoothingQuality = "high";
   drawing.drawImage(upright, 0, 0, width, height);
   upright.close();

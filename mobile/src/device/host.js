@@ -15,6 +15,9 @@ export const scalable = (points) => points;
 /** React Navigation follows Android's back button by itself. */
 export const followBackButton = () => {};
 
+/** A phone clears an app's documents only when the app is removed. */
+export const keepsStorage = async () => true;
+
 export const holdLaunchScreen = () => SplashScreen.preventAutoHideAsync();
 
 export const finishLaunch = () => SplashScreen.hideAsync();

@@ -30,8 +30,16 @@ export function followBackButton(navigation) {
 
 export const holdLaunchScreen = async () => {};
 
-/** Both exist only over HTTPS or on localhost. */
+/**
+ * Asks the browser never to clear the app's storage, which it can promise only over HTTPS or on
+ * localhost. From the home screen, the user has done all that can be done.
+ */
+export const keepsStorage = async () =>
+  (window.isSecureContext && (await navigator.storage.persist())) ||
+  window.matchMedia("(display-mode: standalone)").matches;
+
+/** A service worker exists only over HTTPS or on localhost. */
 export async function finishLaunch() {
   if (__DEV__ || !window.isSecureContext) return;
-  await Promise.all([navigator.serviceWorker.register("/sw.js"), navigator.storage.persist()]);
+  await navigator.serviceWorker.register("/sw.js");
 }

@@ -1,5 +1,6 @@
 // An import with no ".js" has a browser twin, and the bundler picks the one for its platform.
-export { camera } from "./camera.js";
+export { backgroundWork } from "./backgroundWork";
+export { camera } from "./camera";
 export { watchConnection } from "./connectivity";
 export { blobToDataUri } from "./dataUri.js";
 export { DateTimeInput } from "./DateTimeInput";
@@ -11,6 +12,7 @@ export {
   followBackButton,
   GestureRoot,
   holdLaunchScreen,
+  keepsStorage,
   newId,
   scalable,
 } from "./host";

@@ -9,10 +9,17 @@ const ifStored = (read) => async (id) => {
   return file.exists ? read(file) : null;
 };
 
+async function save(id, temporaryUri) {
+  folder().create({ idempotent: true });
+  await new File(temporaryUri).move(fileFor(id), { overwrite: true });
+}
+
 export const photoFiles = {
-  async save(id, temporaryUri) {
-    folder().create({ idempotent: true });
-    await new File(temporaryUri).move(fileFor(id));
+  save,
+  async saveDataUri(id, dataUri) {
+    const whole = new File(Paths.cache, `${id}.jpg`);
+    whole.write(dataUri.slice(dataUri.indexOf(",") + 1), { encoding: "base64" });
+    await save(id, whole.uri);
   },
   uri: ifStored((file) => file.uri),
   dataUri: ifStored(async (file) => `data:image/jpeg;base64,${await file.base64()}`),

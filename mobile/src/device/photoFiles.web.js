@@ -9,9 +9,16 @@ const ifStored = (read) => async (id) => {
   return bytes ? read(new File([bytes], `${id}.jpg`, { type: "image/jpeg" })) : null;
 };
 
+// A blob: address dies with the page, so the bytes are copied.
+async function save(id, temporaryUri) {
+  const bytes = await (await fetch(temporaryUri)).arrayBuffer();
+  URL.revokeObjectURL(temporaryUri);
+  await set(id, bytes, store);
+}
+
 export const photoFiles = {
-  // A blob: address dies with the page, so the bytes are copied.
-  save: async (id, temporaryUri) => set(id, await (await fetch(temporaryUri)).arrayBuffer(), store),
+  save,
+  saveDataUri: save,
   uri: ifStored(blobToDataUri),
   dataUri: ifStored(blobToDataUri),
   formPart: ifStored((file) => file),

@@ -5,7 +5,7 @@ import { durableStore } from "./indexedDb.js";
 const store = durableStore("secrets");
 
 export const secrets = {
-  read: () => get("tokens", store),
-  write: (tokens) => set("tokens", tokens, store),
-  clear: () => del("tokens", store),
+  read: (slot = "tokens") => get(slot, store),
+  write: (value, slot = "tokens") => set(slot, value, store),
+  clear: (slot = "tokens") => del(slot, store),
 };

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { LIMITS } from "@tih/rules";
-import { useState } from "react";
+import { useEffect } from "react";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { blobToDataUri, camera, photoFiles } from "../device/index.js";
 
@@ -26,33 +26,47 @@ export function usePhoto(defectId, photoId, { size, localOnly }) {
   });
 }
 
-/** Taking, choosing and removing the photos of a defect in a draft. */
-export function useDefectPhotos(slot, defect) {
-  const { photos, store } = useCore();
-  const [cameraDenied, setCameraDenied] = useState(false);
-  const recoveryError = useLocal((state) => state.photoError);
-  const room = LIMITS.photosPerDefect - defect.photoIds.length;
-
-  const adding = useMutation({
-    async mutationFn(source) {
-      store.setState({ photoError: null });
-      if (source === "library") return photos.add(slot, defect.id, () => camera.choose(room));
-      const allowed = await camera.isAllowed();
-      setCameraDenied(!allowed);
-      if (allowed) await photos.add(slot, defect.id, camera.take);
-    },
-  });
+/** Taking and choosing photos, beside `held` others. `add(pick)` is the core's way to keep them. */
+function usePicker(held, add) {
+  const room = LIMITS.photosPerDefect - held;
+  // Begun in the tap and only followed here: react-query would begin it too late for WebKit.
+  const adding = useMutation({ mutationFn: (begun) => begun });
   const settings = useMutation({ mutationFn: camera.openSettings });
-
+  useEffect(() => void camera.prepare(), []);
+  const cameraDenied = adding.error?.code === "camera_denied";
   return {
     room,
     cameraDenied,
     busy: adding.isPending,
-    error: adding.error ?? settings.error ?? recoveryError,
-    take: () => adding.mutate("camera"),
-    choose: () => adding.mutate("library"),
-    remove: (photoId) => photos.remove(slot, defect.id, photoId),
+    error: cameraDenied ? settings.error : adding.error,
+    take: () => adding.mutate(add(camera.take)),
+    choose: () => adding.mutate(add((saved) => camera.choose(room, saved))),
     openSettings: () => settings.mutate(),
     settingsDirections: settings.data,
   };
+}
+
+/** The photos of a defect in a draft. */
+export function useDefectPhotos(slot, defect) {
+  const { photos, store } = useCore();
+  const recoveryError = useLocal((state) => state.photoError);
+  const picker = usePicker(defect.photoIds.length, (pick) => {
+    store.setState({ photoError: null });
+    return photos.add(slot, defect.id, pick);
+  });
+  return {
+    ...picker,
+    error: picker.error ?? recoveryError,
+    remove: (photoId) => photos.remove(slot, defect.id, photoId),
+  };
+}
+
+/** The photos of any other form, which holds their ids. */
+export function useFormPhotos(photoIds, onChange) {
+  const { photos } = useCore();
+  const picker = usePicker(photoIds.length, (pick) => {
+    let ids = photoIds;
+    return photos.addToForm(ids.length, (id) => onChange((ids = [...ids, id])), pick);
+  });
+  return { ...picker, remove: (photoId) => onChange(photoIds.filter((id) => id !== photoId)) };
 }

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { createSpareRows } from "./spareRows.js";
 import { isReadable, TABLES } from "./tables.js";
 
 // The 1 is the format version of everything that the phone stores.
@@ -8,10 +9,13 @@ export const STORAGE_FAILED = "Not saved: this device's storage is full or canno
 
 const emptyTables = () => Object.fromEntries(TABLES.map((table) => [table, {}]));
 
-const toPair = ([table, id, value]) => [
-  `${PREFIX}${table}/${id}`,
-  value === undefined ? undefined : JSON.stringify(value),
-];
+const keyOf = ([table, id]) => `${PREFIX}${table}/${id}`;
+
+const toPair = (change) => [keyOf(change), JSON.stringify(change[2])];
+
+const needsSpare = ([table, , row]) => table === "records" && row?.outbox.length > 0;
+
+const toSparePair = (change) => (needsSpare(change) ? toPair(change) : [keyOf(change), undefined]);
 
 /** A stored pair as a `[table, id, value]` change. Throws if it cannot be read. */
 function toChange([key, text]) {
@@ -21,6 +25,20 @@ function toChange([key, text]) {
   return [table, path.join("/"), value];
 }
 
+/** The `changes` that stored pairs make, and a `damaged` row for each that cannot be read. */
+function readRows(pairs) {
+  const changes = [];
+  const damaged = [];
+  for (const [key, text] of pairs) {
+    try {
+      changes.push(toChange([key, text]));
+    } catch (error) {
+      damaged.push(["damaged", `${key}#${text.length}`, { key, text, reason: error.message }]);
+    }
+  }
+  return { changes, damaged };
+}
+
 /**
  * The phone's key-value storage, mirrored in memory so that screens read it without waiting.
  * A change is `[table, id, value]`, and a value of undefined removes the row. Only the write of a
@@ -28,6 +46,7 @@ function toChange([key, text]) {
  */
 export function createLocalStore(keyValue) {
   const memory = createStore(() => ({ ...emptyTables(), saveError: null }));
+  const spares = keyValue.spareFiles && createSpareRows(keyValue.spareFiles);
   const unwritten = new Map();
   let writes = Promise.resolve();
 
@@ -47,6 +66,11 @@ export function createLocalStore(keyValue) {
     return result;
   }
 
+  async function write(changes) {
+    await keyValue.write(changes.map(toPair));
+    await spares?.follow(changes.map(toSparePair));
+  }
+
   const markUnwritten = ([table, id]) => unwritten.set(`${table}/${id}`, [table, id]);
 
   async function writeStaged() {
@@ -55,7 +79,7 @@ export function createLocalStore(keyValue) {
     unwritten.clear();
     const state = memory.getState();
     try {
-      await keyValue.write(rows.map(([table, id]) => toPair([table, id, state[table][id]])));
+      await write(rows.map(([table, id]) => [table, id, state[table][id]]));
       if (memory.getState().saveError) memory.setState({ saveError: null });
     } catch (error) {
       rows.forEach(markUnwritten);
@@ -83,7 +107,7 @@ export function createLocalStore(keyValue) {
     inTurn(async () => {
       const added = memory.getState()[table][id] ? [] : [[table, id, makeRow()]];
       try {
-        await keyValue.write(added.map(toPair));
+        await write(added);
       } catch (cause) {
         // iOS keeps a row that it failed to write, and saves it with the next write. The user was
         // told to try again, so it would come back as a double.
@@ -96,19 +120,21 @@ export function createLocalStore(keyValue) {
       await writeStaged();
     });
 
-  /** A row that cannot be read stays where it is, and `damaged` gets a copy that nothing replaces. */
+  /**
+   * A row that cannot be read stays where it is, and `damaged` gets a copy that nothing replaces.
+   * An unsent record that is unreadable or gone comes back from its spare.
+   */
   async function load() {
-    const changes = [];
-    const damaged = [];
-    for (const [key, text] of await keyValue.read(PREFIX)) {
-      try {
-        changes.push(toChange([key, text]));
-      } catch (error) {
-        damaged.push(["damaged", `${key}#${text.length}`, { key, text, reason: error.message }]);
-      }
+    const stored = readRows(await keyValue.read(PREFIX));
+    const lost = readRows((await spares?.lostBeside(stored.changes.map(keyOf))) ?? []);
+    publish(stored.changes);
+    const damaged = [...stored.damaged, ...lost.damaged];
+    await stage([...damaged.filter(([, id]) => !memory.getState().damaged[id]), ...lost.changes]);
+    if (spares) {
+      // A kill can fall between a row and its spare.
+      const unmatched = stored.changes.filter((row) => needsSpare(row) !== spares.has(keyOf(row)));
+      inTurn(() => spares.follow(unmatched.map(toSparePair)));
     }
-    publish(changes);
-    await stage(damaged.filter(([, id]) => !memory.getState().damaged[id]));
     keyValue.onOutsideWrite?.((pairs) => publish(pairs.map(toChange)));
   }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, LIMITS, parentsOf, photosOf, timeOf, toMs } from "@tih/rules";
+import { DAY_MS, LIMITS, parentsOf, timeOf, toMs } from "@tih/rules";
 import { recordKey } from "./records.js";
 import { fleetOf, ownerOf } from "./tables.js";
 
@@ -51,14 +51,4 @@ export function pruneChanges(records, { session, listed, checked, serverTime }) 
     rows,
   );
   return rows.filter((row) => !kept.has(row)).map((row) => ["records", row.key, undefined]);
-}
-
-/** Of these photo files, the ones that no record, draft or damaged row mentions. */
-export function unusedPhotos(photoIds, { records, drafts, damaged }) {
-  const drafted = Object.values(drafts).flatMap((draft) => draft.defects);
-  const used = new Set(drafted.flatMap((defect) => defect.photoIds));
-  for (const { id } of Object.values(records).flatMap(photosOf)) used.add(id);
-  for (const draft of Object.values(drafts)) used.add(draft.pendingPhoto?.id);
-  const damagedText = Object.values(damaged).map((row) => row.text);
-  return photoIds.filter((id) => !used.has(id) && !damagedText.some((text) => text.includes(id)));
 }

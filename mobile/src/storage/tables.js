@@ -19,6 +19,8 @@ const ROW_CHECKS = {
     photosOf(row).every((photo) => photo.id),
   // Per driver: the inspection under way, and a road defect being written.
   drafts: (row) => row.marks && hasArrays(row, "units", "defects"),
+  // Per photo: one that was taken for a form which is not a draft.
+  heldPhotos: (row) => Number.isFinite(row.takenAt),
   // Per driver: the trailers that are hooked.
   rigs: (row) => hasArrays(row, "trailers"),
   // Per fleet: the vehicles and open defects as last downloaded.

@@ -10,7 +10,7 @@ const SUBSCRIPTION_EVERY_MS = 6 * HOUR_MS;
  * so it may be called every few seconds.
  */
 export function createRefresh(parts) {
-  const { store, account, queue } = parts;
+  const { store, account, queue, tidyPhotos } = parts;
   let running = null;
   let following = null;
   let followingOptions = null;
@@ -29,6 +29,7 @@ export function createRefresh(parts) {
     try {
       if (!routine || isSubscriptionDue()) await account.checkSubscription();
       if (account.canSend()) await download(parts);
+      await tidyPhotos();
     } catch (error) {
       refreshError = error;
     }

@@ -10,7 +10,8 @@ function npxJson(...args) {
   return JSON.parse(execFileSync("npx", ["--no", "--", ...args, "--json"], options));
 }
 
-const { android, ios } = npxJson("expo", "config", "--type", "introspect")._internal.modResults;
+const config = npxJson("expo", "config", "--type", "introspect");
+const { android, ios } = config._internal.modResults;
 
 /** Those that the manifests of the linked libraries ask for. */
 function libraryPermissions() {
@@ -51,4 +52,16 @@ test("Android gives the records more than AsyncStorage's 6 MB, and keeps them ou
 test("the iOS app asks only for the camera and the photo library", () => {
   const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
   assert.deepEqual(asked.sort(), ["NSCameraUsageDescription", "NSPhotoLibraryUsageDescription"]);
+});
+
+test("the iOS app has the scene life cycle, may send in the background, and may ask if it can dial", () => {
+  const { infoPlist } = ios;
+  assert.ok(infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
+  assert.ok(infoPlist.UIBackgroundModes.includes("processing"));
+  assert.deepEqual(infoPlist.LSApplicationQueriesSchemes, ["tel"]);
+});
+
+test("both stores get the same build number", () => {
+  assert.ok(config.android.versionCode > 0);
+  assert.equal(ios.infoPlist.CFBundleVersion, String(config.android.versionCode));
 });

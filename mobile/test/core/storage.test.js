@@ -14,8 +14,9 @@ test("D2: a photo taken while the app was killed lands on its defect", async (t)
   await walkAround(phone.core, truck, { defects: [{ note: "First" }, { note: "Second" }] });
   const { id } = draftOf(phone).defects[1];
   await phone.whileAlive(
-    phone.core.photos.add("inspection", id, () => {
-      phone.disk.leftWithCamera = [photo];
+    phone.core.photos.add("inspection", id, async (saved) => {
+      await saved;
+      phone.disk.pickerCache.add(photo);
       phone.app.kill();
       return new Promise(() => {});
     }),
@@ -24,6 +25,19 @@ test("D2: a photo taken while the app was killed lands on its defect", async (t)
   const { defects, pendingPhoto } = draftOf(phone);
   const photos = defects.map(({ photoIds }) => photoIds.map((it) => phone.disk.photos.get(it)));
   assert.deepEqual([photos, pendingPhoto], [[[], [photo]], null]);
+  assert.equal(phone.disk.pickerCache.size, 0);
+});
+
+test("D2: originals that 0.1.0 left in the cache are freed, and put on no defect", async (t) => {
+  const { phone, truck } = await scene(t);
+  await walkAround(phone.core, truck, { defects: [{}] });
+  await phone.core.drafts.change("inspection", (draft) => ({
+    ...draft,
+    pendingPhoto: { defectId: draft.defects[0].id },
+  }));
+  phone.disk.pickerCache.add(photo);
+  await phone.restart();
+  assert.deepEqual([draftOf(phone).defects[0].photoIds, phone.disk.pickerCache.size], [[], 0]);
 });
 
 test("D2: a photo whose file was stored is on its defect, wherever the kill falls", async (t) => {
@@ -49,7 +63,7 @@ const DAMAGE = {
 };
 
 for (const [name, damage] of Object.entries(DAMAGE)) {
-  test(`D3: a record that ${name} is set aside with its photo, and the others go on`, async (t) => {
+  test(`D3: a record with no spare that ${name} is set aside with its photo, and the others go on`, async (t) => {
     const { phone, truck, goOffline, storedIds } = await scene(t);
     const outage = goOffline();
     const bad = await inspect(phone, truck, { defects: [{ photos: [photo] }] });
@@ -57,6 +71,7 @@ for (const [name, damage] of Object.entries(DAMAGE)) {
     const key = keyWith(phone.disk, bad.id);
     const text = damage(phone.disk.rows.get(key));
     phone.disk.rows.set(key, text);
+    phone.disk.spares.clear();
     outage.remove();
     await phone.restart();
     await phone.restart();

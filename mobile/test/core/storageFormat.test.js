@@ -44,6 +44,7 @@ test("a phone's storage in format 1 opens whole, and what it holds is sent", asy
     session: 1,
     records: 9,
     drafts: 1,
+    heldPhotos: 0,
     rigs: 1,
     fleets: 1,
     editions: 1,

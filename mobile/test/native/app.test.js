@@ -22,7 +22,7 @@ import * as device from "../../src/device/index.js";
 import { fetchPhoto } from "../../src/hooks/usePhotos.js";
 import { DrawerMenu } from "../../src/navigation/DrawerMenu.js";
 import { routesFor } from "../../src/navigation/routes.js";
-import { phone, pickerResult, readFile, relaunch } from "./support/phone.js";
+import { phone, readFile, relaunch } from "./support/phone.js";
 import { withRealServer } from "./support/realServer.js";
 
 const newFleet = withRealServer();
@@ -156,12 +156,11 @@ test("camera denied: a notice shows, and the defect is signed with no photo", as
 
 test("D2: killed with the camera open, the app reopens on the defect, with the photo on Android", async () => {
   await settled(await startDefect(await newFleet()));
-  phone.staysInCamera = true;
+  Object.assign(phone, { staysInPicker: true, picks: [await makeJpeg()] });
   await tap("Take photo");
   await waitFor(() => expect(phone.pickerOptions).not.toBeNull());
   screen.unmount();
   relaunch();
-  phone.pendingResult = pickerResult([await makeJpeg()]);
 
   const core = launch();
   await screen.findByDisplayValue("Seen at the gate");

@@ -83,6 +83,12 @@ describe("photoFiles", () => {
     expect([await photoFiles.uri(id), await photoFiles.formPart(id)]).toEqual([null, null]);
   });
 
+  test("stores a downloaded photo, also a second time", async () => {
+    await photoFiles.saveDataUri("fetched", "data:image/jpeg;base64,Zmlyc3Q=");
+    await photoFiles.saveDataUri("fetched", "data:image/jpeg;base64,Zmlyc3Q=");
+    expect(`${readFile(await photoFiles.uri("fetched"))}`).toBe("first");
+  });
+
   test("D5: a photo still shows after an update moves the documents folder", async () => {
     await photoFiles.save("kept", writeToCache("bytes", "jpg"));
     const moved = new Directory(Paths.cache, "new-container");

@@ -45,6 +45,16 @@ test("a tap is felt, and a call pauses before an extension", async () => {
   expect(Linking.openURL).toHaveBeenCalledWith("tel:+14165550142,7");
 });
 
+test("a call that is cancelled on iOS is no failure, and a device with no phone is one", async () => {
+  const outcome = (canDial) => {
+    Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL"));
+    Linking.canOpenURL.mockResolvedValue(canDial);
+    return call("4165550142").catch((error) => error.message);
+  };
+  expect(await outcome(false)).toBe("Unable to open URL");
+  expect(await outcome(true)).toBe(Platform.OS === "ios" ? undefined : "Unable to open URL");
+});
+
 test("the launch screen stays until the launch is finished", async () => {
   await holdLaunchScreen();
   await finishLaunch();

@@ -13,8 +13,13 @@ export function createDisk() {
     /** AsyncStorage: Android's table or iOS's index, and iOS's files for long values. */
     rows: new Map(),
     rowFiles: new Map(),
+    spares: new Map(),
     photos: new Map(),
+    /** The originals that the camera and the library have handed over. */
+    pickerCache: new Set(),
+    /** The secure store: its default slot, and the others. */
     tokens: null,
+    secrets: new Map(),
     counts: { kills: 0, failedWrites: 0 },
 
     /** The app dies in place of its next write, or of a later one. */

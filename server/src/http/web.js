@@ -10,7 +10,6 @@ export const DEFAULT_WEB_ROOT = fileURLToPath(new URL("../../../mobile/dist", im
 export const isAppBuilt = (root) => existsSync(path.join(root, "index.html"));
 
 // react-native-web writes inline styles. Photos and signatures are data: and blob: addresses.
-// Printing uses a srcdoc frame, which inherits this policy.
 const POLICY = {
   defaultSrc: ["'self'"],
   scriptSrc: ["'self'"],

@@ -1,48 +1,6 @@
-import { LIMITS } from "@tih/rules";
 import { useDefectPhotos } from "../../hooks/usePhotos.js";
-import { Field } from "../form/Field.js";
-import { Button, ButtonRow, share } from "../ui/Button.js";
-import { ErrorNotice, Notice } from "../ui/Notice.js";
-import { Stack } from "../ui/Row.js";
-import { PhotoStrip } from "./PhotoStrip.js";
+import { PhotoPicker } from "./PhotoPicker.js";
 
-export function DefectPhotos({ slot, defect }) {
-  const photos = useDefectPhotos(slot, defect);
-  const button = { look: "outline", style: share, held: photos.busy };
-  return (
-    <Field label={`Photos (${defect.photoIds.length} of ${LIMITS.photosPerDefect})`}>
-      <Stack>
-        {defect.photoIds.length > 0 && (
-          <PhotoStrip localOnly defect={defect} onRemove={photos.remove} />
-        )}
-        {photos.room > 0 && (
-          <ButtonRow>
-            <Button
-              {...button}
-              icon="camera"
-              label="Take photo"
-              busy={photos.busy}
-              onPress={photos.take}
-            />
-            <Button {...button} icon="images" label="Library" onPress={photos.choose} />
-          </ButtonRow>
-        )}
-        {photos.cameraDenied && (
-          <Notice
-            tone="caution"
-            title="Camera access is off"
-            text={photos.settingsDirections ?? "You can still save this defect without photos."}
-          >
-            <Button
-              label="Open settings"
-              look="outline"
-              tone="caution"
-              onPress={photos.openSettings}
-            />
-          </Notice>
-        )}
-        <ErrorNotice error={photos.error} />
-      </Stack>
-    </Field>
-  );
-}
+export const DefectPhotos = ({ slot, defect }) => (
+  <PhotoPicker defect={defect} photos={useDefectPhotos(slot, defect)} />
+);

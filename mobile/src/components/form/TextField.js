@@ -7,6 +7,8 @@ export function Input({ error, style, ...props }) {
   return (
     <TextInput
       aria-invalid={Boolean(error)}
+      // iOS brings a multiline field out from under the keyboard only if it does not scroll itself.
+      scrollEnabled={props.multiline ? false : undefined}
       placeholderTextColor={useColors().muted}
       style={[
         styles.box,

@@ -5,6 +5,7 @@ import { useSession } from "../../hooks/useSession.js";
 import { ChangePasswordButton } from "./ChangePasswordButton.js";
 import { DeletionCard } from "./DeletionCard.js";
 import { FleetCard } from "./FleetCard.js";
+import { PrivacyButton } from "./PrivacyButton.js";
 
 export function SettingsScreen() {
   const { user } = useSession();
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <SignOutButton />
       <FleetCard />
       <DeletionCard />
+      <PrivacyButton />
     </Screen>
   );
 }

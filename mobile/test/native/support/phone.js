@@ -12,32 +12,46 @@ export const phone = {};
 const platform = () => require("react-native").Platform;
 const files = () => require("expo-file-system");
 
-export function writeToCache(bytes, extension) {
-  const file = new (files().File)(files().Paths.cache, `${randomUUID()}.${extension}`);
+export function writeToCache(bytes, extension, folder = "Test") {
+  const file = new (files().File)(files().Paths.cache, folder, `${randomUUID()}.${extension}`);
+  file.create({ intermediates: true });
   file.write(bytes);
   return file.uri;
 }
 
 export const readFile = (uri) => Buffer.from(new (files().File)(uri).bytesSync());
 
+export function cachedFiles(folder = files().Paths.cache) {
+  return folder.list().flatMap((entry) => (entry.list ? cachedFiles(entry) : entry.uri));
+}
+
+function failIfAsked(part) {
+  if (phone.failures[part]) throw new Error(phone.failures[part]);
+}
+
 /** Ends the app's process as far as storage can tell, and starts another. */
 export function relaunch() {
   phone.app?.kill();
+  phone.pendingImages = null;
   phone.app = phone.disk.launch();
   phone.storage = fakeAsyncStorage(platform().OS, phone.disk, phone.app);
 }
 
 export function resetPhone() {
-  for (const entry of files().Paths.document.list()) entry.delete();
+  const { document, cache } = files().Paths;
+  for (const entry of [...document.list(), ...cache.list()]) entry.delete();
   Object.assign(phone, {
     disk: createDisk(),
     keychain: new Map(),
     allows: { camera: true, storage: true },
     /** What the user does in the camera or library: JPEG bytes, or none to back out. */
     picks: [],
-    staysInCamera: false,
+    staysInPicker: false,
     pickerOptions: null,
-    pendingResult: null,
+    /** The error of "picker", "keychain", "print" or "share". */
+    failures: {},
+    /** The background tasks that the system knows of, by name. */
+    tasks: new Map(),
     heldImages: new Set(),
     printed: [],
     shared: [],
@@ -50,14 +64,27 @@ export function resetPhone() {
 
 const permission = (granted) => ({ granted, status: granted ? "granted" : "denied" });
 
-export const pickerResult = (images) =>
-  images.length === 0
-    ? { canceled: true, assets: null }
-    : { canceled: false, assets: images.map((bytes) => ({ uri: writeToCache(bytes, "jpg") })) };
+const PICKER_CACHE = "ImagePicker";
+const isPng = (bytes) => `${bytes.slice(1, 4)}` === "PNG";
 
-function pick(options) {
+/** The picker copies each image to its cache, and names the copy for its type. */
+function pickerResult(images) {
+  if (images.length === 0) return { canceled: true, assets: null };
+  const copy = (bytes) => writeToCache(bytes, isPng(bytes) ? "png" : "jpeg", PICKER_CACHE);
+  return { canceled: false, assets: images.map((bytes) => ({ uri: copy(bytes) })) };
+}
+
+/** `whileAway` is what happens to the images when the picker never comes back to this screen. */
+function pick(options, whileAway) {
+  failIfAsked("picker");
   phone.pickerOptions = options;
-  return phone.staysInCamera ? new Promise(() => {}) : pickerResult(phone.picks.splice(0));
+  const images = phone.picks.splice(0);
+  if (!phone.staysInPicker) return pickerResult(images);
+  if (platform().OS === "android") {
+    whileAway?.(images);
+    if (images.length > 0) phone.pendingImages = images;
+  }
+  return new Promise(() => {});
 }
 
 const imagePicker = {
@@ -70,15 +97,16 @@ const imagePicker = {
     if (!phone.allows.camera || (needsStorage && !phone.allows.storage)) {
       throw new Error("User rejected permissions");
     }
-    return pick(options);
+    // Android's camera app writes to a file that the picker made for it, and deletes on its return.
+    return pick(options, ([photo = ""]) => writeToCache(photo, "jpg", PICKER_CACHE));
   },
   launchImageLibraryAsync: async (options) => pick(options),
-  // Android only, and it gives its result once.
+  // Android only. It gives its result once, and from memory: not after the process was killed.
   ...(process.env.EXPO_OS === "android" && {
     async getPendingResultAsync() {
-      const result = phone.pendingResult;
-      phone.pendingResult = null;
-      return result;
+      const images = phone.pendingImages;
+      phone.pendingImages = null;
+      return images && pickerResult(images);
     },
   }),
 };
@@ -90,7 +118,21 @@ function held(methods) {
   return object;
 }
 
-/** Both platforms turn an image upright as they load it, and save it with no metadata. */
+/** sharp reads no BMP. This reads the 24-bit kind. */
+function load(bytes) {
+  if (`${bytes.subarray(0, 2)}` !== "BM") return sharp(bytes).autoOrient();
+  const [start, width, height] = [10, 18, 22].map((at) => bytes.readUInt32LE(at));
+  const rowBytes = (width * 3 + 3) & ~3;
+  const rows = Array.from({ length: height }, (_, y) =>
+    bytes.subarray(start + y * rowBytes).subarray(0, width * 3),
+  );
+  return sharp(Buffer.concat(rows).reverse(), { raw: { width, height, channels: 3 } }).flop();
+}
+
+/**
+ * Both platforms turn an image upright as they load it, and save it with no metadata. In a JPEG,
+ * what was transparent is black.
+ */
 function manipulate(uri) {
   let size;
   const context = held({
@@ -99,14 +141,15 @@ function manipulate(uri) {
       return context;
     },
     async renderAsync() {
-      const image = sharp(readFile(uri)).autoOrient();
+      const image = load(readFile(uri));
       if (size) image.resize({ ...size, fit: "fill" });
       const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
       const { width, height, channels } = info;
       async function saveAsync({ format, compress }) {
         const saved = sharp(data, { raw: { width, height, channels } });
-        const bytes = await saved.toFormat(format, { quality: compress * 100 }).toBuffer();
-        return { uri: writeToCache(bytes, format), width, height };
+        const encoded = format === "png" ? saved.png() : saved.jpeg({ quality: compress * 100 });
+        const bytes = await encoded.toBuffer();
+        return { uri: writeToCache(bytes, format, "ImageManipulator"), width, height };
       }
       return held({ width, height, saveAsync });
     },
@@ -114,26 +157,58 @@ function manipulate(uri) {
   return context;
 }
 
+const BACKGROUND_AVAILABLE = 2;
+
+const taskManager = Object.assign(new globalThis.expo.EventEmitter(), {
+  __expo_module_name__: "ExpoTaskManager",
+  EVENT_NAME: "TaskManager.executeTask",
+  isTaskRegisteredAsync: async (name) => phone.tasks.has(name),
+});
+
+/** The system runs the registered task. Resolves to the task's result. */
+export function runBackgroundTask() {
+  const [taskName] = phone.tasks.keys();
+  return new Promise((resolve) => {
+    taskManager.notifyTaskFinishedAsync = async (_name, { result }) => resolve(result);
+    taskManager.emit(taskManager.EVENT_NAME, { executionInfo: { eventId: "1", taskName } });
+  });
+}
+
 export const nativeModules = {
   ExponentImagePicker: imagePicker,
   ExpoImageManipulator: { manipulate },
   ExpoSecureStore: {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-    getValueWithKeyAsync: async (key) => phone.keychain.get(key)?.value ?? null,
-    setValueWithKeyAsync: async (value, key, options) =>
-      void phone.keychain.set(key, { value, options }),
+    async getValueWithKeyAsync(key) {
+      failIfAsked("keychain");
+      return phone.keychain.get(key)?.value ?? null;
+    },
+    async setValueWithKeyAsync(value, key, options) {
+      failIfAsked("keychain");
+      phone.keychain.set(key, { value, options });
+    },
     deleteValueWithKeyAsync: async (key) => void phone.keychain.delete(key),
   },
   ExpoPrint: {
     async printToFileAsync(options) {
+      failIfAsked("print");
       phone.printed.push(options);
       return { uri: writeToCache(`%PDF ${options.html}`, "pdf"), numberOfPages: 1 };
     },
   },
   ExpoSharing: {
-    shareAsync: async (uri, options) =>
-      void phone.shared.push({ uri, text: `${readFile(uri)}`, ...options }),
+    // It resolves alike whether the user shares or closes the sheet.
+    async shareAsync(uri, options) {
+      failIfAsked("share");
+      phone.shared.push({ uri, text: `${readFile(uri)}`, ...options });
+    },
   },
+  ExpoBackgroundTask: {
+    getStatusAsync: async () => BACKGROUND_AVAILABLE,
+    registerTaskAsync: async (name, options) => void phone.tasks.set(name, options),
+    unregisterTaskAsync: async (name) => void phone.tasks.delete(name),
+  },
+  ExpoTaskManager: taskManager,
   ExpoHaptics: { impactAsync: async (style) => void phone.haptics.push(style) },
   ExpoSplashScreen: {
     preventAutoHideAsync: async () => phone.splash.push("held") > 0,

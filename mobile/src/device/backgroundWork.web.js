@@ -1,0 +1,2 @@
+// A page sends only while it is open.
+export const backgroundWork = { define() {}, async want() {} };
