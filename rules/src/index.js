@@ -1,7 +1,15 @@
 export * from "./access.js";
 export * from "./checklist.js";
 export * from "./defects/fault.js";
+export { answerFor, standingAnswers, timeAfter } from "./equipment/answers.js";
 export * from "./equipment/choices.js";
+export { drawnEquipment, MARK_RADIUS, rigDrawing } from "./equipment/drawing.js";
+export {
+  EQUIPMENT_LABELS,
+  EQUIPMENT_PARTS,
+  equipmentFields,
+  equipmentSummary,
+} from "./equipment/wording.js";
 export * from "./equipment/fitted.js";
 export * from "./inspection/draft.js";
 export * from "./hours/index.js";
@@ -9,6 +17,7 @@ export * from "./inspection/odometer.js";
 export * from "./inspection/position.js";
 export * from "./inspection/seal.js";
 export * from "./inspection/signature.js";
+export * from "./inspection/spots.js";
 export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";
 export * from "./jurisdictions.js";

@@ -1,4 +1,5 @@
 import { checklistFor, LATEST_EDITION } from "./checklist.js";
+import { EQUIPMENT_PICTURES } from "./equipment/choices.js";
 import { MINUTE_MS, toIso, toMs } from "./time.js";
 
 // Sample records in their wire form, for the demo fleet, the tests and the benchmarks.
@@ -45,3 +46,11 @@ export function sampleInspection({ vehicleId, defects = [], signedAt = Date.now(
     ...fields,
   };
 }
+
+/** The body of `POST /unit-equipment` for a unit: the usual one of its type, with `changes`. */
+export const sampleEquipment = (unit, changes, at = Date.now()) => ({
+  id: crypto.randomUUID(),
+  vehicleId: unit.id,
+  at: toIso(at),
+  equipment: { ...EQUIPMENT_PICTURES[unit.type][0].equipment, ...changes },
+});

@@ -2,10 +2,10 @@ import { unitsForItem } from "../checklist.js";
 import { isTrailer } from "../units.js";
 import { equipmentProblem } from "./choices.js";
 
-/** The units, each with the `equipment` that `find(id)` gives, if a unit of its type can have it. */
+/** The units, each with the `equipment` that `find(unit)` gives, if a unit of its type can have it. */
 export const withEquipment = (units, find) =>
   units.map((unit) => {
-    const equipment = find(unit.id);
+    const equipment = find(unit);
     return equipment && !equipmentProblem(equipment, unit.type) ? { ...unit, equipment } : unit;
   });
 

@@ -122,7 +122,10 @@ function sealDefect(defect, items, units, fieldPrefix, origin) {
  * everything derived. The phone calls this at signing and the server at receipt.
  */
 export function sealInspection(record, { edition, units: named }) {
-  const units = withEquipment(named, (id) => record.units?.find((it) => it.id === id)?.equipment);
+  const units = withEquipment(
+    named,
+    ({ id }) => record.units?.find((it) => it.id === id)?.equipment,
+  );
   const items = checklistFor(edition, units);
   checkUnits(record, units);
   if (record.signedAt < record.startedAt) {

@@ -1,4 +1,5 @@
 import { KIND_LABELS } from "../inspection/wording.js";
+import { unitEquipmentSchema } from "../schemas/equipment.js";
 import {
   dayCertificationSchema,
   dutyEventSchema,
@@ -52,6 +53,15 @@ export const RECORD_KINDS = {
     label: (defect) => `Defect found on the road, ${unitName(defect.unit)}`,
     parents: (defect) => [["inspection", defect.inspectionId]],
     ...reporting((defect) => [defect]),
+  },
+  unitEquipment: {
+    route: "/unit-equipment",
+    summary: "Store what a unit is fitted with",
+    schema: () => unitEquipmentSchema,
+    table: "unitEquipment",
+    list: "unitEquipment",
+    time: (answer) => answer.at,
+    label: (answer) => `Equipment of ${unitName(answer.unit)}`,
   },
   dutyEvent: {
     route: "/duty-events",

@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { EQUIPMENT_CHOICES, MOST_AXLES } from "../equipment/choices.js";
+import { UNIT_TYPES } from "../units.js";
 import * as field from "./fields.js";
 
 const choice = (part, label) => field.oneOf(Object.keys(EQUIPMENT_CHOICES[part]), label);
@@ -24,6 +25,8 @@ export const unitEquipmentSchema = z.object({
   id: field.uuid,
   driverId: field.reference.optional(),
   vehicleId: field.reference,
+  // The unit's type when the answer was given, in case the roster has changed since.
+  type: field.oneOf(UNIT_TYPES, "The type").optional(),
   at: field.timestamp,
   equipment: equipmentSchema,
 });

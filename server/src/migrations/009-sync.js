@@ -77,6 +77,8 @@ const WATCHED = [
   { table: "defects", on: ANY, list: "vehicles", key: 'row."vehicleId"', when: `row.severity = 'major' and row.id = row."alertId"` },
   { table: "defects", on: ["insert", "update"], list: "inspections", key: 'row."inspectionId"', user: DRIVER },
   { table: "photos", on: ["insert"], list: "inspections", key: ofDefect("inspectionId"), user: ofDefect("driverId"), fleet: ofDefect("fleetId") },
+  { table: "unitEquipment", on: ["insert"], list: "equipment", key: 'row."vehicleId"' },
+  ownRecords("unitEquipment"),
   ownRecords("dutyEvents"),
   ownRecords("shiftPunches", ["insert", "update"]),
   ownRecords("dayCertifications"),

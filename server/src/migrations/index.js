@@ -1,5 +1,6 @@
 import { createTables } from "./001-tables.js";
 import { lockRecords } from "./002-locks.js";
+import { addEquipment } from "./003-equipment.js";
 import { addOffice } from "./007-office.js";
 import { addSync } from "./009-sync.js";
 
@@ -7,6 +8,7 @@ import { addSync } from "./009-sync.js";
 export const migrations = (engine) => ({
   "001-tables": { up: (db) => createTables(db, engine) },
   "002-locks": { up: (db) => lockRecords(db, engine) },
+  "003-equipment": { up: (db) => addEquipment(db, engine) },
   "007-office": { up: (db) => addOffice(db, engine) },
   "009-sync": { up: (db) => addSync(db, engine) },
 });

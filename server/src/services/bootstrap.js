@@ -1,6 +1,7 @@
 import { addDays, can, dateOf, FLEET_LISTS, LATEST_EDITION, LIMITS } from "@tih/rules";
 import { listOpenAlerts } from "../data/alerts.js";
 import { findLogEnd } from "../data/changes.js";
+import { listOwnEquipment, listStandingEquipment } from "../data/equipment.js";
 import { findFleet } from "../data/fleets.js";
 import { lastInspectedAt, listInspections } from "../data/inspections.js";
 import { findUser } from "../data/users.js";
@@ -30,6 +31,8 @@ export const READERS = {
   vehicles: ({ db, caller }, ids) => listActiveVehicles(db, caller.fleetId, ids),
   openDefects: ({ db, caller }, ids) => listOpenAlerts(db, caller.fleetId, ids),
   inspections: readOwnInspections,
+  equipment: ({ db, caller }, ids) => listStandingEquipment(db, caller.fleetId, ids),
+  unitEquipment: ({ db, caller, window }) => listOwnEquipment(db, caller.id, window.from),
   dutyEvents: ofHours("dutyEvents"),
   shiftPunches: ofHours("shiftPunches"),
   dayCertifications: ofHours("dayCertifications"),

@@ -5,6 +5,7 @@ import { findReceipt } from "../data/records.js";
 import { errors } from "../errors.js";
 import { parse } from "../validation.js";
 import { addRoadDefect } from "./defects.js";
+import { addUnitEquipment } from "./equipment.js";
 import { contentHash } from "./hashes.js";
 import { addDayCertification, addDutyEvent, addPriorHours, addShiftPunch } from "./hours.js";
 import { addInspection } from "./inspections.js";
@@ -16,6 +17,7 @@ import { addInspection } from "./inspections.js";
 const RECEIVERS = {
   inspection: { add: addInspection },
   defect: { add: addRoadDefect },
+  unitEquipment: { add: addUnitEquipment },
   dutyEvent: { add: addDutyEvent },
   shiftPunch: { add: addShiftPunch, knowsItsRetries: true },
   dayCertification: { add: addDayCertification },

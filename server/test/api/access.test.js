@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
-import { toIso } from "@tih/rules";
+import { EQUIPMENT_PICTURES, toIso } from "@tih/rules";
 import { sampleDefect, sampleInspection } from "@tih/rules/samples";
 import * as z from "zod";
 import { makeJpeg } from "../support/index.js";
@@ -84,6 +84,7 @@ const TABLE = [
   ["PATCH /defects/{id}",                   "401 403 403 200 403 404 403 403  402", () => ({ state: "repaired", repairNote: "Done" })],
   ["POST /defects/{id}/photos",             "401 201 404 403 404 404 403 403  201", photoForm],
   ["GET /defects/{id}/photos/{photoId}",    "401 200 404 200 404 404 403 403  402"],
+  ["POST /unit-equipment",                  "401 201 201 201 422 422 403 403  201", ({ fleet }) => ({ id: randomUUID(), vehicleId: fleet.truck.id, at: now, equipment: EQUIPMENT_PICTURES.truck[0].equipment })],
   ["POST /duty-events",                     "401 201 422 422 422 422 403 403  201", own({ status: "off", at: now })],
   ["POST /shift-punches",                   "401 201 422 422 422 422 403 403  201", own({ inAt: now })],
   ["POST /day-certifications",              "401 201 422 422 422 422 403 403  201", own({ date: today, certifiedAt: now })],

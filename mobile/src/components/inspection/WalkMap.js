@@ -73,9 +73,11 @@ const Stop = memo(function Stop({ section, index, current }) {
 });
 
 /** The vehicle from above, with a stop for each section. */
-export const WalkMap = ({ type, sections, current }) => (
+export const WalkMap = ({ units, sections, current }) => (
   <View style={styles.map}>
-    <VehicleDrawing type={type} />
+    <View style={styles.drawing}>
+      <VehicleDrawing units={units} />
+    </View>
     {sections.map((section, index) => (
       <Stop key={section.name} section={section} index={index} current={index === current} />
     ))}
@@ -84,6 +86,7 @@ export const WalkMap = ({ type, sections, current }) => (
 
 const styles = StyleSheet.create({
   map: { height: HEIGHT, width: "100%", maxWidth: 380, alignSelf: "center", marginVertical: -4 },
+  drawing: { height: 48, marginTop: 40, marginHorizontal: TARGET },
   stop: {
     position: "absolute",
     width: TARGET,

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { VehicleSheet } from "../../components/admin/VehicleSheet.js";
+import { EquipmentCard } from "../../components/equipment/EquipmentCard.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card, LabelValue } from "../../components/ui/Card.js";
 import { Notice } from "../../components/ui/Notice.js";
@@ -49,6 +50,7 @@ function Details({ vehicle, navigation }) {
         <LabelValue label="Plate" value={unitPlate(vehicle)} />
         <LabelValue label="VIN" value={vehicle.vin} />
       </Card>
+      <EquipmentCard vehicle={vehicle} />
       <Button
         label="See defects"
         icon="build-outline"

@@ -42,7 +42,7 @@ function Checklist({ units, checklistVersion, section }) {
       pinned={<ProgressBar items={items} />}
       footer={<SectionFooter items={items} sections={sections} section={section} />}
     >
-      <WalkMap type={units[0].type} sections={sections} current={section} />
+      <WalkMap units={units} sections={sections} current={section} />
       <Row wrap spread>
         <Text aria-live="polite" variant="title">
           {capitalize(name)}

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { count, list, text, time } from "./common.js";
 import { openDefect } from "./defects.js";
+import { equipmentLists } from "./equipment.js";
 import { fleet } from "./fleets.js";
 import { hours } from "./hours.js";
 import { inspection } from "./inspections.js";
@@ -18,6 +19,7 @@ export const bootstrap = z.object({
   vehicles: list(vehicle.extend({ lastOdometer: z.object({ km: count, at: time }).nullable() })),
   openDefects: list(openDefect),
   inspections: list(inspection),
+  ...equipmentLists,
   ...hours,
   cursor: text,
   serverTime: time,
