@@ -1,7 +1,7 @@
 export * from "./access.js";
 export * from "./checklist.js";
-export * from "./defects/fault.js";
 export { answerFor, standingAnswers, timeAfter } from "./equipment/answers.js";
+export * from "./defects/index.js";
 export * from "./equipment/choices.js";
 export { drawnEquipment, MARK_RADIUS, rigDrawing } from "./equipment/drawing.js";
 export {
@@ -53,6 +53,8 @@ export {
   auditTitle,
   clockNote,
 } from "./report/audit.js";
+export { defectHistoriesHtml, historyPhotos } from "./report/defects.js";
+export { defectActionSchema } from "./schemas/defectAction.js";
 export { searchDefects } from "./inspection/search.js";
 export { email, loginSchema, passwordChangeSchema, signInFormSchema } from "./schemas/account.js";
 export { equipmentSchema, unitEquipmentSchema } from "./schemas/equipment.js";

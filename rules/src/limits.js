@@ -7,6 +7,7 @@ export const LIMITS = {
   passwordMaxChars: 200,
   trailers: 3,
   defectsPerInspection: 100,
+  reportsPerAction: 10_000,
   odometerKm: 9_999_999,
   signaturePoints: 4000,
   photosPerDefect: 5,

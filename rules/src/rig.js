@@ -1,9 +1,6 @@
 import { minutesValid } from "./inspection/validity.js";
 import { isPowerUnit, toUnit } from "./units.js";
 
-export const defectsOn = (defects, units) =>
-  defects.filter((defect) => units.some((unit) => unit.id === defect.vehicleId));
-
 export const latestFor = (inspections, unitId) =>
   inspections.find((inspection) => inspection.units.some((unit) => unit.id === unitId));
 

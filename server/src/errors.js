@@ -34,7 +34,8 @@ export const errors = {
     "password_change_required",
     "Replace your temporary password first.",
   ),
-  forbidden: (message = "Only an admin can do this.") => new ApiError(403, "forbidden", message),
+  forbidden: (message = "Your account does not have access to this.") =>
+    new ApiError(403, "forbidden", message),
   notFound: (noun) => new ApiError(404, "not_found", `There is no such ${noun}.`),
   alreadyStored: (id) => new ApiError(409, "already_stored", "This is already stored.", { id }),
   cursorGone: refusal(410, "cursor_gone", "This cursor cannot be honoured. Take a bootstrap."),
@@ -52,9 +53,14 @@ export const errors = {
   idConflict: (field = "id") =>
     new ApiError(422, "id_conflict", "This id is already stored with other content.", { field }),
   lastAdmin: (field) =>
-    new ApiError(422, "last_admin", "This is the fleet's last active admin. Add another first.", {
-      field,
-    }),
+    new ApiError(
+      422,
+      "last_admin",
+      "This is the fleet's last active admin with full access. Add another first.",
+      {
+        field,
+      },
+    ),
   reportTooLarge: (message) => new ApiError(422, "report_too_large", message),
   tooManyAttempts: (retryAfterSeconds) =>
     new ApiError(

@@ -1,33 +1,55 @@
-import { defectsOf, majorFirst } from "@tih/rules";
+import {
+  adopterOf,
+  defectsOf,
+  defectState,
+  isClosing,
+  isDriversFix,
+  majorFirst,
+  toSharedDefect,
+} from "@tih/rules";
 import { isUnsent } from "./records.js";
 import { fleetOf } from "./tables.js";
 import { fleetData } from "./views.js";
 
-/**
- * One defect per open alert in the fleet: the server's list, plus what anyone signed on this phone
- * that the list cannot include yet. Of another driver's defect, only what every driver may see.
- */
-export function openDefects(records, fleets, session) {
-  const downloaded = fleetData(fleets, session);
+/** What anyone in the fleet recorded on this device that its last download cannot include. */
+export function rowsSinceDownload(records, fleets, session) {
   const fleet = fleetOf(session);
-  const rows = Object.values(records).filter((row) => row.fleet === fleet);
-  const local = rows
-    .filter((row) => isUnsent(row) || row.sentSeq > downloaded.seq)
-    .sort((a, b) => a.seq - b.seq)
-    .flatMap(defectsOf)
-    .map(({ photoIds, inspectionId, driverId, driverName, ...shared }) => shared);
-  const continued = new Map(rows.flatMap(defectsOf).map((it) => [it.id, it.continuesDefectId]));
-  const alerts = new Map();
-  for (const defect of [...downloaded.openDefects, ...local]) {
-    const original = originalOf(defect.id, continued);
-    if (!alerts.has(original)) alerts.set(original, defect);
-  }
-  return [...alerts.values()].sort(majorFirst);
+  const { seq } = fleetData(fleets, session);
+  return Object.values(records)
+    .filter((row) => row.fleet === fleet && (isUnsent(row) || row.sentSeq > seq))
+    .sort((a, b) => a.seq - b.seq);
 }
 
-/** Follows "Still there" back to the first report, as far as this phone knows the way. */
-function originalOf(id, continued) {
-  const chain = new Set([id]);
-  for (const link of chain) chain.add(continued.get(link) ?? link);
-  return [...chain].pop();
+/**
+ * One defect per open alert in the fleet: the server's list, plus what anyone signed on this phone
+ * since. Of another driver's defect, only what every driver may see. Only the server clears a flag.
+ */
+export function openDefects(records, fleets, session) {
+  const { openDefects: downloaded, vehicles } = fleetData(fleets, session);
+  const rows = rowsSinceDownload(records, fleets, session);
+  const reports = rows.flatMap(defectsOf).map((report) => ({
+    ...report,
+    vehicleId: adopterOf(report.vehicleId, vehicles)?.id ?? report.vehicleId,
+  }));
+  const actions = rows
+    .filter(({ entity, payload }) => entity === "defectAction" && !isClosing(payload))
+    .map((row) => row.payload);
+
+  // A large fleet's list is long, and this runs as the app starts: most of it stands as it is.
+  const touched = new Set([
+    ...reports.map((report) => report.vehicleId),
+    ...downloaded.flatMap((it) => (actions.some((a) => a.defectId === it.id) ? it.vehicleId : [])),
+  ]);
+  const leads = downloaded.filter((defect) => touched.has(defect.vehicleId));
+  const alerts = defectState(
+    [...leads.map((lead) => ({ ...lead, alertId: lead.id })), ...reports],
+    actions,
+  ).map(toOpenDefect);
+  return [...downloaded.filter((it) => !touched.has(it.vehicleId)), ...alerts].sort(majorFirst);
+}
+
+function toOpenDefect({ id, reports, progress }) {
+  const lead = reports.find((report) => report.id === id);
+  const isOutdated = isDriversFix(lead.progress) && reports.length > 1;
+  return toSharedDefect(lead, progress ?? (isOutdated ? null : (lead.progress ?? null)));
 }

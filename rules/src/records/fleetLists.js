@@ -18,6 +18,8 @@ export const FLEET_LISTS = {
     order: (a, b) => compareText(sortKey(a.unitNumber), sortKey(b.unitNumber)),
   },
   openDefects: { key: "id", order: (a, b) => majorFirst(a, b) },
+  alerts: { key: "id", access: "manageDefects" },
+  repairs: { key: "vehicleId", order: (a, b) => compareText(a.id, b.id) },
 };
 
 /** A list with `rows` in place of those that have one of `keys`, which may be "all". */

@@ -1,4 +1,6 @@
+import { ACTION_KINDS } from "../defects/actions.js";
 import { KIND_LABELS } from "../inspection/wording.js";
+import { defectActionSchema } from "../schemas/defectAction.js";
 import { unitEquipmentSchema } from "../schemas/equipment.js";
 import {
   dayCertificationSchema,
@@ -105,6 +107,20 @@ export const RECORD_KINDS = {
     retention: "hours",
     time: (statement) => statement.recordedAt,
     label: () => "Hours of the previous 14 days",
+  },
+  defectAction: {
+    route: "/defects/:id/actions",
+    params: ({ defectId }) => ({ id: defectId }),
+    summary: "Store a driver's fix of a defect, or an admin's wait, closing or reopening",
+    schema: () => defectActionSchema,
+    table: "defectActions",
+    author: "authorId",
+    list: "defectActions",
+    retention: "repairs",
+    time: (action) => action.at,
+    label: ({ kind, unit }) => `${ACTION_KINDS[kind].label}, ${unitName(unit)}`,
+    parents: (action) => action.follows ?? [],
+    photos: reporting(({ defectId, photoIds }) => [{ id: defectId, photoIds }]).photos,
   },
   // Queued by 0.1.0 under the id of its defect. With no table, it has no upload route of its own.
   repair: {

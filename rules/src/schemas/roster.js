@@ -8,6 +8,7 @@ const user = {
   name: field.requiredText(LIMITS.nameChars, "The name"),
   email,
   role: field.oneOf(["driver", "admin"], "The role"),
+  access: field.oneOf(["full", "shop"], "The access"),
   licenceNumber: field.text(40, "The licence number").nullable(),
   logMode: field.oneOf(["exempt160", "logbook"], "The log mode"),
   cycle: field.oneOf(["c1_70_7", "c2_120_14"], "The cycle"),
@@ -18,6 +19,7 @@ const user = {
 export const newUserSchema = z.object({
   ...user,
   role: user.role.default("driver"),
+  access: user.access.default("full"),
   licenceNumber: user.licenceNumber.default(null),
   logMode: user.logMode.default("logbook"),
   cycle: user.cycle.default("c1_70_7"),

@@ -1,12 +1,16 @@
-import { orderingTime, unitName } from "@tih/rules";
+import { orderingTime, positionWords, unitName } from "@tih/rules";
 import { inChunks } from "../database/queries.js";
 import { searchText } from "../database/search.js";
-import { listPhotoIds } from "./photos.js";
+import { inOrderTaken, listPhotoIds } from "./photos.js";
 
-/** `origin` is what the defect shares with its report: fleetId, driverId, driverName, receivedAt. */
+/**
+ * A new defect's row, all but its place in an alert.
+ * `origin` is what the defect shares with its report: fleetId, driverId, driverName, receivedAt.
+ */
 export function toDefectRow({ state, ...defect }, origin, { position = 0, contentHash = null }) {
   const { fleetId, driverId, driverName, receivedAt } = origin;
   const { unit, itemTitle, text, note } = defect;
+  const spot = positionWords(defect.position);
   return {
     id: defect.id,
     inspectionId: defect.inspectionId,
@@ -20,38 +24,40 @@ export function toDefectRow({ state, ...defect }, origin, { position = 0, conten
     orderedAt: orderingTime(defect.foundAt, receivedAt),
     receivedAt,
     contentHash,
-    alertId: defect.id,
     state,
-    search: searchText(unitName(unit), unit.plate, driverName, itemTitle, text, note),
+    search: searchText(unitName(unit), unit.plate, driverName, itemTitle, text, spot, note),
     content: JSON.stringify({ ...defect, driverId, driverName, receivedAt }),
   };
 }
 
-function toDefect(row, arrivedPhotoIds) {
-  const defect = JSON.parse(row.content);
-  const inOrderTaken = new Set([...defect.photoIds, ...arrivedPhotoIds]);
-  return Object.assign(defect, {
-    alertId: row.alertId,
-    state: row.state,
-    repairedAt: row.repairedAt,
-    repairNote: row.repairNote,
-    repairedBy: row.repairedBy,
-    repairedByName: row.repairedByName,
-    photoUris: [...inOrderTaken]
-      .filter((id) => arrivedPhotoIds.includes(id))
-      .map((id) => `/defects/${row.id}/photos/${id}`),
-  });
-}
+/** A defect as it was signed, but on the unit as the fleet knows it now. */
+export const toReport = ({ content, unitId, alertId }) =>
+  Object.assign(JSON.parse(content), { vehicleId: unitId, alertId });
 
-export async function toDefects(db, rows) {
-  const photoIds = await listPhotoIds(
+/** `read` gives the signed part of a row. */
+export async function toDefects(db, rows, read = toReport) {
+  const arrived = await listPhotoIds(
     db,
     rows.map((row) => row.id),
   );
-  return rows.map((row) => toDefect(row, photoIds.get(row.id)));
+  return rows.map((row) => {
+    const defect = read(row);
+    return Object.assign(defect, {
+      alertId: row.alertId,
+      state: row.state,
+      closedAs: row.closedAs,
+      repairedAt: row.repairedAt,
+      repairNote: row.repairNote,
+      repairedBy: row.repairedBy,
+      repairedByName: row.repairedByName,
+      photoUris: inOrderTaken(row.id, defect.photoIds, arrived.get(row.id)),
+    });
+  });
 }
 
 const defects = (db) => db.selectFrom("defects").selectAll();
+
+const inOrderOfArrival = (query) => query.orderBy("receivedAt").orderBy("orderedAt").orderBy("id");
 
 export async function insertDefects(db, rows) {
   for (const chunk of inChunks(rows)) await db.insertInto("defects").values(chunk).execute();
@@ -59,7 +65,16 @@ export async function insertDefects(db, rows) {
 
 export const findDefectRow = (db, id) => defects(db).where("id", "=", id).executeTakeFirst();
 
-/** Each report's defects: the signed ones in their order, then later ones oldest first. */
+/** The rows whose `column` is one of `values`. Those that share a value are in order of arrival. */
+export async function listDefectRows(db, column, values) {
+  const rows = [];
+  for (const chunk of inChunks(values)) {
+    rows.push(await inOrderOfArrival(defects(db).where(column, "in", chunk)).execute());
+  }
+  return rows.flat();
+}
+
+/** Each report's defects as signed: those on it in their order, then later ones oldest first. */
 export async function listDefectsOf(db, inspectionIds) {
   const byInspection = new Map(inspectionIds.map((id) => [id, []]));
   for (const ids of inChunks(inspectionIds)) {
@@ -69,46 +84,49 @@ export async function listDefectsOf(db, inspectionIds) {
       .orderBy("position")
       .orderBy("id")
       .execute();
-    for (const defect of await toDefects(db, rows))
+    for (const defect of await toDefects(db, rows, (row) => JSON.parse(row.content)))
       byInspection.get(defect.inspectionId).push(defect);
   }
   return byInspection;
 }
 
-export async function listDefectsOfAlert(db, alertId) {
-  const query = defects(db).where("alertId", "=", alertId).orderBy("orderedAt").orderBy("id");
-  return toDefects(db, await query.execute());
-}
-
-/** Those of `ids` that some stored defect says it continues. */
-export async function findContinued(db, ids) {
-  const continued = new Set();
+/** Those of `ids` that a stored defect says it continues, or that a stored action names. */
+export async function findAwaited(db, ids) {
+  const awaited = new Set();
   for (const chunk of inChunks(ids)) {
     const rows = await db
       .selectFrom("defects")
-      .select("continuesDefectId")
+      .select("continuesDefectId as id")
       .where("continuesDefectId", "in", chunk)
+      .unionAll(
+        db
+          .selectFrom("defectActionReports")
+          .select("defectId as id")
+          .where("defectId", "in", chunk),
+      )
       .execute();
-    for (const row of rows) continued.add(row.continuesDefectId);
+    for (const row of rows) awaited.add(row.id);
   }
-  return continued;
+  return awaited;
 }
 
-/** Every report of one description on one unit, oldest first: all that could share an alert. */
-export const listAlike = (db, { fleetId, vehicleId, defectId }) =>
-  db
-    .selectFrom("defects")
-    .select(["id", "continuesDefectId", "alertId", "orderedAt"])
-    .select(["repairedAt", "repairNote", "repairedBy", "repairedByName"])
-    .where((eb) => eb.and({ fleetId, vehicleId, defectId }))
-    .orderBy("orderedAt")
-    .orderBy("id")
-    .execute();
+/** Every report of one description on one unit: all that could share an alert. */
+export const listAlike = (db, { fleetId, unitId, defectId }) =>
+  inOrderOfArrival(defects(db).where((eb) => eb.and({ fleetId, unitId, defectId }))).execute();
 
-/** Puts defects in an alert, and closes them if it has a `repair`. */
-export const assignToAlert = (db, ids, alertId, repair) =>
-  db
+export async function updateDefects(db, ids, values) {
+  for (const chunk of inChunks(ids)) {
+    await db.updateTable("defects").set(values).where("id", "in", chunk).execute();
+  }
+}
+
+/** Moves a unit's defects to another id, and returns the ids of their descriptions. */
+export async function moveDefects(db, fleetId, fromUnitId, unitId) {
+  const rows = await db
     .updateTable("defects")
-    .set({ alertId, ...(repair && { ...repair, state: "repaired" }) })
-    .where("id", "in", ids)
+    .set({ unitId })
+    .where((eb) => eb.and({ fleetId, unitId: fromUnitId }))
+    .returning("defectId")
     .execute();
+  return [...new Set(rows.map((row) => row.defectId))];
+}

@@ -3,6 +3,7 @@ import { readPage } from "../database/paging.js";
 import { precompiled, whereGiven } from "../database/queries.js";
 import { replatedVehicles, searchText, whereWords } from "../database/search.js";
 import { listDefectsOf, toDefectRow } from "./defects.js";
+import { formerIdsOf } from "./formerUnitIds.js";
 
 /** The rows that hold a sealed inspection: `{inspection, trailers, defects}`. */
 export function toInspectionRows({ results, signature, defects, ...record }, contentHash) {
@@ -71,12 +72,12 @@ function between(query, { from, before }) {
 }
 
 function idsWithUnit(db, vehicleIds, period) {
-  const leading = db.selectFrom("inspections").select("id").where("vehicleId", "in", vehicleIds);
-  const towed = db
-    .selectFrom("inspectionTrailers")
-    .select("inspectionId as id")
-    .where("trailerId", "in", vehicleIds);
-  return between(leading, period).unionAll(between(towed, period));
+  const leading = db.selectFrom("inspections").select("id");
+  const towed = db.selectFrom("inspectionTrailers").select("inspectionId as id");
+  return [vehicleIds, formerIdsOf(db, vehicleIds)]
+    .flatMap((ids) => [leading.where("vehicleId", "in", ids), towed.where("trailerId", "in", ids)])
+    .map((query) => between(query, period))
+    .reduce((all, query) => all.unionAll(query));
 }
 
 /** `filter` is `{fleetId, driverIds?, vehicleIds?, from?, before?}`. */

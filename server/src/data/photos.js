@@ -1,5 +1,7 @@
 import { inChunks } from "../database/queries.js";
 
+// A photo is filed under a defect. With an `actionId` it belongs to that action, not to the report.
+
 export const insertPhoto = (db, photo) => db.insertInto("photos").values(photo).execute();
 
 /** `column` is "image", "thumbnail" or "contentHash". */
@@ -12,12 +14,25 @@ export async function readPhoto(db, defectId, id, column) {
   return row?.[column];
 }
 
-/** The ids of the photos that have arrived, for each defect. */
-export async function listPhotoIds(db, defectIds) {
-  const byDefect = new Map(defectIds.map((id) => [id, []]));
-  for (const ids of inChunks(defectIds)) {
-    const query = db.selectFrom("photos").select(["defectId", "id"]).where("defectId", "in", ids);
-    for (const photo of await query.execute()) byDefect.get(photo.defectId).push(photo.id);
+async function idsBy(column, query, holderIds) {
+  const byHolder = new Map(holderIds.map((id) => [id, []]));
+  for (const ids of inChunks(holderIds)) {
+    const photos = await query.select([column, "id"]).where(column, "in", ids).execute();
+    for (const photo of photos) byHolder.get(photo[column]).push(photo.id);
   }
-  return byDefect;
+  return byHolder;
 }
+
+/** The ids of the photos that have arrived, for each defect. */
+export const listPhotoIds = (db, defectIds) =>
+  idsBy("defectId", db.selectFrom("photos").where("actionId", "is", null), defectIds);
+
+/** The same for each action. */
+export const listActionPhotoIds = (db, actionIds) =>
+  idsBy("actionId", db.selectFrom("photos"), actionIds);
+
+/** The addresses of the photos that have arrived. */
+export const inOrderTaken = (defectId, takenIds, arrivedIds) =>
+  [...new Set([...takenIds, ...arrivedIds])]
+    .filter((id) => arrivedIds.includes(id))
+    .map((id) => `/defects/${defectId}/photos/${id}`);

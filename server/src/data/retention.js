@@ -32,17 +32,9 @@ export async function listRetentionEnds(db, userId) {
   return ends;
 }
 
-/** Erases reports with their defects and photos. Returns the defects that stood for an alert. */
-export async function eraseInspections(trx, ids) {
-  const alerts = await trx
-    .selectFrom("defects")
-    .select(["id", "fleetId", "vehicleId", "defectId"])
-    .where("inspectionId", "in", ids)
-    .whereRef("id", "=", "alertId")
-    .execute();
-  await trx.deleteFrom("inspections").where("id", "in", ids).execute();
-  return alerts;
-}
+/** Erases reports with their defects and photos. */
+export const eraseInspections = (trx, ids) =>
+  trx.deleteFrom("inspections").where("id", "in", ids).execute();
 
 // A record and its corrections go together, when the youngest of them may.
 const chain = (eb) => eb.fn.coalesce("originalId", "id");

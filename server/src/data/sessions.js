@@ -23,7 +23,7 @@ const callerRows = precompiled((db, { id, now }) =>
     .innerJoin("sessions", "sessions.id", "accessTokens.sessionId")
     .innerJoin("users", "users.id", "sessions.userId")
     .innerJoin("fleets", "fleets.id", "users.fleetId")
-    .select(["users.id", "users.name", "fleetId", "role", "active", "mustChangePassword"])
+    .select(["users.id", "users.name", "fleetId", "role", "access", "active", "mustChangePassword"])
     .select(["sessionId", "fleets.name as fleetName", "timezone", "subscriptionStatus"])
     .where("accessTokens.id", "=", id)
     .where("accessTokens.expiresAt", ">", now),

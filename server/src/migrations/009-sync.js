@@ -52,6 +52,9 @@ const DRIVER = 'row."driverId"';
 
 const ofDefect = (column) => `(select "${column}" from defects where id = row."defectId")`;
 
+const OPEN_ALERT_OF_FAULT = `(select id from defects where id = "alertId" and state = 'open'
+  and fault = ${ofDefect("fault")} and "fleetId" = ${ofDefect("fleetId")})`;
+
 /** A table that a download gives to each row's driver, in the list of the same name. */
 const ownRecords = (table, on = ["insert"]) => ({
   table,
@@ -74,7 +77,11 @@ const WATCHED = [
   { table: "inspections", on: ["insert", "delete"], list: "vehicles", key: 'row."vehicleId"' },
   { table: "inspections", on: ["insert"], list: "inspections", key: "row.id", user: DRIVER },
   { table: "defects", on: ANY, list: "openDefects", key: "row.id", when: 'row.id = row."alertId"' },
-  { table: "defects", on: ANY, list: "vehicles", key: 'row."vehicleId"', when: `row.severity = 'major' and row.id = row."alertId"` },
+  { table: "defects", on: ANY, list: "vehicles", key: 'row."unitId"', when: `row.severity = 'major' and row.id = row."alertId"` },
+  { table: "defects", on: ANY, list: "alerts", key: 'row."alertId"' },
+  { table: "defects", on: ANY, list: "repairs", key: 'row."unitId"', when: 'row."isNews" = 1' },
+  { table: "defectActionReports", on: ["insert", "delete"], list: "alerts", key: OPEN_ALERT_OF_FAULT, fleet: ofDefect("fleetId") },
+  { table: "defectActions", on: ["insert"], list: "defectActions", key: "row.id", user: 'row."authorId"' },
   { table: "defects", on: ["insert", "update"], list: "inspections", key: 'row."inspectionId"', user: DRIVER },
   { table: "photos", on: ["insert"], list: "inspections", key: ofDefect("inspectionId"), user: ofDefect("driverId"), fleet: ofDefect("fleetId") },
   { table: "unitEquipment", on: ["insert"], list: "equipment", key: 'row."vehicleId"' },

@@ -1,6 +1,7 @@
 import { createTables } from "./001-tables.js";
 import { lockRecords } from "./002-locks.js";
 import { addEquipment } from "./003-equipment.js";
+import { addDefectActions } from "./005-defects.js";
 import { addOffice } from "./007-office.js";
 import { addSync } from "./009-sync.js";
 
@@ -9,6 +10,7 @@ export const migrations = (engine) => ({
   "001-tables": { up: (db) => createTables(db, engine) },
   "002-locks": { up: (db) => lockRecords(db, engine) },
   "003-equipment": { up: (db) => addEquipment(db, engine) },
+  "005-defects": { up: (db) => addDefectActions(db, engine) },
   "007-office": { up: (db) => addOffice(db, engine) },
   "009-sync": { up: (db) => addSync(db, engine) },
 });

@@ -1,11 +1,11 @@
 import { repairSchema } from "@tih/rules";
 import * as fields from "@tih/rules/fields";
-import * as z from "zod";
 import { pageOfAlerts } from "../data/alerts.js";
-import { getDefectWithReports, repairDefect } from "../services/defects.js";
+import { repairDefect } from "../services/defectActions.js";
+import { getDefectHistory } from "../services/defectHistories.js";
 import { idParams, listQuery, searchWords } from "./inputs.js";
 import { page } from "./replies/common.js";
-import { alert, defect } from "./replies/defects.js";
+import { alert, defect, defectHistory } from "./replies/defects.js";
 
 export async function defectRoutes(app, { context }) {
   const config = { access: "manageDefects" };
@@ -33,12 +33,12 @@ export async function defectRoutes(app, { context }) {
     {
       config,
       schema: {
-        summary: "One defect, with every report of its alert",
+        summary: "One defect, with the reports and actions of its alert",
         params: idParams,
-        replies: { 200: defect.extend({ reports: z.array(defect) }) },
+        replies: { 200: defectHistory },
       },
     },
-    ({ caller, params }) => getDefectWithReports(context, caller, params.id),
+    ({ caller, params }) => getDefectHistory(context, caller, params.id),
   );
 
   app.patch(
@@ -46,7 +46,7 @@ export async function defectRoutes(app, { context }) {
     {
       config,
       schema: {
-        summary: "Mark a defect's alert repaired",
+        summary: "Mark repaired the reports of a defect's alert that the server holds",
         params: idParams,
         body: repairSchema,
         replies: { 200: defect },

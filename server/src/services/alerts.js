@@ -1,84 +1,140 @@
-import { orderingTime } from "@tih/rules";
-import { assignToAlert, findContinued, insertDefects, listAlike } from "../data/defects.js";
+import { customerTrailerFromId, defectState, faultOf, isDriversFix } from "@tih/rules";
+import { findOpenAlerts, listNewsOn } from "../data/alerts.js";
+import { eraseOrphanedActions, listActionsOn } from "../data/defectActions.js";
+import {
+  findAwaited,
+  insertDefects,
+  listAlike,
+  listDefectRows,
+  toReport,
+  updateDefects,
+} from "../data/defects.js";
+import { lockFleet } from "../data/fleets.js";
+import { findSuccessorId } from "../data/formerUnitIds.js";
 
-// A defect and its "Still there" reports form a thread, and each repair ends one alert of that
-// thread. Alerts are worked out from the whole thread, so the order of arrival does not matter.
+// What `defectState` says of each defect is kept in its row, so that lists can be read from an
+// index. Only this file writes those columns, always under the fleet's lock.
 
-const linksOf = ({ id, continuesDefectId, alertId }) => [id, continuesDefectId ?? id, alertId];
+const idsOf = (items) => items.map(({ id }) => id);
 
-/** Those of `alike` that are linked to `startId`, through defects yet to arrive too. */
-function threadOf(alike, startId) {
-  const linkedBy = new Map();
-  for (const defect of alike) {
-    for (const id of linksOf(defect)) {
-      if (!linkedBy.has(id)) linkedBy.set(id, []);
-      linkedBy.get(id).push(defect);
+const REPAIR_COLUMNS = ["closedAs", "repairedAt", "repairNote", "repairedBy", "repairedByName"];
+
+/** The derived columns of each of an alert's reports, as `[id, columns]`. */
+function columnsOf({ id: alertId, reports, progress, closedAt }, rowOf) {
+  const isNews = reports.some(({ id, closingId }) => {
+    const row = rowOf.get(id);
+    return closingId && (row.isNews || row.closingId !== closingId);
+  });
+  const ofLead = { progress: progress && JSON.stringify(progress), closedAt, isNews: +isNews };
+  return reports.map((report) => [
+    report.id,
+    {
+      alertId,
+      fault: report.fault,
+      state: report.state,
+      closingId: report.closingId ?? null,
+      ...Object.fromEntries(REPAIR_COLUMNS.map((column) => [column, report[column]])),
+      ...(report.id === alertId ? ofLead : { progress: null, closedAt: null, isNews: 0 }),
+    },
+  ]);
+}
+
+/** Works out anew the alerts of one description on one unit: `{fleetId, unitId, defectId}`. */
+export async function regroup(trx, alike) {
+  const rows = await listAlike(trx, alike);
+  const actions = await listActionsOn(trx, alike.fleetId, idsOf(rows));
+  const rowOf = new Map(rows.map((row) => [row.id, row]));
+  const idsByChange = new Map();
+  for (const alert of defectState(rows.map(toReport), actions)) {
+    for (const [id, columns] of columnsOf(alert, rowOf)) {
+      const changed = Object.entries(columns).filter(([name, it]) => rowOf.get(id)[name] !== it);
+      if (changed.length === 0) continue;
+      const change = JSON.stringify(Object.fromEntries(changed));
+      if (!idsByChange.has(change)) idsByChange.set(change, []);
+      idsByChange.get(change).push(id);
     }
   }
-  const reached = new Set([startId]);
-  for (const id of reached) {
-    for (const linkedId of (linkedBy.get(id) ?? []).flatMap(linksOf)) reached.add(linkedId);
-  }
-  return alike.filter((defect) => reached.has(defect.id));
+  for (const [change, ids] of idsByChange) await updateDefects(trx, ids, JSON.parse(change));
 }
 
-/** The thread's alerts. An open defect belongs to the first repair made after it was found. */
-function splitAtRepairs(thread) {
-  const repairTimes = thread.flatMap((defect) => defect.repairedAt ?? []).sort();
-  const alerts = new Map();
-  for (const defect of thread) {
-    const endsAt = defect.repairedAt ?? repairTimes.find((time) => time > defect.orderedAt);
-    if (!alerts.has(endsAt)) alerts.set(endsAt, []);
-    alerts.get(endsAt).push(defect);
-  }
-  return alerts.values();
+/** The same for each description and unit among these rows. */
+export async function regroupAll(trx, rows) {
+  const keyOf = ({ fleetId, unitId, defectId }) => [fleetId, unitId, defectId].join();
+  for (const row of new Map(rows.map((it) => [keyOf(it), it])).values()) await regroup(trx, row);
 }
 
-/** The defect that started an alert. One that has just arrived takes over only as the original. */
-function firstOf(defects, newIds) {
-  const ids = new Set(defects.map((defect) => defect.id));
-  const originals = defects.filter((defect) => !ids.has(defect.continuesDefectId));
-  const standing = originals.find(({ id, alertId }) => id === alertId && !newIds.has(id));
-  return standing ?? originals[0] ?? defects[0];
-}
+const presentIdOf = async (db, fleetId, unitId) =>
+  (customerTrailerFromId(unitId) && (await findSuccessorId(db, fleetId, unitId))) || unitId;
 
-const repairOf = ({ repairedAt, repairNote, repairedBy, repairedByName }) => ({
-  repairedAt,
-  repairNote,
-  repairedBy,
-  repairedByName,
-});
-
-/** Brings the alerts of a defect's thread up to date. Call it under the fleet's lock. */
-export async function regroup(trx, defect, newIds = new Set()) {
-  for (const defects of splitAtRepairs(threadOf(await listAlike(trx, defect), defect.id))) {
-    const alertId = firstOf(defects, newIds).id;
-    const repaired = defects.find((it) => it.repairedAt);
-    const moved = defects.filter((it) => it.alertId !== alertId).map((it) => it.id);
-    const closed = repaired ? defects.filter((it) => !it.repairedAt).map((it) => it.id) : [];
-    if (moved.length > 0) await assignToAlert(trx, moved, alertId);
-    if (closed.length > 0) await assignToAlert(trx, closed, alertId, repairOf(repaired));
-  }
-}
-
-/** Stores defects, each in the alert where it belongs. Call it under their fleets' locks. */
-export async function addDefects(trx, rows) {
-  await insertDefects(trx, rows);
-  const newIds = new Set(rows.map((row) => row.id));
-  const continued = await findContinued(trx, [...newIds]);
+/** New rows, each with its `unitId` and `fault`. */
+async function withFaults(trx, rows) {
+  const continuedIds = rows.flatMap((row) => row.continuesDefectId ?? []);
+  const continued = new Map(
+    (await listDefectRows(trx, "id", continuedIds)).map((it) => [it.id, it]),
+  );
+  const named = [];
   for (const row of rows) {
-    if (row.continuesDefectId || continued.has(row.id)) await regroup(trx, row, newIds);
+    const placed = { ...row, unitId: await presentIdOf(trx, row.fleetId, row.vehicleId) };
+    const earlier = continued.get(row.continuesDefectId);
+    const known = earlier?.fleetId === row.fleetId && {
+      ...toReport(earlier),
+      fault: earlier.fault,
+    };
+    named.push({ ...placed, fault: faultOf(toReport(placed), known) });
+  }
+  return named;
+}
+
+/**
+ * Stores defects. As a rule a new report just joins its fault's open alert or starts one, which
+ * costs the same however many reports that alert has. Only one that changes more is regrouped.
+ */
+export async function addDefects(trx, newRows) {
+  if (newRows.length === 0) return;
+  const rows = await withFaults(trx, newRows);
+  const keyOf = ({ fleetId, fault }) => `${fleetId}|${fault}`;
+  const open = await findOpenAlerts(trx, [...new Set(rows.map((row) => row.fault))]);
+  const leads = new Map(open.map((lead) => [keyOf(lead), lead]));
+  for (const row of rows) {
+    if (!leads.has(keyOf(row))) leads.set(keyOf(row), { id: row.id, progress: null });
+    row.alertId = leads.get(keyOf(row)).id;
+  }
+  await insertDefects(trx, rows);
+
+  const awaited = await findAwaited(trx, idsOf(rows));
+  const outdatesFix = (row) => isDriversFix(JSON.parse(leads.get(keyOf(row)).progress));
+  await regroupAll(
+    trx,
+    rows.filter((row) => awaited.has(row.id) || outdatesFix(row)),
+  );
+}
+
+/** A unit's repairs are news until its next report. It takes the rows of new inspections. */
+export async function dropOldNews(trx, inspections, trailers) {
+  const byFleet = new Map();
+  for (const { id, fleetId, vehicleId, orderedAt } of inspections) {
+    if (!byFleet.has(fleetId)) byFleet.set(fleetId, []);
+    const towed = trailers.filter((it) => it.inspectionId === id).map((it) => it.trailerId);
+    for (const signedId of [vehicleId, ...towed]) {
+      byFleet.get(fleetId).push({ unitId: await presentIdOf(trx, fleetId, signedId), orderedAt });
+    }
+  }
+  for (const [fleetId, seen] of byFleet) {
+    const news = await listNewsOn(trx, fleetId, [...new Set(seen.map((it) => it.unitId))]);
+    const old = news.filter(({ unitId, closedAt }) =>
+      seen.some((it) => it.unitId === unitId && it.orderedAt >= closedAt),
+    );
+    if (old.length === 0) continue;
+    await lockFleet(trx, fleetId);
+    await updateDefects(trx, idsOf(old), { isNews: 0 });
   }
 }
 
-/** Closes the alert of an open defect. Call it under the fleet's lock. */
-export async function repairAlert(trx, defect, admin, { repairNote, repairedAt: markedAt }, now) {
-  const reports = (await listAlike(trx, defect)).filter((it) => it.alertId === defect.alertId);
-  // A repair that waited in the admin's queue says nothing of what was reported after it.
-  const notBefore = (markedAt ? defect : reports.at(-1)).orderedAt;
-  const repairedAt = [orderingTime(markedAt ?? now, now), notBefore].sort()[1];
-  const ids = reports.filter((it) => it.orderedAt <= repairedAt).map((it) => it.id);
-  const repair = { repairedAt, repairNote, repairedBy: admin.id, repairedByName: admin.name };
-  await assignToAlert(trx, ids, defect.alertId, repair);
-  await regroup(trx, defect);
+/** Runs `erase`, which erases these inspections, and mends what their defects leave behind. */
+export async function erasingDefects(trx, fleetId, inspectionIds, erase) {
+  const rows = await listDefectRows(trx, "inspectionId", inspectionIds);
+  await erase();
+  await eraseOrphanedActions(trx, fleetId, idsOf(rows));
+  // Other drivers' reports of the same fault stay, and one of them now leads the alert.
+  await regroupAll(trx, rows);
 }

@@ -1,11 +1,13 @@
 import { addDays, can, dateOf, FLEET_LISTS, LATEST_EDITION, LIMITS } from "@tih/rules";
-import { listOpenAlerts } from "../data/alerts.js";
+import { listNewRepairs, listOpenDefects } from "../data/alerts.js";
 import { findLogEnd } from "../data/changes.js";
+import { listActionsBy } from "../data/defectActions.js";
 import { listOwnEquipment, listStandingEquipment } from "../data/equipment.js";
 import { findFleet } from "../data/fleets.js";
 import { lastInspectedAt, listInspections } from "../data/inspections.js";
 import { findUser } from "../data/users.js";
 import { listActiveVehicles } from "../data/vehicles.js";
+import { listOpenHistories } from "./defectHistories.js";
 import { hoursWindow, readHoursRecords } from "./hours.js";
 
 async function readOwnInspections({ db, caller, window }) {
@@ -29,7 +31,10 @@ export const READERS = {
   user: ({ db, caller }) => findUser(db, caller.fleetId, caller.id),
   fleet: ({ db, caller }) => findFleet(db, caller.fleetId),
   vehicles: ({ db, caller }, ids) => listActiveVehicles(db, caller.fleetId, ids),
-  openDefects: ({ db, caller }, ids) => listOpenAlerts(db, caller.fleetId, ids),
+  openDefects: ({ db, caller }, ids) => listOpenDefects(db, caller.fleetId, ids),
+  alerts: ({ db, caller }, ids) => listOpenHistories(db, caller.fleetId, ids),
+  repairs: ({ db, caller }, unitIds) => listNewRepairs(db, caller.fleetId, unitIds),
+  defectActions: ({ db, caller, window }, ids) => listActionsBy(db, caller.id, window.from, ids),
   inspections: readOwnInspections,
   equipment: ({ db, caller }, ids) => listStandingEquipment(db, caller.fleetId, ids),
   unitEquipment: ({ db, caller, window }) => listOwnEquipment(db, caller.id, window.from),

@@ -1,10 +1,10 @@
 import { findEdition, sealRoadDefect } from "@tih/rules";
-import { findDefectRow, listDefectsOfAlert, toDefectRow, toDefects } from "../data/defects.js";
+import { findDefectRow, toDefectRow } from "../data/defects.js";
 import { withFleetLock } from "../data/fleets.js";
 import { findInspection } from "../data/inspections.js";
 import { isUniqueViolation } from "../database/queries.js";
 import { errors } from "../errors.js";
-import { addDefects, repairAlert } from "./alerts.js";
+import { addDefects } from "./alerts.js";
 import { scopeOf } from "./scope.js";
 
 /** The row of a defect that the caller may read. */
@@ -31,17 +31,3 @@ export async function addRoadDefect({ db, now }, caller, defect, contentHash) {
   }
   return { id: row.id, receivedAt: row.receivedAt, severity: row.severity };
 }
-
-export async function getDefectWithReports({ db }, caller, id) {
-  const row = await getDefectRow(db, caller, id);
-  const [defect] = await toDefects(db, [row]);
-  return { ...defect, reports: await listDefectsOfAlert(db, row.alertId) };
-}
-
-export const repairDefect = ({ db, now }, admin, id, repair) =>
-  withFleetLock(db, admin.fleetId, async (trx) => {
-    const row = await getDefectRow(trx, admin, id);
-    if (row.state === "open") await repairAlert(trx, row, admin, repair, now());
-    const [defect] = await toDefects(trx, [await findDefectRow(trx, id)]);
-    return defect;
-  });

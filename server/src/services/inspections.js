@@ -18,7 +18,7 @@ import {
 import { findUnit } from "../data/vehicles.js";
 import { isUniqueViolation, transact } from "../database/queries.js";
 import { errors } from "../errors.js";
-import { addDefects } from "./alerts.js";
+import { addDefects, dropOldNews } from "./alerts.js";
 import { scopeOf } from "./scope.js";
 
 /** Writes the rows of several inspections at once. Says of each whether its id was free. */
@@ -32,6 +32,7 @@ export const writeInspections = (db, batch) =>
     const wasFree = inspections.map(({ id }) => freeIds.delete(id));
     const ofStored = (part) => batch.flatMap((rows, index) => (wasFree[index] ? rows[part] : []));
     await insertTrailers(trx, ofStored("trailers"));
+    await dropOldNews(trx, ofStored("inspection"), ofStored("trailers"));
     await addDefects(trx, ofStored("defects"));
     return wasFree;
   });

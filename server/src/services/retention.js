@@ -6,7 +6,7 @@ import * as retention from "../data/retention.js";
 import { deleteExpiredSessions } from "../data/sessions.js";
 import { findUser, saveUser } from "../data/users.js";
 import { inChunks } from "../database/queries.js";
-import { regroup } from "./alerts.js";
+import { erasingDefects } from "./alerts.js";
 
 export const SWEEP_INTERVAL_MS = DAY_MS;
 
@@ -46,8 +46,7 @@ async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
   const reports = await retention.listReportAges(trx, userId);
   const due = reports.filter((it) => it.openDefects === 0 && reportKeptUntil(it) <= now);
   for (const ids of inChunks(due.map((report) => report.id))) {
-    // Other drivers' reports of the same defect stay, and one of them now stands for the alert.
-    for (const alert of await retention.eraseInspections(trx, ids)) await regroup(trx, alert);
+    await erasingDefects(trx, fleetId, ids, () => retention.eraseInspections(trx, ids));
   }
   await retention.eraseExpiredRecords(trx, userId, now);
 

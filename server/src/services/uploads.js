@@ -4,6 +4,7 @@ import * as z from "zod";
 import { findReceipt } from "../data/records.js";
 import { errors } from "../errors.js";
 import { parse } from "../validation.js";
+import { addDefectAction } from "./defectActions.js";
 import { addRoadDefect } from "./defects.js";
 import { addUnitEquipment } from "./equipment.js";
 import { contentHash } from "./hashes.js";
@@ -17,6 +18,7 @@ import { addInspection } from "./inspections.js";
 const RECEIVERS = {
   inspection: { add: addInspection },
   defect: { add: addRoadDefect },
+  defectAction: { add: addDefectAction },
   unitEquipment: { add: addUnitEquipment },
   dutyEvent: { add: addDutyEvent },
   shiftPunch: { add: addShiftPunch, knowsItsRetries: true },

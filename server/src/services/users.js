@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { can } from "@tih/rules";
 import { withFleetLock } from "../data/fleets.js";
 import { deleteSessionsOf } from "../data/sessions.js";
 import { findUser, insertUser, listUsers, saveUser } from "../data/users.js";
@@ -29,7 +30,8 @@ async function checkAssignment(db, { fleetId, assignedVehicleId }) {
 /** Refuses to leave a fleet with nobody to run it. Call it under the fleet's lock. */
 export async function checkNotLastAdmin(trx, user, field) {
   const admins = await listUsers(trx, user.fleetId, { role: "admin", active: true });
-  if (admins.length === 1 && admins[0].id === user.id) throw errors.lastAdmin(field);
+  const managers = admins.filter((admin) => can(admin, "manageUsers"));
+  if (managers.length === 1 && managers[0].id === user.id) throw errors.lastAdmin(field);
 }
 
 export async function addUser({ db, now, passwords }, fleetId, fields) {
@@ -58,7 +60,9 @@ export const changeUser = ({ db }, fleetId, id, changes) =>
       throw errors.invalid("id", "This account is closed and cannot be changed.");
     const user = { ...before, ...changes };
     if (!user.active) await checkNotLastAdmin(trx, before, "active");
-    if (user.role !== "admin") await checkNotLastAdmin(trx, before, "role");
+    if (!can(user, "manageUsers")) {
+      await checkNotLastAdmin(trx, before, user.role === before.role ? "access" : "role");
+    }
     await checkAssignment(trx, user);
     await saveUser(trx, user).catch(explainTakenEmail);
     // Old tokens are kept while deactivated only to say so. A lost phone must not get back in.

@@ -4,6 +4,7 @@ import { withFleetLock } from "../data/fleets.js";
 import { unassignVehicle } from "../data/users.js";
 import { findVehicles, insertVehicle, listIdentities, saveVehicle } from "../data/vehicles.js";
 import { errors } from "../errors.js";
+import { adoptCustomerTrailer } from "./formerUnits.js";
 
 export async function getVehicle(db, fleetId, id) {
   const [vehicle] = await findVehicles(db, fleetId, [id]);
@@ -32,7 +33,8 @@ export const addVehicle = ({ db }, fleetId, fields) =>
     const vehicle = newVehicle(fleetId, fields);
     await checkUnique(trx, vehicle);
     await insertVehicle(trx, vehicle);
-    return vehicle;
+    await adoptCustomerTrailer(trx, vehicle);
+    return getVehicle(trx, fleetId, vehicle.id);
   });
 
 export const changeVehicle = ({ db }, fleetId, id, changes) =>
@@ -47,5 +49,6 @@ export const changeVehicle = ({ db }, fleetId, id, changes) =>
     await saveVehicle(trx, vehicle);
     // A trailer is hooked by its driver, never assigned.
     if (!vehicle.active || isTrailer(vehicle)) await unassignVehicle(trx, fleetId, id);
-    return vehicle;
+    await adoptCustomerTrailer(trx, vehicle);
+    return getVehicle(trx, fleetId, id);
   });

@@ -30,7 +30,15 @@ async function newWorld() {
   newcomer.password = reset.temporaryPassword;
   await newcomer.client.signIn(newcomer);
   const nobody = { email: "nobody@example.com", password: "none", client: server.anonymous };
-  const people = { nobody, driver, colleague, admin: fleet.admin, outsider: other.driver };
+  const mechanic = await fleet.addDriver({ role: "admin", access: "shop" });
+  const people = {
+    nobody,
+    mechanic,
+    driver,
+    colleague,
+    admin: fleet.admin,
+    outsider: other.driver,
+  };
   Object.assign(people, { outsideAdmin: other.admin, deactivated, newcomer });
   fleet.cursor = (await driver.client.read("/sync/bootstrap")).cursor;
   return { fleet, driver, people, inspection, defect, photoId, deletion };
@@ -82,6 +90,7 @@ const TABLE = [
   ["GET /defects",                          "401 403 403 200 403 200 403 403  402"],
   ["GET /defects/{id}",                     "401 403 403 200 403 404 403 403  402"],
   ["PATCH /defects/{id}",                   "401 403 403 200 403 404 403 403  402", () => ({ state: "repaired", repairNote: "Done" })],
+  ["POST /defects/{id}/actions",            "401 201 201 201 404 404 403 403  201", () => ({ id: randomUUID(), kind: "fixed_by_driver", at: now, note: "New bulb" })],
   ["POST /defects/{id}/photos",             "401 201 404 403 404 404 403 403  201", photoForm],
   ["GET /defects/{id}/photos/{photoId}",    "401 200 404 200 404 404 403 403  402"],
   ["POST /unit-equipment",                  "401 201 201 201 422 422 403 403  201", ({ fleet }) => ({ id: randomUUID(), vehicleId: fleet.truck.id, at: now, equipment: EQUIPMENT_PICTURES.truck[0].equipment })],
@@ -104,6 +113,9 @@ const TABLE = [
   ["GET /deletion-requests",                "401 200 200 200 200 200 403 403  200"],
   ["POST /deletion-requests/{id}/complete", "401 403 403 200 403 404 403 403  200"],
 ];
+
+// An admin with shop access is answered as the admin is on these routes, and elsewhere as the colleague.
+const SHOP_ROUTES = /^\S+ \/(defects|vehicles|inspections)/;
 
 function pathIn({ fleet, driver, inspection, defect, photoId, deletion }, template) {
   const byNoun = { inspections: inspection, defects: defect, users: driver, vehicles: fleet.truck };
@@ -153,6 +165,15 @@ describe("access", () => {
           `${name} saw too much`,
         );
       }
+    });
+
+    it(`to ${route} is limited for an admin with shop access`, async () => {
+      const world = await newWorld();
+      const like = SHOP_ROUTES.test(route) ? "admin" : "colleague";
+      const reply = await call(world, world.people.mechanic);
+      assert.equal(reply.status, statuses[COLUMNS.indexOf(like)]);
+      const secrets = [world.driver.email, ...(like === "admin" ? [] : [world.driver.id])];
+      assert.ok(!secrets.some((secret) => JSON.stringify(reply.body).includes(secret)));
     });
 
     it(`to ${route} answers ${statuses.at(-1)} when the subscription is inactive`, async () => {

@@ -26,7 +26,8 @@ describe("GET /dashboard", () => {
   it("counts open alerts and pending deletion requests", async () => {
     const fleet = await server.createFleet();
     const horn = { itemCode: 8, defectId: "16-minor-a" };
-    const { defects } = await inspect(fleet, { defects: [{}, {}, horn], signedAt: at("06:00") });
+    const left = { position: { side: "left" } };
+    const { defects } = await inspect(fleet, { defects: [{}, left, horn], signedAt: at("06:00") });
     await inspect(fleet, {
       defects: [{ continuesDefectId: defects[0].id }],
       signedAt: at("07:00"),

@@ -18,6 +18,7 @@ const server = await serverForSuite();
 const started = Date.now();
 const hoursAgo = (hours) => toIso(started - hours * HOUR_MS);
 const HORN = { itemCode: 8, defectId: "16-minor-a" };
+const LEFT = { position: { side: "left" } };
 
 /** Signs a report with one defect, a major one unless told, and returns the defect's id. */
 const report = async (fleet, hours, defect = {}, driver = undefined) =>
@@ -37,8 +38,8 @@ describe("alerts", () => {
     const fleet = await server.createFleet();
     const oldMajor = await report(fleet, 9);
     const oldMinor = await report(fleet, 8, { ...HORN, note: "Weak honk" });
-    const newMajor = await report(fleet, 7);
-    const newMinor = await report(fleet, 6, HORN);
+    const newMajor = await report(fleet, 7, LEFT);
+    const newMinor = await report(fleet, 6, { ...HORN, ...LEFT });
     const listed = async (query) =>
       idsOf(await fleet.admin.client.readAll(`/defects?limit=1&${query}`));
     assert.deepEqual(await listed("state=open"), [newMajor, oldMajor, newMinor, oldMinor]);
@@ -47,11 +48,32 @@ describe("alerts", () => {
     assert.deepEqual(await listed(`vehicleId=${fleet.vehicles[1].id}`), []);
   });
 
+  it("gather the reports of one fault from phones that knew nothing of each other", async () => {
+    const fleet = await server.createFleet();
+    const first = await report(fleet, 3, LEFT);
+    await report(fleet, 4, LEFT, fleet.drivers[1]);
+    assert.deepEqual(await alertsOf(fleet), [[first, 2]]);
+    assertFields((await fleet.admin.client.readAll("/defects"))[0], LEFT);
+  });
+
+  it('keep reports of "Something else" apart unless one continues the other', async () => {
+    const fleet = await server.createFleet();
+    const other = { itemCode: 8, defectId: "other", note: "Rattles" };
+    const first = await report(fleet, 5, other);
+    const second = await report(fleet, 4, other);
+    const again = await report(fleet, 3, { ...other, continuesDefectId: first });
+    await report(fleet, 2, { ...other, continuesDefectId: again });
+    assert.deepEqual(await alertsOf(fleet), [
+      [second, 1],
+      [first, 3],
+    ]);
+  });
+
   it("flag a unit until its last major defect is repaired", async () => {
     const fleet = await server.createFleet();
     const [first, second] = [
       await report(fleet, 3),
-      await report(fleet, 2),
+      await report(fleet, 2, LEFT),
       await report(fleet, 1, HORN),
     ];
     assert.equal(await openMajorCount(fleet), 2);
@@ -65,7 +87,7 @@ describe("alerts", () => {
     ]);
   });
 
-  it("record who repaired them, and a second repair changes nothing", async () => {
+  it("record who repaired them first, and keep a second note but not a retry", async () => {
     const fleet = await server.createFleet();
     const id = await report(fleet, 1);
     const repaired = await repair(fleet, id, { repairNote: "First" });
@@ -76,9 +98,15 @@ describe("alerts", () => {
       repairedByName: "Sample Admin",
     });
     assert.deepEqual(await repair(fleet, id, { repairNote: "Second" }), repaired);
+    await repair(fleet, id, { repairNote: "First" });
+    const { actions } = await fleet.admin.client.read(`/defects/${id}`);
+    assert.deepEqual(
+      actions.map((it) => it.note),
+      ["First", "Second"],
+    );
   });
 
-  it("need a repair note, and cannot be reopened by hand", async () => {
+  it("need a repair note, and are not reopened by PATCH", async () => {
     const fleet = await server.createFleet();
     const path = `/defects/${await report(fleet, 1)}`;
     const patch = (body) => fleet.admin.client.patch(path, body);
@@ -116,16 +144,30 @@ describe('"Still there"', () => {
     );
   });
 
-  it("signed before the repair and sent after it is stored as repaired", async () => {
+  it("dated before the repair and sent after it raises the flag again, beside that repair", async () => {
     const fleet = await server.createFleet();
     const first = await report(fleet, 5);
-    const { repairedAt } = await repair(fleet, first);
+    await repair(fleet, first);
     const late = await report(fleet, 4, { continuesDefectId: first });
-    assertFields(await fleet.admin.client.read(`/defects/${late}`), {
-      state: "repaired",
-      alertId: first,
-      repairedAt,
-    });
+    assert.equal(await openMajorCount(fleet), 1);
+    for (const id of [first, late]) {
+      const { reports, actions } = await fleet.admin.client.read(`/defects/${id}`);
+      assert.deepEqual(
+        [reports.map((it) => it.state), actions.map((it) => it.covers)],
+        [["repaired", "open"], [[first]]],
+      );
+    }
+  });
+
+  it("with no position, as an old phone sends it, joins the alert that has one", async () => {
+    const fleet = await server.createFleet();
+    const left = await report(fleet, 5, LEFT);
+    await report(fleet, 4, { continuesDefectId: left });
+    const right = await report(fleet, 3, { continuesDefectId: left, position: { side: "right" } });
+    assert.deepEqual(await alertsOf(fleet), [
+      [right, 1],
+      [left, 2],
+    ]);
   });
 
   it("signed after the repair opens anew, and the next one joins it", async () => {
@@ -147,14 +189,15 @@ describe('"Still there"', () => {
     assert.deepEqual(await alertsOf(fleet), [[after, 1]]);
   });
 
-  it("takes the original along into its repair when the original arrives last", async () => {
+  it("leaves open an original that arrives after its repair", async () => {
     const fleet = await server.createFleet();
     const first = randomUUID();
-    await repair(fleet, await report(fleet, 4, { continuesDefectId: first }));
+    const again = await report(fleet, 4, { continuesDefectId: first });
+    await repair(fleet, again);
     await report(fleet, 5, { id: first });
     assert.deepEqual(
       [await alertsOf(fleet), await alertsOf(fleet, "repaired")],
-      [[], [[first, 2]]],
+      [[[first, 1]], [[again, 1]]],
     );
   });
 
@@ -163,7 +206,7 @@ describe('"Still there"', () => {
     const horn = await report(fleet, 5, HORN);
     const foreign = await report(other, 5);
     await report(fleet, 4, { continuesDefectId: horn });
-    await report(fleet, 3, { continuesDefectId: foreign });
+    await report(fleet, 3, { continuesDefectId: foreign, ...LEFT });
     assert.deepEqual(
       (await alertsOf(fleet)).map(([, times]) => times),
       [1, 1, 1],
@@ -221,5 +264,33 @@ describe("a defect found on the road", () => {
     });
     const elsewhere = roadDefect(fleet, signed, { vehicleId: fleet.vehicles[1].id });
     assertReply(await fleet.driver.client.post("/defects", elsewhere), 422, { field: "vehicleId" });
+  });
+});
+
+describe("a customer's trailer that is added to the roster", () => {
+  const CUSTOMER = "customer:ON:T55";
+  const towed = (fleet, id, defects = [{ vehicleId: id }]) =>
+    inspect(fleet, { trailerIds: [id], defects });
+
+  it("brings its reports and its flag, and keeps them under a new plate", async () => {
+    const [fleet, other] = [await server.createFleet(), await server.createFleet()];
+    const before = await towed(fleet, CUSTOMER);
+    await towed(other, CUSTOMER);
+    const trailer = await fleet.addVehicle({ type: "trailer", plate: "T55" });
+    assert.equal(trailer.openMajorCount, 1);
+
+    const later = [await towed(fleet, CUSTOMER), await towed(fleet, trailer.id)];
+    const { client } = fleet.admin;
+    const replated = await client.must("PATCH", `/vehicles/${trailer.id}`, { plate: "T56" });
+    assert.equal(replated.openMajorCount, 1);
+    const [alert, ...rest] = await client.readAll(`/defects?vehicleId=${trailer.id}`);
+    assertFields({ ...alert, rest }, { vehicleId: trailer.id, timesReported: 3, rest: [] });
+    assert.deepEqual(
+      idsOf(await client.readAll(`/inspections?vehicleId=${trailer.id}`)).sort(),
+      idsOf([before, ...later]).sort(),
+    );
+    const signed = await client.read(`/inspections/${before.id}`);
+    assert.equal(signed.defects[0].vehicleId, CUSTOMER);
+    assert.equal((await other.admin.client.readAll("/defects"))[0].vehicleId, CUSTOMER);
   });
 });

@@ -32,15 +32,15 @@ const erase = (table, id) => db.deleteFrom(table).where("id", "=", id).executeTa
 // prettier-ignore
 const TABLES = [
   "inspections", "inspectionTrailers", "defects", "photos", "dutyEvents", "shiftPunches",
-  "dayCertifications", "priorHours",
+  "dayCertifications", "priorHours", "defectActions", "defectActionReports",
 ];
 
 describe("the database itself", () => {
   for (const table of TABLES) {
     it(`refuses to change any column of ${table}, or to delete a young row`, async () => {
       const row = await db.selectFrom(table).selectAll().executeTakeFirstOrThrow();
-      // The first is computed, and the second only groups defects for the admin's list.
-      const { urgency, alertId, ...signed } = row;
+      // The first is computed, and the others only group and order defects for lists.
+      const { urgency, alertId, unitId, fault, progress, closedAt, isNews, ...signed } = row;
       for (const [column, value] of Object.entries(signed)) {
         const other =
           typeof value === "number" ? value + 1 : Buffer.isBuffer(value) ? Buffer.from("1") : "1";
@@ -53,11 +53,12 @@ describe("the database itself", () => {
     });
   }
 
-  it("lets an open defect be repaired, and changed in no other way", async () => {
+  it("lets no defect be closed without an action that names it", async () => {
     const [{ id }] = (await inspect(fleet, { defects: [{}] })).defects;
     await assert.rejects(change("defects", id, { severity: "minor" }), LOCKED);
-    await change("defects", id, { state: "repaired", repairedAt: now, repairNote: "Done" });
-    assert.equal((await fleet.admin.client.read(`/defects/${id}`)).state, "repaired");
+    await assert.rejects(change("defects", id, { state: "repaired", repairedAt: now }), LOCKED);
+    await repair(fleet, id);
+    await assert.rejects(change("defects", id, { state: "open", repairedAt: null }), LOCKED);
   });
 
   it("lets a report be erased after its retention, whole and not in part", async () => {

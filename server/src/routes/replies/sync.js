@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { count, list, text, time } from "./common.js";
-import { openDefect } from "./defects.js";
+import { defectAction, newRepair, openDefect, openHistory } from "./defects.js";
 import { equipmentLists } from "./equipment.js";
 import { fleet } from "./fleets.js";
 import { hours } from "./hours.js";
@@ -18,6 +18,9 @@ export const bootstrap = z.object({
   fleet,
   vehicles: list(vehicle.extend({ lastOdometer: z.object({ km: count, at: time }).nullable() })),
   openDefects: list(openDefect),
+  alerts: list(openHistory).optional(),
+  repairs: list(newRepair),
+  defectActions: list(defectAction),
   inspections: list(inspection),
   ...equipmentLists,
   ...hours,

@@ -5,6 +5,7 @@ export const user = z.object({
   id: text,
   fleetId: text,
   role: text,
+  access: text,
   name: text,
   email: text.nullable(),
   licenceNumber: text.nullable(),

@@ -1,0 +1,14 @@
+export {
+  ACTION_KINDS,
+  doneTime,
+  isClosing,
+  isDriversFix,
+  isReopening,
+  reportIdsOf,
+} from "./actions.js";
+export { faultKey, faultOf } from "./fault.js";
+export { historyOf } from "./history.js";
+export { toSharedDefect, toSharedRepair } from "./shared.js";
+export { defectState } from "./state.js";
+export { secondClosingNote, timelineOf } from "./timeline.js";
+export { adopterOf, customerIdOf, defectsOn, isSameUnit } from "./units.js";

@@ -1,0 +1,69 @@
+import { formatKm } from "../inspection/odometer.js";
+import { formatDateTime } from "../time.js";
+import { ACTION_KINDS, doneTime, foundTime, later } from "./actions.js";
+
+// What happened to a defect, written once for the screen and the PDF.
+
+const photosOf = (defectId, { photoIds = [], photoUris }) => ({ defectId, photoIds, photoUris });
+
+function reportTitle(report, index) {
+  if (report.continuesDefectId) return "Still there";
+  if (index > 0) return "Reported again";
+  return report.onRoad ? "Found on the road" : "Found at inspection";
+}
+
+const reportEntry = (report, index) => ({
+  id: report.id,
+  kind: "report",
+  at: foundTime(report),
+  receivedAt: report.receivedAt,
+  title: reportTitle(report, index),
+  by: report.driverName,
+  note: report.note,
+  fields: [],
+  inspectionId: report.inspectionId,
+  ...photosOf(report.id, report),
+});
+
+/** "Pat Roy had already closed this on …", for the later of two closings. */
+export const secondClosingNote = ({ closedBefore }, timezone) =>
+  `${closedBefore.authorName} had already closed this on ${formatDateTime(closedBefore.at, timezone)}. Both records are kept.`;
+
+const actionEntry = (action, timezone) => ({
+  id: action.id,
+  kind: action.kind,
+  at: doneTime(action),
+  receivedAt: action.receivedAt,
+  title: ACTION_KINDS[action.kind].label,
+  by: action.authorName,
+  note: action.note,
+  fields: [
+    ["Work done by", action.doneBy],
+    ["Odometer", Number.isInteger(action.odometerKm) && formatKm(action.odometerKm)],
+    ["Parts", action.parts],
+    ["Work order or invoice", action.workOrder],
+    ["Recorded", action.doneAt && formatDateTime(action.at, timezone)],
+  ].filter(([, value]) => value),
+  remark: action.closedBefore && secondClosingNote(action, timezone),
+  ...photosOf(action.defectId, action),
+});
+
+/**
+ * A history's reports and actions, oldest first. Each is `{id, kind, at, title, by, note, fields}`,
+ * with its photos as `{defectId, photoIds, photoUris}`. Whatever its clock says, an action comes after
+ * the reports that it covers and the actions before it.
+ */
+export function timelineOf({ reports, actions }, timezone) {
+  const found = new Map(reports.map((report) => [report.id, foundTime(report)]));
+  const placed = reports.map((report, index) => [foundTime(report), reportEntry(report, index)]);
+  let place = "";
+  for (const action of actions) {
+    const covered = action.covers.map((id) => found.get(id) ?? "");
+    place = covered.reduce(later, later(place, doneTime(action)));
+    placed.push([place, actionEntry(action, timezone)]);
+  }
+  return placed
+    .map(([time, entry], index) => ({ time, entry, index }))
+    .sort((a, b) => a.time.localeCompare(b.time) || a.index - b.index)
+    .map(({ entry }) => entry);
+}
