@@ -16,7 +16,7 @@ import { setUpStage } from "./support/stage.js";
 // Late on the 12th in Toronto. In UTC, and in the browser's zone, it is already the 13th.
 const time = Date.parse(at("12 21:00"));
 const stage = setUpStage({ clock: () => time });
-const INSPECTIONS = /Pre-trip/;
+const INSPECTIONS = /^Truck 10\d/;
 
 const changeStatus = (driver, status, when) =>
   driver.client.must("POST", "/duty-events", { id: randomUUID(), status, at: at(when) });
@@ -42,7 +42,7 @@ testAtBothSizes("each tile counts by the fleet's day and leads to its list", asy
   await app.tap("2 No inspection today");
   await seeRows(app, /^Sample/, [
     /Bea[^]*Worked today/,
-    /Abel\nLast inspection Jan 11, 2027, 23:30/,
+    /Abel\s+Last inspection Jan 11, 2027, 23:30/,
   ]);
   await app.fill("Search by name", "abel");
   await seeRows(app, /^Sample/, [/Abel/]);
@@ -54,7 +54,7 @@ testAtBothSizes("each tile counts by the fleet's day and leads to its list", asy
   await seeRows(app, /Truck 10\d · /, [/Truck 102[^]*Minor/, /Truck 101[^]*Minor/]);
   await app.tap("Back");
   await app.tap("1 Over their hours");
-  await seeRows(app, /^Sample/, [/Cy\nDrove past 13 h of driving in a day/]);
+  await seeRows(app, /^Sample/, [/Cy\s+Drove past 13 h of driving in a day/]);
   await app.tap(/^Sample Cy/);
   await app.see(cy.email);
 });

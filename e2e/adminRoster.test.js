@@ -13,6 +13,7 @@ import { DESK, eventually } from "./support/app.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
+const UNITS = /^(Truck|Trailer) \S/;
 const PASSWORD_SHAPE = /^\w{4}-\w{4}-\w{4}$/;
 
 async function openAt(admin, entry, options) {
@@ -110,7 +111,8 @@ test("the last admin cannot be deactivated, and a second can be added", async ()
   await app.tap("Admins");
   await app.tap(/^Sample Admin/);
   await app.tap("Deactivate");
-  await app.tap("Yes, deactivate");
+  await app.see("You are signed out at once");
+  await app.tap("Yes, deactivate myself");
   await app.see("last active admin");
   await app.tap("Cancel");
   await app.tap("Back");
@@ -127,11 +129,12 @@ testAtBothSizes("a vehicle is added as people type it, edited and retired", asyn
   const { admin } = await stage.createFleet({ vehicles: 1 });
   const app = await openAt(admin, "Vehicles", size);
   await app.tap("Add vehicle");
-  await app.tap("Trailer");
   await fillAll(app, { "Unit number": "T-53", Plate: "ab 101", VIN: "1sample 0000" });
   await app.tap("Save");
   await app.see("A VIN has 17 characters; this has 11.");
-  await app.fill("VIN", "1sample 0000 000053");
+  await app.tap("Trailer");
+  await app.gone("A VIN has 17 characters");
+  await app.fill("VIN", "1sample oooo 000053");
   await app.tap("Save");
   await app.see("Truck 101 already has this plate.");
   assert.equal(await app.field("Plate").getAttribute("aria-invalid"), "true");
@@ -150,9 +153,9 @@ testAtBothSizes("a vehicle is added as people type it, edited and retired", asyn
   await app.tap("Yes, retire");
   await app.see("Return to service");
   await app.tap("Back");
-  await seeRows(app, /Plate/, [/Truck 101/]);
+  await seeRows(app, UNITS, [/Truck 101/]);
   await app.tap("Retired");
-  await seeRows(app, /Plate/, [/Trailer T-53/]);
+  await seeRows(app, UNITS, [/Trailer T-53/]);
 });
 
 test("a roster edit says that it needs the network, and keeps what was typed", async () => {
@@ -183,7 +186,7 @@ test("in a fleet of 500, lists page and search, and pickers reach the last unit"
     assert.equal(await app.count(/^Truck 600$/), 1);
   });
   await app.fill(/^Search/, "ab-444");
-  await seeRows(app, /Plate/, [/Truck 444/]);
+  await seeRows(app, UNITS, [/Truck 444/]);
 
   await app.menu("Drivers");
   await app.tap(/^Sample Driver 1/);
@@ -202,4 +205,37 @@ test("in a fleet of 500, lists page and search, and pickers reach the last unit"
   await app.tap(/^Truck 600/);
   await app.tap("Done");
   await app.see("Truck 102, Truck 600");
+});
+
+test("two admins who edit different fields of one driver keep both changes", async () => {
+  const { admin, driver } = await stage.createFleet();
+  const app = await openAt(admin, "Drivers", DESK);
+  await app.tap(/^Sample Driver 1/);
+  await app.tap("Edit");
+  await app.fill("Home terminal", "Barrie");
+  await admin.client.must("PATCH", `/users/${driver.id}`, {
+    licenceNumber: "S1",
+    name: "Sample Other",
+  });
+  await app.field("Home terminal").press("Enter");
+  await app.gone("Edit driver");
+  const { name, licenceNumber, homeTerminal } = await admin.client.read(`/users/${driver.id}`);
+  assert.deepEqual([name, licenceNumber, homeTerminal], ["Sample Other", "S1", "Barrie"]);
+});
+
+test("when the reply to Add driver is lost, trying again works and says so", async () => {
+  const { admin } = await stage.createFleet({ drivers: 0 });
+  const email = `new.${admin.email}`;
+  const app = await openAt(admin, "Drivers");
+  await app.tap("Add driver");
+  await fillAll(app, { Name: "Sample Hire", "E-mail": email });
+  const losing = stage.server.faults.dropReply({ method: "POST", path: "/users" });
+  await app.tap("Save");
+  await app.see("This change needs a connection");
+  losing.remove();
+  await app.tap("Save");
+  await app.see("Your first try did add them");
+  await stage.server.signIn({ email, password: await shownPassword(app) });
+  assert.equal((await admin.client.readAll("/users?role=driver")).length, 1);
+  assert.doesNotMatch(app.page.url(), new RegExp(await shownPassword(app)));
 });

@@ -20,12 +20,16 @@ export async function sendInspection(driver, vehicle, fields) {
   return inspection;
 }
 
-/** Waits until the rows whose text matches `kind` are as `expected`, from the top down. */
+/** Waits until the rows whose button's name matches `kind` are as `expected`, from the top down. */
 export const seeRows = ({ page }, kind, expected) =>
   eventually(async () => {
     const rows = await page
       .getByRole("button", { name: kind })
-      .evaluateAll((all) => all.map((row) => [row.getBoundingClientRect().top, row.innerText]));
+      .evaluateAll((all) =>
+        all
+          .map((button) => button.closest("[role=row]") ?? button)
+          .map((row) => [row.getBoundingClientRect().top, row.innerText]),
+      );
     const texts = rows.sort(([a], [b]) => a - b).map(([, text]) => text);
     assert.equal(texts.length, expected.length, texts.join("\n--\n"));
     expected.forEach((pattern, index) => assert.match(texts[index], pattern));

@@ -55,6 +55,10 @@ export {
 } from "./report/audit.js";
 export { defectHistoriesHtml, historyPhotos } from "./report/defects.js";
 export { defectActionSchema } from "./schemas/defectAction.js";
+export { SLIPS_TITLE, slipsHtml } from "./report/slips.js";
+export { ROSTER_FIELDS } from "./roster/columns.js";
+export { driverFates, fateLabel, rosterLine, vehicleFates } from "./roster/fates.js";
+export { findHeadings, HEADING_WITHIN_ROWS, IMPORT_TOO_LARGE, readRoster } from "./roster/read.js";
 export { searchDefects } from "./inspection/search.js";
 export { email, loginSchema, passwordChangeSchema, signInFormSchema } from "./schemas/account.js";
 export { equipmentSchema, unitEquipmentSchema } from "./schemas/equipment.js";
@@ -71,6 +75,7 @@ export {
   startFormSchema,
 } from "./schemas/inspection.js";
 export {
+  addUserSchema,
   customerTrailerSchema,
   fleetChangeSchema,
   newUserSchema,

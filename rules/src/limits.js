@@ -18,6 +18,8 @@ export const LIMITS = {
   bodyBytes: 512 * 1024,
   phoneHistoryDays: 30,
   offlineAccessDays: 7,
+  importBytes: 2 * 1024 * 1024,
+  importRows: { vehicles: 10_000, drivers: 2000 },
   reportDays: 186,
   reportInspections: 500,
   reportPhotos: 500,

@@ -39,11 +39,8 @@ export const errors = {
   notFound: (noun) => new ApiError(404, "not_found", `There is no such ${noun}.`),
   alreadyStored: (id) => new ApiError(409, "already_stored", "This is already stored.", { id }),
   cursorGone: refusal(410, "cursor_gone", "This cursor cannot be honoured. Take a bootstrap."),
-  bodyTooLarge: refusal(
-    413,
-    "too_large",
-    `A request can have at most ${LIMITS.bodyBytes / 1024} KB.`,
-  ),
+  bodyTooLarge: (bytes) =>
+    new ApiError(413, "too_large", `A request can have at most ${bytes / 1024} KB.`),
   photoTooLarge: () =>
     new ApiError(413, "too_large", `A photo can have at most ${LIMITS.photoBytes / 2 ** 20} MB.`, {
       field: "photo",

@@ -18,10 +18,12 @@ export function followBackButton(navigation) {
   const keepSpareEntry = () => {
     if (navigation.canGoBack() && !history.state?.spare) history.pushState({ spare: true }, "");
   };
+  // Each of the app's own entries has a state. One without is an address that was typed.
+  history.replaceState({ ...history.state }, "");
   navigation.addListener("state", keepSpareEntry);
   keepSpareEntry();
   window.onpopstate = ({ state }) => {
-    if (state?.spare) return;
+    if (!state || state.spare) return;
     if (navigation.canGoBack()) navigation.goBack();
     else history.back();
     keepSpareEntry();

@@ -21,3 +21,5 @@ export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
 export { sharePdf } from "./sharePdf";
 export { Zoomable } from "./Zoomable";
+export { addressBar } from "./address";
+export { pickRosterFile } from "./rosterFile";

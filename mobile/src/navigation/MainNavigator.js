@@ -1,17 +1,22 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+import { addressBar } from "../device/index.js";
 import { useHasSidebar } from "../hooks/useHasSidebar.js";
 import { useSession } from "../hooks/useSession.js";
+import { stackAt } from "./addresses.js";
 import { DrawerMenu } from "./DrawerMenu.js";
 import { routesFor } from "./routes.js";
+import { useAddressBar } from "./useAddressBar.js";
 
 const Drawer = createDrawerNavigator();
 const Stack = createNativeStackNavigator();
 
 function Screens() {
   const { user } = useSession();
+  const listeners = useAddressBar();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenListeners={listeners} screenOptions={{ headerShown: false }}>
       {routesFor(user).map(({ name, getComponent }) => (
         <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
@@ -21,6 +26,8 @@ function Screens() {
 
 export function MainNavigator() {
   const hasSidebar = useHasSidebar();
+  const { user } = useSession();
+  const [state] = useState(() => stackAt(user, addressBar.read()));
   return (
     <Drawer.Navigator
       drawerContent={(props) => <DrawerMenu {...props} />}
@@ -32,7 +39,7 @@ export function MainNavigator() {
         swipeEnabled: false,
       }}
     >
-      <Drawer.Screen name="Screens" component={Screens} />
+      <Drawer.Screen name="Screens" component={Screens} initialParams={state && { state }} />
     </Drawer.Navigator>
   );
 }

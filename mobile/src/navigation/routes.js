@@ -31,7 +31,7 @@ const driverRoutes = (user) => [
 ];
 
 export const routesFor = (user) => [
-  ...(can(user, "drive") ? driverRoutes(user) : adminRoutes),
+  ...(can(user, "drive") ? driverRoutes(user) : adminRoutes(user)),
   { name: "Sync", getComponent: () => SyncScreen, menu: { label: "Sync", icon: "sync" } },
   ...settingsRoutes,
 ];

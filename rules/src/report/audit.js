@@ -32,7 +32,7 @@ const PAGING = trusted(`<style>
 const day = z.string().min(1, "Choose a date.").pipe(field.date);
 const chosen = z.array(z.object({ id: field.reference }));
 
-/** What the admin picks. The server checks the order of the dates and the size. */
+/** What the admin picks. */
 export const auditFormSchema = z
   .object({
     from: day,
@@ -40,6 +40,10 @@ export const auditFormSchema = z
     scope: z.enum(["fleet", "drivers", "vehicles"]),
     drivers: chosen,
     vehicles: chosen,
+  })
+  .refine(({ from, to }) => !to || from <= to, {
+    path: ["to"],
+    error: "The range ends before it starts.",
   })
   .superRefine((form, context) => {
     if (form[form.scope]?.length !== 0) return;

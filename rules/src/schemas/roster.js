@@ -27,6 +27,9 @@ export const newUserSchema = z.object({
   assignedVehicleId: user.assignedVehicleId.default(null),
 });
 
+/** A client that may have to send it again gives a `requestId`, the same each time. */
+export const addUserSchema = newUserSchema.extend({ requestId: field.uuid.optional() });
+
 export const userChangeSchema = z.object({ ...user, active: z.boolean() }).partial();
 
 const vehicle = {

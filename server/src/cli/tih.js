@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Argument, Command } from "commander";
+import { Argument, Command, Option } from "commander";
 import manifest from "../../package.json" with { type: "json" };
 import { SUBSCRIPTION_STATUSES } from "../data/fleets.js";
 import { readSettings, SETTINGS_HELP } from "./settings.js";
@@ -44,6 +44,22 @@ fleet
   .argument("<fleet-id>", "from `tih fleet list`")
   .addArgument(new Argument("<status>", "the new status").choices(SUBSCRIPTION_STATUSES))
   .action(run("./fleet.js", "setSubscription"));
+
+tih
+  .command("import")
+  .description("add the vehicles or drivers of a CSV file to a fleet, all or none")
+  .addArgument(new Argument("<kind>", "what the file lists").choices(["vehicles", "drivers"]))
+  .argument("<fleet-id>", "from `tih fleet list`")
+  .argument("<file>", "a CSV file with a row of headings")
+  .option("--dry-run", "say what would become of each row, and save nothing")
+  .addOption(
+    new Option("--type <type>", "the type of vehicles whose row gives none").choices([
+      "truck",
+      "trailer",
+      "bus",
+    ]),
+  )
+  .action(run("./import.js", "importFile"));
 
 tih
   .command("password")

@@ -6,6 +6,7 @@ import { fleetRoutes } from "./fleets.js";
 import { inspectionRoutes } from "./inspections.js";
 import { photoRoutes } from "./photos.js";
 import { reportRoutes } from "./reports.js";
+import { rosterImportRoutes } from "./rosterImport.js";
 import { statusRoutes } from "./status.js";
 import { syncRoutes } from "./sync.js";
 import { uploadRoutes } from "./uploads.js";
@@ -23,6 +24,7 @@ export const routes = [
   photoRoutes,
   userRoutes,
   vehicleRoutes,
+  rosterImportRoutes,
   dashboardRoutes,
   reportRoutes,
   deletionRequestRoutes,

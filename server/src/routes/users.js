@@ -1,8 +1,9 @@
-import { newUserSchema, userChangeSchema } from "@tih/rules";
+import { addUserSchema, userChangeSchema } from "@tih/rules";
 import * as fields from "@tih/rules/fields";
 import { pageOfUsers } from "../data/users.js";
+import { addUserOnce } from "../services/addUserOnce.js";
 import { resetPassword } from "../services/auth.js";
-import { addUser, changeUser, getUser } from "../services/users.js";
+import { changeUser, getUser } from "../services/users.js";
 import { flag, idParams as params, listQuery, searchWords } from "./inputs.js";
 import { page } from "./replies/common.js";
 import { user, userWithPassword } from "./replies/users.js";
@@ -32,11 +33,11 @@ export async function userRoutes(app, { context }) {
     "/users",
     {
       config,
-      schema: { summary: "Add a user", body: newUserSchema, replies: { 201: userWithPassword } },
+      schema: { summary: "Add a user", body: addUserSchema, replies: { 201: userWithPassword } },
     },
     ({ caller, body }, reply) => {
       reply.code(201);
-      return addUser(context, caller.fleetId, body);
+      return addUserOnce(context, caller, body);
     },
   );
 

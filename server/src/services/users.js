@@ -34,7 +34,8 @@ export async function checkNotLastAdmin(trx, user, field) {
   if (managers.length === 1 && managers[0].id === user.id) throw errors.lastAdmin(field);
 }
 
-export async function addUser({ db, now, passwords }, fleetId, fields) {
+/** A new user with a temporary password, for `storeUser`. Hashing is slow, so hold no lock. */
+export async function prepareUser({ now, passwords }, fleetId, fields) {
   const temporaryPassword = randomPassword();
   const passwordHash = await passwords.hash(temporaryPassword);
   const user = {
@@ -46,11 +47,18 @@ export async function addUser({ db, now, passwords }, fleetId, fields) {
     createdAt: now(),
     closedAt: null,
   };
-  await withFleetLock(db, fleetId, async (trx) => {
-    await checkAssignment(trx, user);
-    await insertUser(trx, user, passwordHash).catch(explainTakenEmail);
-  });
-  return { ...user, temporaryPassword };
+  return { user, passwordHash, temporaryPassword };
+}
+
+export async function storeUser(trx, { user, passwordHash }) {
+  await checkAssignment(trx, user);
+  await insertUser(trx, user, passwordHash).catch(explainTakenEmail);
+}
+
+export async function addUser(context, fleetId, fields) {
+  const prepared = await prepareUser(context, fleetId, fields);
+  await withFleetLock(context.db, fleetId, (trx) => storeUser(trx, prepared));
+  return { ...prepared.user, temporaryPassword: prepared.temporaryPassword };
 }
 
 export const changeUser = ({ db }, fleetId, id, changes) =>

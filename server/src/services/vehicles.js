@@ -28,12 +28,17 @@ export const newVehicle = (fleetId, fields) => ({
   openMajorCount: 0,
 });
 
+/** Stores a vehicle of `newVehicle` that is known to be unique. Call it under the fleet's lock. */
+export async function storeVehicle(trx, vehicle) {
+  await insertVehicle(trx, vehicle);
+  await adoptCustomerTrailer(trx, vehicle);
+}
+
 export const addVehicle = ({ db }, fleetId, fields) =>
   withFleetLock(db, fleetId, async (trx) => {
     const vehicle = newVehicle(fleetId, fields);
     await checkUnique(trx, vehicle);
-    await insertVehicle(trx, vehicle);
-    await adoptCustomerTrailer(trx, vehicle);
+    await storeVehicle(trx, vehicle);
     return getVehicle(trx, fleetId, vehicle.id);
   });
 

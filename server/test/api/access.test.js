@@ -107,6 +107,8 @@ const TABLE = [
   ["POST /vehicles",                        "401 403 403 201 403 201 403 403  402", () => ({ unitNumber: "7", plate: "ZZ7", vin: "7".repeat(17), type: "bus" })],
   ["GET /vehicles/{id}",                    "401 200 200 200 404 404 403 403  402"],
   ["PATCH /vehicles/{id}",                  "401 403 403 200 403 404 403 403  402", () => ({ active: false })],
+  ["POST /imports/vehicles",                "401 403 403 200 403 200 403 403  402", () => ({ text: "Unit,Plate,VIN,Type\n9,ZZ9,9,trailer" })],
+  ["POST /imports/drivers",                 "401 403 403 200 403 200 403 403  402", () => ({ text: `Name,E-mail\nSample,${randomUUID()}@example.com` })],
   ["GET /dashboard",                        "401 403 403 200 403 200 403 403  402"],
   ["GET /reports",                          "401 403 403 200 403 422 403 403  402"],
   ["POST /deletion-requests",               "401 201 201 201 201 201 403 403  201"],

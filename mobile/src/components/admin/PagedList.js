@@ -1,58 +1,93 @@
 import { FlashList } from "@shopify/flash-list";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { SearchBox } from "../form/SearchBox.js";
 import { Button } from "../ui/Button.js";
 import { EmptyState } from "../ui/EmptyState.js";
 import { Stack } from "../ui/Row.js";
 import { LoadState } from "./LoadState.js";
+import { TableFrame, TableRow } from "./Table.js";
 
 const NO_MATCH = { icon: "search", title: "Nothing matches", text: "Try another word." };
 
 /**
  * Shows a list of `useServerList`, and fetches its next page as the end comes near. `empty` is an
- * EmptyState's props; `children` are filters, which go above the search box.
+ * EmptyState's props; `children` are filters, which go before the search box. Given a `table`
+ * (`{label, columns, onOpen}`, see Table.js), a desk shows that in place of `renderRow`.
  */
-export function PagedList({ list, searchLabel, renderRow, empty, children }) {
+export function PagedList({ list, searchLabel, renderRow, table, empty, children }) {
   const { query, items, search, setSearch } = list;
+  const asTable = useHasSidebar() && Boolean(table);
   const loadMore = () => query.hasNextPage && query.fetchNextPage();
-  return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderRow(item)}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadMore}
-      onEndReachedThreshold={2}
-      ListHeaderComponent={
-        <Stack style={styles.head}>
-          {children}
-          {searchLabel && (
-            <SearchBox
-              label={searchLabel}
-              maxLength={100}
-              style={null}
-              value={search}
-              onChangeText={setSearch}
-            />
-          )}
-          {!query.isFetchNextPageError && <LoadState query={query} hasContent={Boolean(items)} />}
-        </Stack>
-      }
-      ListEmptyComponent={items && <EmptyState {...(search.trim() ? NO_MATCH : empty)} />}
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <Button
-            label="Show more"
-            detail={query.isFetchNextPageError && query.error.message}
-            look="plain"
-            busy={query.isFetchingNextPage}
-            onPress={loadMore}
+
+  const head = (
+    <Stack style={styles.head}>
+      <View style={[styles.filters, asTable && styles.inLine]}>
+        {children}
+        {searchLabel && (
+          <SearchBox
+            label={searchLabel}
+            maxLength={100}
+            style={asTable ? styles.search : null}
+            value={search}
+            onChangeText={setSearch}
           />
-        ) : null
-      }
+        )}
+      </View>
+      {!query.isFetchNextPageError && <LoadState query={query} hasContent={Boolean(items)} />}
+    </Stack>
+  );
+  const nothing = items?.length === 0 && <EmptyState {...(search.trim() ? NO_MATCH : empty)} />;
+  const more = query.hasNextPage && (
+    <Button
+      label="Show more"
+      detail={query.isFetchNextPageError && query.error.message}
+      look="plain"
+      busy={query.isFetchingNextPage}
+      onPress={loadMore}
     />
+  );
+  const rows = {
+    data: items,
+    keyExtractor: (item) => item.id,
+    keyboardShouldPersistTaps: "handled",
+    maintainVisibleContentPosition: { disabled: true },
+    onEndReached: loadMore,
+    onEndReachedThreshold: 2,
+  };
+
+  if (!asTable) {
+    return (
+      <FlashList
+        {...rows}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={head}
+        ListEmptyComponent={nothing || null}
+        ListFooterComponent={more || null}
+      />
+    );
+  }
+  const { label, columns, onOpen } = table;
+  return (
+    <>
+      {head}
+      {nothing}
+      {items?.length > 0 && (
+        <TableFrame fill label={label} columns={columns}>
+          <FlashList
+            {...rows}
+            renderItem={({ item }) => <TableRow columns={columns} item={item} onOpen={onOpen} />}
+          />
+        </TableFrame>
+      )}
+      {query.isFetchNextPageError && more}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: 12 } });
+const styles = StyleSheet.create({
+  head: { padding: 12 },
+  filters: { gap: 8 },
+  inLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: 12 },
+  search: { flexGrow: 1, flexBasis: 280 },
+});

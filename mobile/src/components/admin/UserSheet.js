@@ -66,8 +66,8 @@ const formValues = (user) =>
 
 /** Adds or edits a user. A new `user` has only a role. */
 export function UserSheet({ title, user, onSave, onClose }) {
-  const form = useSchemaForm(newUserSchema, formValues(user), async (fields) => {
-    await onSave(fields);
+  const form = useSchemaForm(newUserSchema, formValues(user), async (fields, changes) => {
+    await onSave(fields, changes);
     onClose();
   });
   return (

@@ -6,12 +6,12 @@ import { JurisdictionField } from "../form/PickerField.js";
 import { FormSheet } from "../sheet/FormSheet.js";
 
 const NEW_VEHICLE = { type: "truck", unitNumber: "", plate: "", jurisdiction: "ON", vin: "" };
-const TYPE_LABELS = Object.fromEntries(UNIT_TYPES.map((type) => [type, capitalize(type)]));
+export const TYPE_LABELS = Object.fromEntries(UNIT_TYPES.map((type) => [type, capitalize(type)]));
 const CODE = { autoCapitalize: "characters", autoComplete: "off", autoCorrect: false };
 
 export function VehicleSheet({ title, vehicle = NEW_VEHICLE, onSave, onClose }) {
-  const form = useSchemaForm(newVehicleSchema, vehicle, async (fields) => {
-    await onSave(fields);
+  const form = useSchemaForm(newVehicleSchema, vehicle, async (fields, changes) => {
+    await onSave(fields, changes);
     onClose();
   });
   return (

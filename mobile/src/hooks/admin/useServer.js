@@ -57,21 +57,25 @@ export function useReload() {
   }, [refresh, queryClient]);
 }
 
-/** A function that makes a change which cannot wait in the queue. */
-export function useServerChange() {
+/** A function that makes a call which cannot wait in the queue. */
+export function useServerRequest() {
   const { account } = useCore();
-  const reload = useReload();
-  return async (method, url, data = {}) => {
+  return async (method, url, data = {}, timeout) => {
     try {
-      return await account.api().request({ method, url, data });
+      return await account.api().request({ method, url, data, ...(timeout && { timeout }) });
     } catch (error) {
       if (error.kind !== "unreachable") throw error;
       throw new ApiError(error.kind, "This change needs a connection. Try again when it is back.", {
         cause: error,
       });
-    } finally {
-      // After a failure too: only the reply may have been lost.
-      reload();
     }
   };
+}
+
+/** The same, for a call that changes what is on screen. */
+export function useServerChange() {
+  const request = useServerRequest();
+  const reload = useReload();
+  // After a failure too: only the reply may have been lost.
+  return (...call) => request(...call).finally(() => void reload());
 }

@@ -41,8 +41,14 @@ const LISTS = {
 export function ComplianceScreen({ navigation, route: { params } }) {
   const timezone = useTimezone();
   const { title, empty, describe } = LISTS[params.tile];
+  const open = ({ id }) => navigation.navigate("User", { id });
+  const columns = [
+    { title: "Driver", cell: (driver) => driver.name },
+    { title: "Detail", share: 2, cell: (driver) => describe(driver, timezone).detail },
+    { title: "Status", cell: (driver) => describe(driver, timezone).badges },
+  ];
   return (
-    <Screen list title={title}>
+    <Screen list wide title={title}>
       <PagedList
         list={useDashboardList(params.tile)}
         searchLabel="Search by name"
@@ -51,11 +57,12 @@ export function ComplianceScreen({ navigation, route: { params } }) {
           title: empty,
           text: "Records that are still waiting on a phone are not counted.",
         }}
+        table={{ label: title, columns, onOpen: open }}
         renderRow={(driver) => (
           <ListRow
             title={driver.name}
             {...describe(driver, timezone)}
-            onPress={() => navigation.navigate("User", { id: driver.id })}
+            onPress={() => open(driver)}
           />
         )}
       />

@@ -69,7 +69,7 @@ export function DashboardScreen({ navigation }) {
   const vehicles = useVehicles();
   const { date, counts, pendingDeletionRequests = 0 } = dashboard.data ?? {};
   return (
-    <Screen title="Dashboard" lead="menu">
+    <Screen wide title="Dashboard" lead="menu">
       {pending > 0 && <SyncBanner />}
       <LoadState query={dashboard} />
       {counts && (
@@ -88,7 +88,10 @@ export function DashboardScreen({ navigation }) {
         </>
       )}
       {downloaded && vehicles.length === 0 && (
-        <Notice title="Set up your fleet" text="Add your vehicles first, and then your drivers.">
+        <Notice
+          title="Set up your fleet"
+          text="Import or add your vehicles first, and then your drivers."
+        >
           <Button label="Go to Vehicles" onPress={() => navigation.navigate("Vehicles")} />
         </Notice>
       )}

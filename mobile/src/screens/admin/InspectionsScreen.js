@@ -1,11 +1,11 @@
 import { addDays, dateOf, walkAroundTime } from "@tih/rules";
-import { useState } from "react";
-import { DateRow } from "../../components/admin/DateRow.js";
+import { DateFilter } from "../../components/admin/DateRow.js";
+import { inspectionColumns } from "../../components/admin/inspectionColumns.js";
 import { PagedList } from "../../components/admin/PagedList.js";
 import { Tabs } from "../../components/admin/Tabs.js";
-import { DateTimeField } from "../../components/form/DateTimeField.js";
 import { InspectionRow } from "../../components/record/InspectionRow.js";
 import { Screen } from "../../components/ui/Screen.js";
+import { useDateFilter, useTab } from "../../hooks/admin/useFilter.js";
 import { useInspectionList } from "../../hooks/admin/useFleetInspections.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
@@ -14,28 +14,32 @@ const TABS = { all: { label: "Any date" }, today: { label: "Today" }, range: { l
 
 /** `params` may give a `vehicleId` or a `driverId`, with its `name`. */
 export function InspectionsScreen({ navigation, route: { params } }) {
-  const { name, ...whose } = params ?? {};
-  const today = dateOf(useNow(), useTimezone());
-  const [tab, setTab] = useState("all");
-  const [from, setFrom] = useState(addDays(today, -6));
-  const [to, setTo] = useState(today);
+  const { name, vehicleId, driverId } = params ?? {};
+  const timezone = useTimezone();
+  const today = dateOf(useNow(), timezone);
+  const [tab, setTab] = useTab(TABS);
+  const [from, setFrom] = useDateFilter("from", addDays(today, -6));
+  const [to, setTo] = useDateFilter("to", today);
+  const open = ({ id }) => navigation.navigate("Inspection", { id });
   const dates = { today: { from: today, to: today }, range: { from, to } }[tab];
   return (
     <Screen
       list
+      wide
       title={name ? `Inspections: ${name}` : "Inspections"}
       lead={name ? "back" : "menu"}
     >
       <PagedList
-        list={useInspectionList({ ...whose, ...dates })}
+        list={useInspectionList({ vehicleId, driverId, ...dates })}
         searchLabel="Search by unit, plate or driver"
         renderRow={(inspection) => (
           <InspectionRow
             inspection={inspection}
             detail={`${inspection.driverName} · took ${walkAroundTime(inspection)}`}
-            onPress={() => navigation.navigate("Inspection", { id: inspection.id })}
+            onPress={() => open(inspection)}
           />
         )}
+        table={{ label: "Inspections", columns: inspectionColumns(timezone), onOpen: open }}
         empty={{
           icon: "clipboard-outline",
           title: dates ? "No inspections on these dates" : "No inspections yet",
@@ -43,20 +47,7 @@ export function InspectionsScreen({ navigation, route: { params } }) {
         }}
       >
         <Tabs label="Dates to show" tabs={TABS} value={tab} onChange={setTab} />
-        {tab === "range" && (
-          <DateRow
-            from={<DateTimeField mode="date" label="From" value={from} onChange={setFrom} />}
-            to={
-              <DateTimeField
-                mode="date"
-                label="To"
-                error={to && to < from && "This is before the first date."}
-                value={to}
-                onChange={setTo}
-              />
-            }
-          />
-        )}
+        {tab === "range" && <DateFilter from={from} to={to} onFrom={setFrom} onTo={setTo} />}
       </PagedList>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { Profile, ROLE_LABELS } from "../../components/admin/Profile.js";
+import { SlipsButton } from "../../components/admin/SlipsButton.js";
 import { UserSheet } from "../../components/admin/UserSheet.js";
 import { Button } from "../../components/ui/Button.js";
 import { Notice } from "../../components/ui/Notice.js";
@@ -12,16 +13,23 @@ import { useVehicle } from "../../hooks/admin/useFleetVehicles.js";
 import { useUser, useUserActions } from "../../hooks/admin/useUsers.js";
 import { useSession } from "../../hooks/useSession.js";
 
-const TemporaryPassword = ({ password }) => (
+const PASS_IT_ON =
+  "It is shown only this once. Pass it on now: they choose their own when they sign in.";
+
+const ADDED_BEFORE = "Your first try did add them, but its reply was lost. This password is new.";
+
+/** `issued` is the server's reply with a temporary password. */
+const TemporaryPassword = ({ issued }) => (
   <Notice
     tone="good"
     icon="key"
     title="Temporary password"
-    text="It is shown only this once. Pass it on now: they choose their own when they sign in."
+    text={issued.alreadyAdded ? `${ADDED_BEFORE} ${PASS_IT_ON}` : PASS_IT_ON}
   >
     <Text selectable variant="large" style={{ textAlign: "center" }}>
-      {password}
+      {issued.temporaryPassword}
     </Text>
+    <SlipsButton look="outline" people={[issued]} />
   </Notice>
 );
 
@@ -64,16 +72,20 @@ function AccessButtons({ user: { id, name, active }, onNewPassword }) {
           title="Reset password?"
           text={`${name} is signed out everywhere, and you get a temporary password to pass on.`}
           confirmLabel="Yes, reset"
-          onConfirm={async () => onNewPassword((await resetPassword(id)).temporaryPassword)}
+          onConfirm={async () => onNewPassword(await resetPassword(id))}
         />
       )}
       <ConfirmButton
         label="Deactivate"
         icon="ban"
         tone="danger"
-        title="Deactivate?"
-        text={`${name} loses access, and their history is kept. A record that their phone has not sent stays on it until they are reactivated.`}
-        confirmLabel="Yes, deactivate"
+        title={isSelf ? "Deactivate your own account?" : "Deactivate?"}
+        text={
+          isSelf
+            ? "You are signed out at once, and only another admin can let you back in."
+            : `${name} loses access, and their history is kept. Records that they have already signed can still arrive for 30 days.`
+        }
+        confirmLabel={isSelf ? "Yes, deactivate myself" : "Yes, deactivate"}
         onConfirm={() => update(id, { active: false })}
       />
     </>
@@ -85,15 +97,15 @@ export function UserScreen({ navigation, route: { params } }) {
   const user = query.data;
   const vehicle = useVehicle(user?.assignedVehicleId).data;
   const { update } = useUserActions();
-  const [password, setPassword] = useState(params.temporaryPassword);
+  const [issued, setIssued] = useState(params.issued);
   const [editing, setEditing] = useState(false);
   const scrollRef = useRef(null);
   const isDriver = user?.role === "driver";
   const canChange = user && !user.closedAt;
   const assigned = vehicle ? unitName(vehicle) : user?.assignedVehicleId ? "…" : "None";
 
-  function showPassword(temporaryPassword) {
-    setPassword(temporaryPassword);
+  function showPassword(reply) {
+    setIssued(reply);
     scrollRef.current.scrollTo({ y: 0, animated: false });
   }
 
@@ -103,7 +115,7 @@ export function UserScreen({ navigation, route: { params } }) {
       scrollRef={scrollRef}
       footer={canChange && <Button label="Edit" icon="create" onPress={() => setEditing(true)} />}
     >
-      {password && <TemporaryPassword password={password} />}
+      {issued?.temporaryPassword && <TemporaryPassword issued={issued} />}
       <LoadState query={query} />
       {user && (
         <>
@@ -124,7 +136,7 @@ export function UserScreen({ navigation, route: { params } }) {
         <UserSheet
           title={`Edit ${user.role}`}
           user={user}
-          onSave={(fields) => update(user.id, fields)}
+          onSave={(_, changes) => update(user.id, changes)}
           onClose={() => setEditing(false)}
         />
       )}

@@ -87,7 +87,7 @@ export function VehicleScreen({ navigation, route: { params } }) {
         <VehicleSheet
           title={`Edit ${unitName(vehicle)}`}
           vehicle={vehicle}
-          onSave={(fields) => update(vehicle.id, fields)}
+          onSave={(_, changes) => update(vehicle.id, changes)}
           onClose={() => setEditing(false)}
         />
       )}

@@ -19,4 +19,7 @@ export const user = z.object({
   closedAt: time.nullable(),
 });
 
-export const userWithPassword = user.extend({ temporaryPassword: text });
+export const userWithPassword = user.extend({
+  temporaryPassword: text,
+  alreadyAdded: z.boolean().optional(),
+});

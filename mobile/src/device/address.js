@@ -1,0 +1,2 @@
+/** The installed app has no address bar. */
+export const addressBar = { read: () => "", show: () => {}, watch: () => () => {} };
