@@ -47,6 +47,7 @@ test("a status shows the second it is changed, and its location starts from the 
   await app.tap("Log");
   await app.see("not a certified electronic logging device");
   await app.tap("On-Duty Not Driving");
+  await app.tap("Later");
   assert.equal(await app.field("Location").inputValue(), "Mississauga yard");
   await app.fill("Location", " ");
   await app.tap("Save");
@@ -58,7 +59,7 @@ test("a status shows the second it is changed, and its location starts from the 
   await app.setTime("12 06:30:10");
   await app.tap("Driving");
   assert.equal(await app.field("Location").inputValue(), "Milton");
-  await app.control("Save").dblclick();
+  await app.doubleTap("Save");
   await app.see("Since 06:30");
   await app.setTime("12 08:30");
   await seeLabel(app, "Driving left: 11 h");
@@ -87,7 +88,7 @@ test("a correction keeps its original in view, and the corrected day must be cer
   await app.tap("Save");
   await app.see("Nothing is changed.");
   await app.assertAccessible();
-  await saveSheet(app, { Time: "15:00", "Note (optional)": "Forgot at the dock" });
+  await saveSheet(app, { Time: "15:00", Reason: "Forgot at the dock" });
   await app.see("Was: 14:30, Off-Duty, Barrie");
   await app.see("Corrected Jan 12, 2027, 09:05");
   await seeGrid(app, "15 h", "0 min", "8 h 30 min", "30 min");
@@ -150,7 +151,7 @@ test("a new driver's previous 14 days count toward the cycle, and can be changed
   await app.fill("Sat, Jan 9, 2027", "25");
   await app.tap("Put 0 in the empty days");
   await app.tap("Save");
-  await app.see("Enter at most 24 hours for this day.");
+  await app.see("Enter at most 24 h for this day.");
   await app.assertAccessible();
   await saveSheet(app, { "Sat, Jan 9, 2027": "9:20" });
   await seeLabel(app, "Cycle left: 39 h 40 min");
@@ -159,7 +160,7 @@ test("a new driver's previous 14 days count toward the cycle, and can be changed
   await app.tap("Change the previous 14 days");
   await saveSheet(app, { "Sun, Jan 10, 2027": "10" });
   await seeLabel(app, "Cycle left: 42 h 10 min");
-  assert.equal((await stored("priorHours", 2))[1].days.length, 13);
+  assert.equal((await stored("priorHours", 2))[1].days.length, 14);
 });
 
 test("a log kept offline survives a restart, is stored once, and comes back on a new phone", async () => {
@@ -170,7 +171,7 @@ test("a log kept offline survives a restart, is stored once, and comes back on a
   await changeStatus(app, "Driving");
   await app.setTime("12 09:00");
   await app.tap(/^06:00 Driving/);
-  await saveSheet(app, { Time: "05:30" });
+  await saveSheet(app, { Time: "05:30", Reason: "Left earlier" });
   await app.tap("Certify: Mon, Jan 11, 2027");
   await app.tap("I certify");
   await app.see(/^Certified$/);
@@ -197,6 +198,7 @@ test("a change that cannot be stored says so, and keeps what was typed", async (
   const { app, stored } = await begin("12 06:00");
   await app.tap("Log");
   await app.tap("Driving");
+  await app.tap("Later");
   await app.fill("Location", "Milton");
   await app.page.evaluate(() => {
     const { put } = IDBObjectStore.prototype;
@@ -215,7 +217,7 @@ test("a change that cannot be stored says so, and keeps what was typed", async (
 test("Start Inspection puts an off-duty driver on duty in one tap, and then asks no more", async () => {
   const { app, stored } = await begin("12 06:00:30", { log: MONDAY });
   await app.tap("Start Inspection");
-  await app.control("Go on duty").dblclick();
+  await app.doubleTap("Go on duty");
   await app.gone("Go on duty");
   await app.tap("Back");
   await app.see("On-Duty Not Driving");

@@ -33,18 +33,7 @@ export * from "./units.js";
 export * from "./words.js";
 
 // These need zod or another large library. `export *` would load it as the app starts; a name is loaded when first used.
-export {
-  checkCorrection,
-  checkLateEntry,
-  checkMissedShift,
-  checkOutTime,
-  checkPriorHours,
-  checkStatusChange,
-  dateTimeFields,
-  isNewDriver,
-  priorHoursRows,
-  punchedOut,
-} from "./hours/forms.js";
+export { checkCorrection, checkLateEntry, checkStatusChange } from "./hours/entryForms.js";
 export {
   arrivedPhotoIds,
   auditFormSchema,
@@ -63,6 +52,7 @@ export { searchDefects } from "./inspection/search.js";
 export { email, loginSchema, passwordChangeSchema, signInFormSchema } from "./schemas/account.js";
 export { equipmentSchema, unitEquipmentSchema } from "./schemas/equipment.js";
 export {
+  backdatingSchema,
   dayCertificationSchema,
   dutyEventSchema,
   priorHoursSchema,

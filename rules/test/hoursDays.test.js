@@ -1,17 +1,21 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
+  checkWithdrawal,
   dailyLogs,
+  dayParticulars,
   entryMark,
   formatHours,
   hoursSection,
   logGrid,
   NOT_AN_ELD,
+  punchMark,
   punchWords,
 } from "../src/index.js";
 import { correction, entry, FLEET, jan, punch, statement } from "./support/hoursLogs.js";
 
 const PERIOD = { ...FLEET, from: "2027-01-11", to: "2027-01-13", now: jan("15 12:00") };
+const user = { name: "Sample Nguyễn", cycle: "c1_70_7", homeTerminal: "Sample yard" };
 const days = (records) => dailyLogs({ ...PERIOD, ...records });
 const certified = (when) =>
   ["11", "12", "13"].map((day) => ({ date: `2027-01-${day}`, certifiedAt: jan(when) }));
@@ -81,6 +85,105 @@ test("a change after certifying reopens its day and the days that it spills into
   assert.equal(states(late, []), "uncertified uncertified uncertified");
 });
 
+test("an entry that another device still held when the day was certified changes it", () => {
+  const log = [entry("11 10:00", "driving"), entry("11 20:00", "off")].map((event) => ({
+    ...event,
+    receivedAt: event.at,
+  }));
+  const unsent = [entry("11 12:00", "off"), entry("11 13:00", "driving")].map((event) => ({
+    ...event,
+    receivedAt: jan("14 09:00"),
+  }));
+  const certification = (dutyEvents, ...dayCertifications) =>
+    days({ dutyEvents, dayCertifications })[0].certification;
+  const made = { date: "2027-01-11", certifiedAt: jan("14 08:00") };
+  const naming = (events, receivedAt) => ({
+    ...made,
+    content: certification(events).content,
+    receivedAt,
+  });
+  const all = [...log, ...unsent];
+
+  assert.equal(certification(log, naming(log)).state, "certified");
+  assert.equal(
+    certification(all, naming(log, jan("14 10:00"))).state,
+    "changed",
+    "it arrived first",
+  );
+  assert.equal(certification(all, naming(log), naming(all)).state, "certified");
+  assert.equal(certification(all, { ...made, receivedAt: jan("14 08:00") }).state, "changed");
+  assert.equal(certification(all, { ...made, receivedAt: jan("14 10:00") }).state, "certified");
+});
+
+const withdrawal = (original, recorded) => ({
+  ...checkWithdrawal({ note: "By mistake" }, { original, now: jan(recorded) }).record,
+  id: `${original.id} withdrawn`,
+});
+
+test("a withdrawn entry or punch counts for nothing, and stays in view", () => {
+  const [slip, mispunch] = [entry("11 10:00", "driving"), punch("12 06:00")];
+  const records = {
+    dutyEvents: [slip, withdrawal(slip, "11 11:00")],
+    shiftPunches: [mispunch, withdrawal(mispunch, "12 06:01")],
+  };
+  const [first, second] = days(records);
+  assert.deepEqual([first.onDutyMin, second.onDutyMin], [0, 0]);
+  assert.equal(entryMark(first.entries[0], first), "Withdrawn Jan 11, 2027, 11:00");
+  assert.equal(second.punches[0].state, "withdrawn");
+  const page = String(hoursSection({ user, ...records }, PERIOD));
+  assert.match(page, /Driving \(withdrawn\).*Reason: By mistake.*Was: 10:00, Driving/s);
+  assert.match(page, /Punch at 06:00 \(withdrawn\).*Reason: By mistake.*Was: 06:00 – No out time/s);
+});
+
+test("a corrected punch counts in place of its original, which shows on its own day too", () => {
+  const original = punch("11 06:00", "14 06:00");
+  const mended = {
+    ...punch("12 06:00", "12 16:00"),
+    editedFrom: original.id,
+    recordedAt: jan("14 07:00"),
+  };
+  const listed = days({ shiftPunches: [original, mended] });
+  assert.deepEqual(
+    listed.map(({ onDutyMin }) => onDutyMin),
+    [0, 600, 0],
+  );
+  assert.deepEqual(listed[1].punches[0].originals, [original]);
+  assert.equal(
+    punchMark(listed[0].punches[0], listed[0]),
+    "Corrected Jan 14, 2027, 07:00, to another day",
+  );
+});
+
+test("a day names its operator, terminal and cycle, and its units with their readings", () => {
+  const unit = (type, unitNumber) => ({
+    id: unitNumber,
+    type,
+    unitNumber,
+    plate: `AB${unitNumber}`,
+    jurisdiction: "ON",
+  });
+  const [truck, trailer] = [unit("truck", "101"), unit("trailer", "201")];
+  const unitsUsed = [
+    { signedAt: jan("11 17:00"), units: [truck], odometerKm: 412_900 },
+    { signedAt: jan("11 06:00"), units: [truck, trailer], odometerKm: 412_330 },
+    { signedAt: jan("12 06:00"), units: [trailer], odometerKm: null },
+  ];
+  const records = { dutyEvents: [entry("11 05:30", "driving")], unitsUsed };
+  const [first, second] = days({ ...records, homeTerminal: "Sample yard" });
+  assert.deepEqual(Object.fromEntries(dayParticulars(first, "Sample Haulage")), {
+    Operator: "Sample Haulage",
+    "Home terminal": "Sample yard",
+    Cycle: "Cycle 1 (70 h in 7 days)",
+    Units:
+      "Truck 101, plate AB101 (Ontario): 412,330 km at 06:00; 412,900 km at 17:00\nTrailer 201, plate AB201 (Ontario)",
+  });
+  assert.deepEqual(second.units, [{ unit: trailer, readings: [] }]);
+  const page = String(
+    hoursSection({ user, ...records }, { ...PERIOD, operator: "Sample Haulage" }),
+  );
+  assert.match(page, /<h3>Mon, Jan 11.*Sample Haulage.*Sample yard.*Cycle 1.*412,330 km.*<h3>Tue/s);
+});
+
 test("today cannot be certified, and its line stops at now", () => {
   const [today] = days({ dutyEvents: [entry("11 06:00", "driving")], now: jan("11 12:00") });
   assert.deepEqual([today.certification.state, today.needsCertifying], ["open", false]);
@@ -101,8 +204,6 @@ test("the grid of a clock-change day has 23 or 25 hours", () => {
   assert.equal(labels("2027-03-14"), "23:00 0 1 3 4");
   assert.equal(labels("2027-11-07"), "25:00 0 1 1 2");
 });
-
-const user = { name: "Sample Nguyễn", cycle: "c1_70_7", homeTerminal: "Sample yard" };
 
 test("the report shows a log's grid, originals, violations and certification, with text as typed", () => {
   const start = entry("11 06:00", "driving", { location: '<b>&"' });

@@ -7,11 +7,13 @@ import {
   checkMissedShift,
   checkOutTime,
   checkPriorHours,
+  checkPunchCorrection,
   checkStatusChange,
+  checkWithdrawal,
   dateTimeFields,
   dutyEventSchema,
+  hoursReadings,
   isNewDriver,
-  parseHours,
   priorHoursRows,
   priorHoursSchema,
   punchedOut,
@@ -48,16 +50,44 @@ test("a bad entry gets its message at its field", () => {
   ]);
 });
 
-test("a time that the spring clock change skips is refused; a repeated one is the first", () => {
+test("a time that the spring clock change skips is refused; a repeated one is the first unless chosen", () => {
   const on = (date, time) => late({ date, time }, { now: `${date}T20:00Z` });
   assert.match(on("2027-03-14", "2:30").errors.time, /clocks went forward/);
   assert.equal(on("2027-11-07", "1:30").record.at, "2027-11-07T05:30:00.000Z");
+  const second = late(
+    { date: "2027-11-07", time: "1:30", pass: "second" },
+    { now: "2027-11-07T20:00Z" },
+  );
+  assert.equal(second.record.at, "2027-11-07T06:30:00.000Z");
+});
+
+test("an entry in the repeated hour that is moved 5 minutes later moves 5 minutes", () => {
+  const autumn = { ...FLEET, now: "2027-11-07T20:00Z" };
+  for (const hour of ["05", "06"]) {
+    const original = {
+      id: "one",
+      status: "off",
+      location: "Barrie",
+      at: `2027-11-07T${hour}:30:00.000Z`,
+    };
+    const typed = {
+      ...original,
+      ...dateTimeFields(original.at, FLEET.timezone),
+      time: "01:35",
+      note: "Slip",
+    };
+    const { record } = checkCorrection(typed, { ...autumn, original });
+    assert.equal(record.at, `2027-11-07T${hour}:35:00.000Z`);
+  }
 });
 
 test("a correction names its original, keeps an unchanged time, and must change something", () => {
   const original = entry("15 06:00:42", "driving", { location: "Barrie" });
   const unchanged = { ...original, ...dateTimeFields(original.at, FLEET.timezone) };
-  const { record } = checkCorrection({ ...unchanged, status: "off" }, { ...context, original });
+  const { record } = checkCorrection(
+    { ...unchanged, status: "off", note: "Slip" },
+    { ...context, original },
+  );
   assert.deepEqual(
     [record.editedFrom, record.at, record.status],
     [original.id, original.at, "off"],
@@ -68,42 +98,82 @@ test("a correction names its original, keeps an unchanged time, and must change 
   );
 });
 
-test("a real out time lies between the in time and now", () => {
-  const out = (date, time) =>
-    checkOutTime({ date, time }, { ...context, punch: punch("14 06:00") });
-  assert.deepEqual(out("2027-01-14", "16:30").record, punch("14 06:00", "14 16:30"));
-  assert.match(out("2027-01-14", "5:00").errors.time, /after the in time, Jan 14, 2027, 06:00/);
-  assert.match(out("2027-01-15", "19:00").errors.time, /future/);
+test("a correction or a withdrawal needs its reason", () => {
+  const mending = { ...context, original: entry("15 06:00", "driving") };
+  for (const check of [checkCorrection, checkWithdrawal]) {
+    assert.deepEqual(check({ ...form, note: " " }, mending).errors, { note: "Give the reason." });
+  }
+});
+
+const when = (day, time) => ({ date: `2027-01-${day}`, time });
+
+test("a real out time lies between the in time and now, and a shift over 16 h is confirmed", () => {
+  const out = (day, time, confirmedMin) =>
+    checkOutTime({ out: when(day, time), confirmedMin }, { ...context, punch: punch("14 06:00") });
+  assert.deepEqual(out(14, "22:00").record, punch("14 06:00", "14 22:00"));
+  assert.match(out(14, "5:00").errors["out.time"], /after the in time, Jan 14, 2027, 06:00/);
+  assert.match(out(15, "19:00").errors["out.time"], /future/);
+  assert.match(out(14, "22:01").errors.confirmedMin, /over 16 h/);
+  assert.match(out(15, "16:00", "961").errors.confirmedMin, /over 16 h/, "another length");
+  assert.equal(out(14, "22:01", "961").record.outAt, jan("14 22:01"));
+});
+
+test("a punch's correction has both times and a reason, and overlaps only its original", () => {
+  const original = punch("11 06:00:20", "14 06:00");
+  const driver = { ...context, original, shiftPunches: [original, punch("14 08:00", "14 12:00")] };
+  const correct = (out, note = "Wrong day") =>
+    checkPunchCorrection({ in: when(11, "06:00"), out, note }, driver);
+  assert.deepEqual(correct(when(11, "16:00")).record, {
+    inAt: original.inAt,
+    outAt: jan("11 16:00"),
+    note: "Wrong day",
+    editedFrom: original.id,
+    recordedAt: context.now,
+  });
+  assert.match(correct(when(11, "16:00"), "").errors.note, /reason/);
+  assert.match(correct(when(14, "06:00")).errors["out.time"], /Nothing is changed/);
+  assert.match(correct(when(14, "09:00")).errors["out.time"], /overlaps/);
 });
 
 test("a missed shift is past, may cross midnight, and overlaps no other", () => {
   const shiftPunches = [punch("13 08:00:30", "13 16:30:05"), punch("15 12:00")];
   const add = (day, time, outTime) =>
-    checkMissedShift({ date: `2027-01-${day}`, time, outTime }, { ...context, shiftPunches });
+    checkMissedShift({ in: when(day, time), out: { time: outTime } }, { ...context, shiftPunches });
   const shift = (inAt, outAt) => ({ inAt: jan(inAt), outAt: jan(outAt), addedAt: context.now });
   assert.deepEqual(add(14, "6 am", "4:30 pm").record, shift("14 06:00", "14 16:30"));
   assert.deepEqual(add(14, "20:00", "530").record, shift("14 20:00", "15 05:30"));
   assert.deepEqual(add(13, "06:00", "08:00").record, shift("13 06:00", "13 08:00"));
   assert.deepEqual(add(13, "16:30", "18:00").record, shift("13 16:30", "13 18:00"));
 
-  assert.match(add(13, "06:00", "08:01").errors.outTime, /overlaps .* Jan 13, 2027, 08:00/);
-  assert.match(add(15, "13:00", "14:00").errors.outTime, /overlaps .* Jan 15, 2027, 12:00/);
-  assert.match(add(14, "06:00", "06:00").errors.outTime, /after the in time/);
-  assert.match(add(14, "06:00", "").errors.outTime, /Enter a time/);
-  assert.match(add(15, "09:00", "08:00").errors.outTime, /future/);
-  assert.match(add(16, "09:00", "10:00").errors.date, /future/);
+  assert.match(add(13, "06:00", "08:01").errors["out.time"], /overlaps .* Jan 13, 2027, 08:00/);
+  assert.match(add(15, "13:00", "14:00").errors["out.time"], /overlaps .* Jan 15, 2027, 12:00/);
+  assert.match(add(14, "06:00", "06:00").errors["out.time"], /after the in time/);
+  assert.match(add(14, "06:00", "").errors["out.time"], /Enter a time/);
+  assert.match(add(15, "09:00", "08:00").errors["out.time"], /future/);
+  assert.match(add(16, "09:00", "10:00").errors["in.date"], /future/);
 });
 
 test("hours are read as people type them", () => {
   for (const typed of ["8.5", "8,5", "8:30", "8 h 30", "8h30min", " 8.5 H ", "510 min"]) {
-    assert.equal(parseHours(typed), 510, typed);
+    assert.deepEqual(hoursReadings(typed), [510], typed);
   }
-  assert.deepEqual(["8", "8 h", "0", ".5"].map(parseHours), [480, 480, 0, 30]);
+  assert.deepEqual(
+    ["8", "8 h", "0", ".5", "8.00", "8.75"].flatMap(hoursReadings),
+    [480, 480, 0, 30, 480, 525],
+  );
   for (const typed of ["", "-1", "8:75", "8 30", "eight", "1e1"])
-    assert.equal(parseHours(typed), null, typed);
+    assert.deepEqual(hoursReadings(typed), [], typed);
 });
 
-test("the previous 14 days ask for each day without recorded work", () => {
+test("8.30 may be a time or a decimal, so the driver is asked", () => {
+  for (const typed of ["8.30", "8,30", "8.30 h"]) {
+    assert.deepEqual(checkPriorHours({ "2027-01-13": typed }, context).errors, {
+      "2027-01-13": "Does this mean 8 h 30 min, or 8 h 18 min?",
+    });
+  }
+});
+
+test("the previous 14 days ask for the hours besides those recorded", () => {
   const rows = priorHoursRows({
     ...context,
     shiftPunches: [punch("14 06:00", "14 10:00")],
@@ -111,9 +181,11 @@ test("the previous 14 days ask for each day without recorded work", () => {
   });
   assert.deepEqual([rows.length, rows[0].date], [14, "2027-01-01"]);
   assert.deepEqual(rows.slice(-2), [
-    { date: "2027-01-13", recordedMin: null, declaredMin: 540 },
-    { date: "2027-01-14", recordedMin: 240, declaredMin: null },
+    { date: "2027-01-13", recordedMin: 0, declaredMin: 540 },
+    { date: "2027-01-14", recordedMin: 240, declaredMin: 540 },
   ]);
+  const tooMany = checkPriorHours({ "2027-01-14": "21" }, { ...context, rows });
+  assert.match(tooMany.errors["2027-01-14"], /at most 20 h/);
   const { record } = checkPriorHours({ "2027-01-13": "8:30", "2027-01-12": "0" }, context);
   assert.deepEqual(priorHoursSchema.parse({ ...record, id: randomUUID() }).days, [
     { date: "2027-01-12", onDutyMin: 0 },
@@ -123,7 +195,7 @@ test("the previous 14 days ask for each day without recorded work", () => {
     { "2027-01-12": "", "2027-01-13": "25", "2027-01-15": "1" },
     context,
   );
-  assert.match(Object.values(errors).join(), /0 for a day off.*at most 24 hours.*has ended/);
+  assert.match(Object.values(errors).join(), /0 for a day off.*at most 24 h.*has ended/);
 });
 
 test("a change of status is timed now, and like any entry it needs a location", () => {

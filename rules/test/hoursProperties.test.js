@@ -104,7 +104,7 @@ test("every ended day's totals fill the day, and the days hold the log's violati
       assert.equal(totals.off + totals.sleeper + totals.driving + totals.on_not_driving, lengthMin);
     }
     assert.deepEqual(
-      days.flatMap(({ violations }) => violations),
+      days.flatMap(({ breaches }) => breaches),
       evaluateHours(log).breaches,
     );
   });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { evaluateHours, summarizeHours } from "../src/index.js";
+import { evaluateHours, recordsAhead, summarizeHours } from "../src/index.js";
 import { correction, entry, FLEET, jan, punch, statement } from "./support/hoursLogs.js";
 
 const at = (when, records) => summarizeHours({ ...FLEET, now: jan(when), ...records });
@@ -146,9 +146,33 @@ test("a rest that the totals neither prove nor rule out gives no hours and no vi
   assert.deepEqual(declared([14, 14, 14, 14, 14], { dutyEvents }).violationsToday, ["cycle"]);
 });
 
-test("declared hours yield to recorded work and to a later statement", () => {
+test("declared hours add to recorded work on their day, and yield to a later statement", () => {
   const shiftPunches = [punch("14 08:00", "14 16:00")];
-  assert.equal(declared([10, 12], { shiftPunches }).cycleRemainingMin, 52 * H);
+  assert.equal(declared([10, 12], { shiftPunches }).cycleRemainingMin, 40 * H);
   const priorHours = [statement([5, 5], "15 05:30"), statement([10, 10])];
   assert.equal(at("15 06:00", { priorHours }).cycleRemainingMin, 60 * H);
+});
+
+test("work logged on a declared day does not turn the days before it into a reset", () => {
+  const shiftPunches = [punch("14 20:00", "14 22:00")];
+  assert.equal(declared([12, 0, 5]).cycleRemainingMin, 53 * H);
+  assert.equal(declared([12, 0, 5], { shiftPunches }).cycleRemainingMin, 51 * H);
+});
+
+test("a record made on a clock days ahead is listed until it is corrected or withdrawn", () => {
+  const [early, open] = [entry("20 06:00", "driving"), punch("21 06:00")];
+  const ahead = (dutyEvents, shiftPunches) => {
+    const { entries, punches } = recordsAhead({
+      ...FLEET,
+      now: jan("11 12:00"),
+      dutyEvents,
+      shiftPunches,
+    });
+    return [...entries.map(({ event }) => event), ...punches.map((listed) => listed.punch)];
+  };
+  assert.deepEqual(ahead([early], [open]), [early, open]);
+  const mended = correction(early, "11 06:00", "driving", "11 12:00");
+  const withdrawn = { ...open, id: "withdrawn", editedFrom: open.id, withdrawn: true };
+  assert.deepEqual(ahead([early, mended], [open, withdrawn]), []);
+  assert.equal(at("11 12:00", { dutyEvents: [early, mended] }).drivingTodayMin, 6 * H);
 });

@@ -1,13 +1,4 @@
-import {
-  addDays,
-  clockNotices,
-  dailyLogs,
-  dateOf,
-  LIMITS,
-  MINUTE_MS,
-  PREVIOUS_DAYS,
-  summarizeHours,
-} from "@tih/rules";
+import { addDays, dailyLogs, dateOf, MINUTE_MS, recordsAhead, summarizeHours } from "@tih/rules";
 import { useMemo } from "react";
 import { useLocal } from "../context/CoreContext.js";
 import { ownHours } from "../storage/hoursRecords.js";
@@ -20,55 +11,68 @@ export const isExempt = ({ logMode }) => logMode === "exempt160";
 export const hoursEntry = (user) =>
   isExempt(user) ? { label: "Shift", icon: "stopwatch" } : { label: "Log", icon: "time" };
 
-/** All that the hours rules take: the driver's records on this device, their settings and the time. */
-export function useHoursInput() {
-  const session = useSession();
-  const records = useLocal((state) => state.records);
-  const own = useMemo(() => ownHours(records, session), [records, session]);
-  // The rules drop seconds and ignore records after `now`, so the minute's end takes in the latest.
-  const now = useNow() + MINUTE_MS - 1;
-  const { cycle, logMode } = session.user;
-  const { timezone } = session.fleet;
-  return useMemo(
-    () => ({ ...own, cycle, logMode, timezone, now }),
-    [own, cycle, logMode, timezone, now],
-  );
+/** Like useMemo, but shared by all components: Log opens with what Home has worked out. */
+function shared(compute) {
+  let last;
+  return (...args) => {
+    if (!last?.args.every((arg, index) => arg === args[index])) {
+      last = { args, result: compute(...args) };
+    }
+    return last.result;
+  };
 }
 
-/**
- * The rules' summary, with the `location` that a new entry starts from, and the `runningPunch`:
- * the open one, unless its real out time is being asked for.
- */
-export function useHoursSummary() {
-  const input = useHoursInput();
-  const { homeTerminal } = useSession().user;
-  const summary = useMemo(() => summarizeHours(input), [input]);
+const inputOf = shared((records, server, user, fleet, now) => ({
+  ...ownHours(records, { server, user }),
+  cycle: user.cycle,
+  logMode: user.logMode,
+  homeTerminal: user.homeTerminal,
+  settingsHistory: user.settingsHistory,
+  timezone: fleet.timezone,
+  now,
+}));
+
+/** All that the hours rules take: the driver's records on this device, their settings and the time. */
+export function useHoursInput() {
+  const { server, user, fleet } = useSession();
+  const records = useLocal((state) => state.records);
+  // The rules drop seconds and ignore records after `now`, so the minute's end takes in the latest.
+  return inputOf(records, server, user, fleet, useNow() + MINUTE_MS - 1);
+}
+
+const summaryOf = shared((input) => {
+  const summary = summarizeHours(input);
+  const ahead = recordsAhead(input);
   const { lastLocation, openPunch, forgottenPunch } = summary;
   return {
     ...summary,
-    notices: [...clockNotices(input), ...summary.notices],
-    location: lastLocation || (homeTerminal ?? ""),
+    ahead,
+    notices: [...ahead.notices, ...summary.notices],
+    location: lastLocation || (input.homeTerminal ?? ""),
     runningPunch: openPunch === forgottenPunch ? null : openPunch,
   };
-}
+});
+
+/**
+ * The rules' summary, with the records dated `ahead` of now, the `location` that a new entry starts
+ * from, and the `runningPunch`: the open one, unless its real out time is being asked for.
+ */
+export const useHoursSummary = () => summaryOf(useHoursInput());
 
 /** Today and the `previous` days before it, newest first. */
 export function useRecentDays(previous) {
   const input = useHoursInput();
   return useMemo(() => {
     const to = dateOf(input.now, input.timezone);
-    return dailyLogs({ ...input, from: addDays(to, -previous), to }).reverse();
+    return dailyLogs({ ...input, from: addDays(to, -previous), to, everyDay: true }).reverse();
   }, [input, previous]);
 }
 
 /** Undefined for a day that has not begun. */
 export function useDay(date) {
   const input = useHoursInput();
-  return useMemo(() => dailyLogs({ ...input, from: date, to: date })[0], [input, date]);
-}
-
-/** Today, the previous 14 days, and any older day on this device that is still to be certified. */
-export const useListedDays = () =>
-  useRecentDays(LIMITS.phoneHistoryDays).filter(
-    (day, age) => age <= PREVIOUS_DAYS || day.needsCertifying,
+  return useMemo(
+    () => dailyLogs({ ...input, from: date, to: date, everyDay: true })[0],
+    [input, date],
   );
+}

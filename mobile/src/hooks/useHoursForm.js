@@ -1,18 +1,23 @@
+import { set } from "react-hook-form";
 import { useCore } from "../context/CoreContext.js";
+import { useHoursInput } from "./useHours.js";
 import { useResolvedForm } from "./useSchemaForm.js";
-import { useTimezone } from "./useSession.js";
 
-/** A form checked by one of the hours checks of the rules. `save` gets the record that it gives. */
+/**
+ * A form checked by one of the hours checks of the rules, which is given the driver's records and
+ * the time. `save` gets the record that it gives.
+ */
 export function useHoursForm(check, defaultValues, save) {
   const { clock } = useCore();
-  const timezone = useTimezone();
+  const input = useHoursInput();
+  const outcomeOf = (typed) => check(typed, { ...input, now: clock.now() });
   function resolver(typed) {
-    const { record = {}, errors = {} } = check(typed, { timezone, now: clock.now() });
-    const byField = Object.entries(errors).map(([name, message]) => [
-      name,
-      { type: "rule", message },
-    ]);
-    return { values: record, errors: Object.fromEntries(byField) };
+    const { record = {}, errors: messages = {} } = outcomeOf(typed);
+    const errors = {};
+    for (const [name, message] of Object.entries(messages)) {
+      set(errors, name, { type: "rule", message });
+    }
+    return { values: record, errors };
   }
-  return useResolvedForm(resolver, defaultValues, save);
+  return { ...useResolvedForm(resolver, defaultValues, save), outcomeOf };
 }

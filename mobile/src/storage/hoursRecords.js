@@ -14,5 +14,6 @@ export function ownHours(records, session) {
     shiftPunches: [...punches.values()],
     dayCertifications: payloads("dayCertification"),
     priorHours: payloads("priorHours"),
+    unitsUsed: payloads("inspection"),
   };
 }

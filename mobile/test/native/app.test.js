@@ -206,6 +206,7 @@ test("an exempt driver punches in, and the sheet for a missed shift opens and ch
   await signInAs(fleet.signIn);
   await tap("Shift");
   await tap("Punch In");
+  await tap("Later");
   await see("Still punched in");
   await tap("Add a missed shift");
   await tap(/^Out time: \d\d:\d\d$/);

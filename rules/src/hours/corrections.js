@@ -1,39 +1,48 @@
 import { toMs } from "../time.js";
 import { byCaution } from "./evaluate.js";
 
-export const recordedMs = (event) => toMs(event.recordedAt ?? event.receivedAt ?? event.at);
+export const recordedMs = ({ recordedAt, receivedAt, at, inAt }) =>
+  toMs(recordedAt ?? receivedAt ?? at ?? inAt);
 
-const byRecording = (a, b) => recordedMs(a) - recordedMs(b) || byCaution(a, b);
-
-/** Groups each event with its corrections, also when the original is not among the events. */
-function chainsOf(dutyEvents) {
-  const parents = new Map(dutyEvents.map((event) => [event.id, event.editedFrom]));
-  const replaced = new Set(dutyEvents.map((event) => event.editedFrom).filter(Boolean));
+/** Groups each record with its corrections, also when the original is not among the records. */
+function chainsOf(records) {
+  const parents = new Map(records.map((record) => [record.id, record.editedFrom]));
+  const replaced = new Set(records.map((record) => record.editedFrom).filter(Boolean));
   const chains = new Map();
-  for (const event of dutyEvents) {
+  for (const record of records) {
     const seen = new Set();
-    let root = event.id;
+    let root = record.id;
     for (; parents.get(root) && !seen.has(root); root = parents.get(root)) seen.add(root);
-    const key = event.editedFrom || replaced.has(event.id) ? root : event;
+    const key = record.editedFrom || replaced.has(record.id) ? root : record;
     if (!chains.has(key)) chains.set(key, []);
-    chains.get(key).push(event);
+    chains.get(key).push(record);
   }
   return { chains: [...chains.values()], replaced };
 }
 
-/**
- * The log as it stands, in order of time: `{at, event, originals}`, where `event` is the version
- * that counts and `originals` are those that it replaced, oldest first.
- */
-export function standingEntries(dutyEvents) {
-  const { chains, replaced } = chainsOf(dutyEvents);
+/** For each record `[version, originals]`: the one that stands, and those it replaced, oldest first. */
+function standingVersions(records) {
+  const { chains, replaced } = chainsOf(records);
   // A correction outranks what it corrects even if the phone's clock went back in between.
   const byStanding = (a, b) =>
-    replaced.has(b.id) - replaced.has(a.id) || byRecording(a, b) || (a.id < b.id ? -1 : 1);
-  return chains
-    .map((versions) => {
-      const event = versions.sort(byStanding).pop();
-      return { at: toMs(event.at), event, originals: versions };
-    })
-    .sort((a, b) => a.at - b.at || byRecording(a.event, b.event));
+    replaced.has(b.id) - replaced.has(a.id) ||
+    Boolean(a.editedFrom) - Boolean(b.editedFrom) ||
+    recordedMs(a) - recordedMs(b) ||
+    (a.id < b.id ? -1 : 1);
+  return chains.map((versions) => [versions.sort(byStanding).pop(), versions]);
 }
+
+/** The log as it stands, withdrawn entries included, in order of time: `{at, event, originals}`. */
+export const standingEntries = (dutyEvents) =>
+  standingVersions(dutyEvents)
+    .map(([event, originals]) => ({ at: toMs(event.at), event, originals }))
+    .sort(
+      (a, b) =>
+        a.at - b.at || recordedMs(a.event) - recordedMs(b.event) || byCaution(a.event, b.event),
+    );
+
+/** The same for punches, in order of their in time: `{from, punch, originals}`. */
+export const standingPunches = (shiftPunches) =>
+  standingVersions(shiftPunches)
+    .map(([punch, originals]) => ({ from: toMs(punch.inAt), punch, originals }))
+    .sort((a, b) => a.from - b.from || Boolean(a.punch.outAt) - Boolean(b.punch.outAt));

@@ -1,31 +1,40 @@
-import { MINUTE_MS, toIso, toMs } from "../time.js";
-import { calendarOf, dateOfDay, dayOfDate, instantOf, minuteOf } from "./calendar.js";
+import { MINUTE_MS, toIso } from "../time.js";
+import { dateOfDay, dayOfDate } from "./calendar.js";
 import { certificationReader } from "./certification.js";
+import { cycleAt } from "./cycleChanges.js";
+import { listEntries, listPunches, listUnits } from "./dayListings.js";
 import { declaredWork } from "./declared.js";
-import { historyFor } from "./history.js";
+import { driverLogOf } from "./driverLog.js";
+import { kindsOf } from "./evaluate.js";
+import { historyFor, JUDGED_DAYS_AHEAD } from "./history.js";
 import { judge } from "./judge.js";
 import { isOnDuty } from "./law.js";
+import { backdatingsOn, settingOn, wasDriverBetween } from "./settings.js";
 import { overlap } from "./spans.js";
-import { PUNCHED, timelineOf } from "./timeline.js";
+import { PUNCHED } from "./timeline.js";
 
-// A rest or a sleeper split that ends later can still change how a day is judged.
-const DAYS_AHEAD = 2;
-
-function blankDay(day, { calendar, timezone, today }) {
-  const start = calendar.startOf(day);
+/** A day with the settings that applied on it, and no records yet. */
+function blankDay(day, timezone, { calendar, today, settings, cycles, absences }) {
+  const [start, end] = [calendar.startOf(day), calendar.startOf(day + 1)];
   return {
     date: dateOfDay(day),
     timezone,
     startsAt: toIso(start * MINUTE_MS),
-    lengthMin: calendar.startOf(day + 1) - start,
+    lengthMin: end - start,
     ended: day < today,
+    wasDriver: wasDriverBetween(absences, start * MINUTE_MS, end * MINUTE_MS),
+    cycle: cycleAt(cycles, end - 1),
+    logMode: settingOn(day, "logMode", settings, calendar),
+    homeTerminal: settingOn(day, "homeTerminal", settings, calendar),
+    backdatings: backdatingsOn(day, settings, calendar),
     segments: [],
     totals: { off: 0, sleeper: 0, driving: 0, on_not_driving: 0 },
-    onDutyMin: 0,
+    recordedMin: 0,
     entries: [],
     punches: [],
     punchedMin: 0,
-    violations: [],
+    units: [],
+    breaches: [],
   };
 }
 
@@ -39,45 +48,8 @@ function addSegments(days, spans, range, calendar) {
       const midnight = calendar.startOf(day);
       log.segments.push({ status, punched, startMin: start - midnight, endMin: end - midnight });
       log.totals[status] += end - start;
-      if (isOnDuty(status)) log.onDutyMin += end - start;
+      if (isOnDuty(status)) log.recordedMin += end - start;
     });
-  }
-}
-
-/** An entry is listed on its own day, and as `moved` on a day that one of its originals was on. */
-function addEntries(days, entries, calendar) {
-  const dayOf = ({ at }) => calendar.dayAt(minuteOf(toMs(at)));
-  for (const { event, originals } of entries) {
-    const ownDay = dayOf(event);
-    const late = [event, ...originals].some((version) => version.late);
-    for (const day of new Set([ownDay, ...originals.map(dayOf)])) {
-      const corrected = Boolean(event.editedFrom);
-      days.get(day)?.entries.push({ event, originals, late, corrected, moved: day !== ownDay });
-    }
-  }
-}
-
-/** A punch is listed on each day that it touches. Overlapping punches count once in `punchedMin`. */
-function addPunches(days, shifts, now, calendar) {
-  let countedTo = -Infinity;
-  for (const { punch, from, to } of shifts) {
-    const shift = { start: minuteOf(from), end: minuteOf(Math.min(to, now)) };
-    const open = to === Infinity ? "running" : "unclosed";
-    const listed = {
-      punch,
-      state: punch.outAt ? "closed" : open,
-      minutes: shift.end - shift.start,
-    };
-    if (listed.minutes === 0) {
-      days.get(calendar.dayAt(shift.start))?.punches.push({ ...listed, minutesInDay: 0 });
-    }
-    calendar.eachDay(shift, (day, start, end) => {
-      const log = days.get(day);
-      if (!log) return;
-      log.punches.push({ ...listed, minutesInDay: end - start });
-      log.punchedMin += Math.max(0, end - Math.max(start, countedTo));
-    });
-    countedTo = Math.max(countedTo, shift.end);
   }
 }
 
@@ -85,50 +57,71 @@ function addPunches(days, shifts, now, calendar) {
 function kindOf(log, declaredMin, logbookInUse) {
   const logged = log.segments.some(({ status, punched }) => status !== "off" && !punched);
   if (logged || log.entries.length > 0) return "log";
-  if (log.punches.length > 0) return "punches";
+  if (log.punches.length > 0 && (log.punchedMin > 0 || !logbookInUse)) return "punches";
   if (declaredMin > 0) return "declared";
   if (logbookInUse) return "log";
   return declaredMin === null ? "nothing" : "declared";
 }
 
-/** A driver's days from `from` to `to` (dates, both included), oldest first and none after today. */
-export function dailyLogs({ timezone, cycle, logMode, from, to, now, priorHours, ...stored }) {
-  const records = { dutyEvents: [], shiftPunches: [], dayCertifications: [], ...stored };
-  const nowMs = instantOf(now, "now");
-  const calendar = calendarOf(timezone);
-  const today = calendar.dayAt(minuteOf(nowMs));
-  const [first, last] = [dayOfDate(from), Math.min(dayOfDate(to), today)];
+function finishedDay(log, { declaredMin, certification, followsAnEntry }) {
+  // A day off needs no entry, but it is still a day of the logbook.
+  const keptALog = log.wasDriver && log.logMode !== "exempt160" && followsAnEntry;
+  const logbookInUse = keptALog || certification.certifiedAt !== null;
+  const kind = kindOf(log, declaredMin, logbookInUse);
+  return {
+    ...log,
+    kind,
+    declaredMin,
+    onDutyMin: log.recordedMin + (declaredMin ?? 0),
+    violations: kindsOf(log.breaches),
+    certification,
+    needsCertifying: kind === "log" && ["uncertified", "changed"].includes(certification.state),
+  };
+}
+
+const holdsARecord = ({ entries, punches, declaredMin, certification }) =>
+  entries.length + punches.length > 0 || declaredMin > 0 || certification.certifiedAt !== null;
+
+/**
+ * A driver's days from `from` to `to` (dates, both included), oldest first and none after today.
+ * A day on which the person was not an active driver is left out, unless it holds a record or
+ * `everyDay` is asked for. `unitsUsed` are their inspections: only times, units and odometer are read.
+ */
+export function dailyLogs({
+  from,
+  to,
+  everyDay,
+  dayCertifications = [],
+  unitsUsed = [],
+  ...driver
+}) {
+  const log = driverLogOf(driver);
+  const { calendar, cycles } = log;
+  const [first, last] = [dayOfDate(from), Math.min(dayOfDate(to), log.today)];
   if (first > last) return [];
   const days = new Map();
-  for (let day = first; day <= last; day += 1) {
-    days.set(day, blankDay(day, { calendar, timezone, today }));
-  }
+  for (let day = first; day <= last; day += 1) days.set(day, blankDay(day, driver.timezone, log));
 
-  const timeline = timelineOf(records, nowMs);
-  const { entries, shifts, changes } = timeline;
-  const until = Math.min(nowMs, calendar.startOf(last + 1 + DAYS_AHEAD) * MINUTE_MS);
-  const { spans, byDay } = historyFor(first, until, { changes, priorHours, calendar });
+  const until = Math.min(log.now, calendar.startOf(last + 1 + JUDGED_DAYS_AHEAD) * MINUTE_MS);
+  const { spans, byDay } = historyFor(first, until, log);
   const range = { start: calendar.startOf(first), end: calendar.startOf(last + 1) };
   addSegments(days, spans, range, calendar);
-  addEntries(days, entries, calendar);
-  addPunches(days, shifts, nowMs, calendar);
+  listEntries(days, log);
+  listPunches(days, log);
+  listUnits(days, unitsUsed, calendar);
   const declared = declaredWork(byDay, calendar, { worstCase: false });
-  for (const breach of judge({ spans, declared, cycle, calendar }).breaches) {
-    days.get(dayOfDate(breach.date))?.violations.push(breach);
+  for (const breach of judge({ spans, declared, cycles, calendar }).breaches) {
+    days.get(dayOfDate(breach.date))?.breaches.push(breach);
   }
 
-  const certificationOf = certificationReader(records, timeline, nowMs);
-  return [...days].map(([day, log]) => {
-    const [start, end] = [calendar.startOf(day), calendar.startOf(day + 1)];
-    const declaredMin = byDay.get(day) ?? null;
-    const certification = certificationOf({ ...log, start, end });
-    // A day off needs no entry, but it is still a day of the logbook.
-    const logbookInUse =
-      certification.certifiedAt !== null ||
-      (logMode !== "exempt160" && entries[0]?.at < start * MINUTE_MS);
-    const kind = kindOf(log, declaredMin, logbookInUse);
-    const needsCertifying =
-      kind === "log" && ["uncertified", "changed"].includes(certification.state);
-    return { ...log, kind, declaredMin, certification, needsCertifying };
-  });
+  const certificationOf = certificationReader(dayCertifications, log);
+  return [...days]
+    .map(([day, listed]) =>
+      finishedDay(listed, {
+        declaredMin: byDay.get(day) ?? null,
+        certification: certificationOf(day, listed.date),
+        followsAnEntry: log.entries[0]?.at < calendar.startOf(day) * MINUTE_MS,
+      }),
+    )
+    .filter((day) => everyDay || day.wasDriver || holdsARecord(day));
 }

@@ -1,21 +1,12 @@
 import { toMs } from "../time.js";
 import { dayOfDate } from "./calendar.js";
-import { isOnDuty } from "./law.js";
 
-/**
- * The declared on-duty minutes that count, by day: the latest statement's figure for each ended
- * day on which `spans` hold no work.
- */
-export function declaredMinutes(priorHours, spans, calendar) {
+/** The declared on-duty minutes by day: the latest statement's figure for each day before `today`. */
+export function declaredMinutes(priorHours, today) {
   const byDay = new Map();
-  if (priorHours.length === 0) return byDay;
-  const today = calendar.dayAt(spans[spans.length - 1].end);
   const oldestFirst = [...priorHours].sort((a, b) => toMs(a.recordedAt) - toMs(b.recordedAt));
   for (const { date, onDutyMin } of oldestFirst.flatMap(({ days }) => days)) {
     if (dayOfDate(date) < today) byDay.set(dayOfDate(date), onDutyMin);
-  }
-  for (const span of spans) {
-    if (isOnDuty(span.status)) calendar.eachDay(span, (day) => byDay.delete(day));
   }
   return byDay;
 }

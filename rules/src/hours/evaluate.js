@@ -42,7 +42,7 @@ export function evaluateHours({ timezone, cycle, events, now }) {
     .sort((a, b) => a.at - b.at || byCaution(a, b));
   const { breaches, left, exceeded } = judge({
     spans: spansOf(changes, nowMs),
-    cycle,
+    cycles: [{ from: -Infinity, cycle }],
     calendar: calendarOf(timezone),
   });
   return { violations: kindsOf(breaches), breaches, exceeded, ...remainingTime(left) };

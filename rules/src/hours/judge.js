@@ -30,22 +30,27 @@ function breachList() {
 }
 
 /**
- * Walks a log's spans once. `declared` are days known only by their total, `{day, minutes, start,
- * end}` in order, which count toward the cycle alone. Gives the breaches, the minutes `left` under
- * each limit (negative when past it) and the limits that work has `exceeded`.
+ * Walks a log's spans once, under the periods of `cycles`. `declared` is work known only by its day's
+ * total, `{day, minutes, start, end}` in order, which counts toward the cycle alone. Gives the
+ * breaches, the minutes `left` under each limit (negative when past it) and the limits that work
+ * has `exceeded`.
  */
-export function judge({ spans, declared = [], cycle, calendar }) {
+export function judge({ spans, declared = [], cycles, calendar }) {
   const now = spans[spans.length - 1].end;
   const today = calendar.dayAt(now);
   const rests = restsOf(spans);
   const shift = shiftCounter(rests);
-  const cycleTime = cycleCounter(cycle, calendar);
+  const cycleTime = cycleCounter(cycles, calendar);
   const workByDay = new Map();
   const breaches = breachList();
   let nextDeclared = 0;
 
+  // Declared work comes before the same day's recorded work only if it began at midnight.
+  const isBefore = (block, day) =>
+    block && (block.day < day || block.start <= calendar.startOf(day));
+
   function advanceTo(day, minute) {
-    for (; declared[nextDeclared]?.day < day; nextDeclared += 1) {
+    for (; isBefore(declared[nextDeclared], day); nextDeclared += 1) {
       const block = declared[nextDeclared];
       cycleTime.restUntil(block.start);
       cycleTime.work(block.day, block.minutes, block.end);

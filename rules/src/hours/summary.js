@@ -1,11 +1,13 @@
 import { HOUR_MS, MINUTE_MS, toIso } from "../time.js";
-import { calendarOf, dateOfDay, instantOf, minuteOf } from "./calendar.js";
+import { dateOfDay } from "./calendar.js";
+import { awaitedCycle } from "./cycleChanges.js";
 import { declaredWork } from "./declared.js";
+import { driverLogOf } from "./driverLog.js";
 import { kindsOf, remainingTime } from "./evaluate.js";
 import { historyFor, JUDGED_DAYS } from "./history.js";
 import { judge } from "./judge.js";
 import { isOnDuty } from "./law.js";
-import { PUNCHED, timelineOf } from "./timeline.js";
+import { PUNCHED } from "./timeline.js";
 import { assumptionFor, noticesFor } from "./wording.js";
 
 export const HOURS_WARNING_MIN = 30;
@@ -21,9 +23,9 @@ const punchedAsDriving = (spans) =>
  * Punches and declared totals leave things unsaid, so the log is judged twice: flags come from
  * what the records prove, and the time remaining from the worst that they allow.
  */
-function judgeBothWays({ spans, byDay, cycle, calendar }) {
+function judgeBothWays({ spans, byDay, cycles, calendar }) {
   const judged = (log, worstCase) =>
-    judge({ spans: log, declared: declaredWork(byDay, calendar, { worstCase }), cycle, calendar });
+    judge({ spans: log, declared: declaredWork(byDay, calendar, { worstCase }), cycles, calendar });
   const proven = judged(spans, false);
   const certain = byDay.size === 0 && spans.every(({ status }) => status !== PUNCHED);
   return { proven, worst: certain ? proven : judged(punchedAsDriving(spans), true) };
@@ -42,13 +44,11 @@ function openPunches(shifts, now) {
 }
 
 /** A driver's hours as they stand at `now`, from their stored records. */
-export function summarizeHours({ timezone, cycle, now, priorHours, ...records }) {
-  const nowMs = instantOf(now, "now");
-  const calendar = calendarOf(timezone);
-  const today = calendar.dayAt(minuteOf(nowMs));
-  const { entries, shifts, changes } = timelineOf(records, nowMs);
-  const { start, spans, byDay } = historyFor(today, nowMs, { changes, priorHours, calendar });
-  const { proven, worst } = judgeBothWays({ spans, byDay, cycle, calendar });
+export function summarizeHours(driver) {
+  const log = driverLogOf(driver);
+  const { entries, shifts, cycles, calendar, today, now } = log;
+  const { start, spans, byDay } = historyFor(today, now, log);
+  const { proven, worst } = judgeBothWays({ spans, byDay, cycles, calendar });
 
   const date = dateOfDay(today);
   const current = spans[spans.length - 1];
@@ -61,7 +61,11 @@ export function summarizeHours({ timezone, cycle, now, priorHours, ...records })
     // Null for a status older than the judged days.
     since: current.start > start ? toIso(current.start * MINUTE_MS) : null,
     lastLocation: entries.reduce((last, { event }) => event.location || last, ""),
-    ...openPunches(shifts, nowMs),
+    cycle: cycles[cycles.length - 1].cycle,
+    awaitedCycle: awaitedCycle(log.settings, cycles),
+    ...openPunches(shifts, now),
+    // One that two devices closed at different times.
+    disputedPunch: shifts.find(({ punch }) => punch.otherOutAt)?.punch ?? null,
     workedToday: proven.today.onDuty > 0 || isOnDuty(current.status),
     drivingTodayMin: proven.today.driving,
     onDutyTodayMin: proven.today.onDuty,

@@ -1,5 +1,5 @@
 import { DAY_MS, toMs } from "../time.js";
-import { standingEntries } from "./corrections.js";
+import { standingEntries, standingPunches } from "./corrections.js";
 import { isOnDuty } from "./law.js";
 
 /** On duty by a punch, which does not say how much of the time was driving. */
@@ -17,29 +17,37 @@ function firstFrom(times) {
   };
 }
 
-/** Each punch as `{punch, from, to}`; `to` is Infinity for the one that is still running. */
-function shiftsOf(shiftPunches, entries, now) {
+/** Each punch with its end, `to`, which is Infinity for the one that is still running. */
+function shiftsOf(punches, entries, departures) {
   const nextEntry = firstFrom(entries.map(({ at }) => at));
-  return shiftPunches
-    .map((punch) => ({ punch, from: toMs(punch.inAt) }))
-    .filter(({ from }) => from <= now)
-    .sort((a, b) => a.from - b.from || Boolean(a.punch.outAt) - Boolean(b.punch.outAt))
-    .map(({ punch, from }, index, all) => {
-      if (punch.outAt) return { punch, from, to: toMs(punch.outAt) };
-      const next = Math.min(nextEntry(from), all[index + 1]?.from ?? Infinity);
-      return { punch, from, to: next === Infinity ? next : cutOff(from, next) };
-    });
+  const nextDeparture = firstFrom(departures);
+  return punches.map((shift, index) => {
+    const { punch, from } = shift;
+    if (punch.outAt) return { ...shift, to: toMs(punch.outAt) };
+    const next = Math.min(nextEntry(from), punches[index + 1]?.from ?? Infinity);
+    const to = next === Infinity ? next : cutOff(from, next);
+    return { ...shift, to: Math.min(to, nextDeparture(from)) };
+  });
 }
 
-/** The logbook's changes, with an end put to a status left on when punching took over. */
-function loggedChanges(entries, shifts) {
+/** The logbook's changes, with an end put to a status left on when punching began or the driver left. */
+function loggedChanges(entries, shifts, departures) {
   const nextPunch = firstFrom(shifts.map(({ from }) => from));
-  return entries.flatMap(({ at, event }, index) => {
-    const change = { at, status: event.status };
+  const nextDeparture = firstFrom(departures);
+  return entries.flatMap(({ at, event: { status } }, index) => {
     const nextEntry = entries[index + 1]?.at ?? Infinity;
     const punchIn = nextPunch(at + 1);
-    const leftOn = punchIn < nextEntry && nextEntry - at > DAY_MS;
-    return leftOn ? [change, { at: cutOff(at, punchIn), status: "off" }] : [change];
+    const end = Math.min(
+      punchIn < nextEntry ? cutOff(at, punchIn) : Infinity,
+      isOnDuty(status) ? nextDeparture(at) : Infinity,
+    );
+    const leftOn = end < nextEntry && nextEntry - at > DAY_MS;
+    return leftOn
+      ? [
+          { at, status },
+          { at: end, status: "off" },
+        ]
+      : [{ at, status }];
   });
 }
 
@@ -63,9 +71,25 @@ function overlayPunches(logged, shifts, now) {
     });
 }
 
-/** One sequence of status `changes` up to `now` (ms), from a driver's stored records of both kinds. */
-export function timelineOf({ dutyEvents = [], shiftPunches = [] }, now) {
-  const entries = standingEntries(dutyEvents).filter(({ at }) => at <= now);
-  const shifts = shiftsOf(shiftPunches, entries, now);
-  return { entries, shifts, changes: overlayPunches(loggedChanges(entries, shifts), shifts, now) };
+/**
+ * One sequence of status `changes` up to `now` (ms), from the `entries` and `shifts` that count.
+ * `allEntries` and `allShifts` also hold the withdrawn ones. At each of `departures` (ms, in order)
+ * the person stopped being a driver.
+ */
+export function timelineOf({ dutyEvents = [], shiftPunches = [], departures = [] }, now) {
+  const allEntries = standingEntries(dutyEvents).filter(({ at }) => at <= now);
+  const entries = allEntries.filter(({ event }) => !event.withdrawn);
+  const punches = standingPunches(shiftPunches).filter(({ from }) => from <= now);
+  const counting = punches.filter(({ punch }) => !punch.withdrawn);
+  const shifts = shiftsOf(counting, entries, departures);
+  const withdrawn = punches
+    .filter(({ punch }) => punch.withdrawn)
+    .map((it) => ({ ...it, to: it.from }));
+  return {
+    entries,
+    shifts,
+    allEntries,
+    allShifts: [...shifts, ...withdrawn].sort((a, b) => a.from - b.from),
+    changes: overlayPunches(loggedChanges(entries, shifts, departures), shifts, now),
+  };
 }

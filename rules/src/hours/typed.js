@@ -1,5 +1,6 @@
 import { DateTime } from "luxon";
 import { RuleError } from "../RuleError.js";
+import { toMs } from "../time.js";
 
 const TIME = /^(\d{1,2})(?:[:.,h]?(\d{2})|h)?(?:([ap])\.?m?\.?)?$/;
 const DATE = /^(\d{4})[-/. ]?(\d{1,2})[-/. ](\d{1,2})$|^(\d{4})(\d{2})(\d{2})$/;
@@ -55,11 +56,29 @@ export function instantsAt({ date, time }, timezone) {
     .sort((a, b) => a - b);
 }
 
-/** Minutes from "8", "8.5", "8,5", "8:30", "8 h 30" or "45 min"; null for anything else. */
-export function parseHours(typed) {
+const inZone = (at, zone) => DateTime.fromMillis(toMs(at), { zone, locale: "en-US" });
+
+/** The pass of the repeated hour that is on the same clock as this instant: summer time has the first. */
+export const passOf = (at, timezone) => (inZone(at, timezone).isInDST ? "first" : "second");
+
+/** The zone's name, such as "EST", for an instant in the repeated hour. */
+export function repeatedHourZone(at, timezone) {
+  const local = inZone(at, timezone);
+  return local.getPossibleOffsets().length > 1 ? local.offsetNameShort : null;
+}
+
+/**
+ * The minutes that typed hours can mean: one figure for "8", "8.5", "8,5", "8:30", "8 h 30" or
+ * "45 min", two for "8.30" (as a time, then as a decimal), and none for anything else.
+ */
+export function hoursReadings(typed) {
   const text = tidy(typed);
-  const decimal = DECIMAL_HOURS.exec(text);
-  if (decimal) return Math.round(Number(decimal[1].replace(",", ".")) * 60);
+  const decimal = DECIMAL_HOURS.exec(text)?.[1].replace(",", ".");
+  if (decimal) {
+    const [, hours, minutes] = /^(\d*)\.([0-5]\d)$/.exec(decimal) ?? [];
+    const asTime = minutes ? [Number(hours) * 60 + Number(minutes)] : [];
+    return [...new Set([...asTime, Math.round(Number(decimal) * 60)])];
+  }
   const [matched, hours = 0, minutes, onlyMinutes] = HOURS_AND_MINUTES.exec(text) ?? [];
-  return matched ? Number(hours) * 60 + Number(minutes ?? onlyMinutes) : null;
+  return matched ? [Number(hours) * 60 + Number(minutes ?? onlyMinutes)] : [];
 }

@@ -1,5 +1,5 @@
-import { dateOf, formatDateTime, formatMinutes, formatTime, toMs } from "../time.js";
-import { minuteOf } from "./calendar.js";
+import { formatMinutes, formatTime } from "../time.js";
+import { CYCLE_RULES } from "./law.js";
 
 export const NOT_AN_ELD = "This app is not a certified electronic logging device (ELD).";
 
@@ -16,6 +16,21 @@ export const CYCLE_NAMES = {
   c1_70_7: "Cycle 1 (70 h in 7 days)",
   c2_120_14: "Cycle 2 (120 h in 14 days)",
 };
+
+export const LOG_MODE_LABELS = { logbook: "Logbook", exempt160: "160 km exemption" };
+
+export const SETTING_LABELS = {
+  cycle: "Cycle",
+  logMode: "Log mode",
+  homeTerminal: "Home terminal",
+};
+
+/** A value of one of those settings, in words. */
+export const settingWords = (setting, value) =>
+  ({ cycle: CYCLE_NAMES, logMode: LOG_MODE_LABELS })[setting]?.[value] ?? (value || "Not given");
+
+export const awaitedCycleLine = ({ cycle, awaitedCycle }) =>
+  `The change to ${CYCLE_NAMES[awaitedCycle]} counts after ${formatMinutes(CYCLE_RULES[cycle].reset)} of rest in a row.`;
 
 export const HOURS_LIMIT_LABELS = {
   daily_driving: "13 h of driving in a day",
@@ -54,44 +69,6 @@ export function violationLine({ kind, at, minutes }, timezone) {
       : `${formatMinutes(minutes)}, from ${formatTime(at, timezone)}`;
   return `${VIOLATION_LABELS[kind]} (${extent})`;
 }
-
-/** A time as shown on a day of dailyLogs: with its date if it falls on another day. */
-export const timeOnDay = (at, { date, timezone }) =>
-  dateOf(at, timezone) === date ? formatTime(at, timezone) : formatDateTime(at, timezone);
-
-/** One of a day's `punches` in words: `{start, end, total}`. */
-export function punchWords({ punch, state, minutes, minutesInDay }, day) {
-  const noOut = state === "running" ? "Still punched in" : "No out time";
-  const part = minutesInDay < minutes ? ` (${formatHours(minutesInDay)} on this day)` : "";
-  const late = punch.addedAt ? `, added late ${formatDateTime(punch.addedAt, day.timezone)}` : "";
-  return {
-    start: timeOnDay(punch.inAt, day),
-    end: punch.outAt ? timeOnDay(punch.outAt, day) : noOut,
-    total: `${formatHours(minutes)}${state === "unclosed" ? " assumed" : ""}${part}${late}`,
-  };
-}
-
-/** How one of a day's `entries` came to be, or null for one made at the time. */
-export function entryMark({ event, late, corrected, moved }, { timezone }) {
-  if (!late && !corrected) return null;
-  const recordedAt = event.recordedAt ?? event.receivedAt;
-  const when = recordedAt ? ` ${formatDateTime(recordedAt, timezone)}` : "";
-  if (!corrected) return `Added late${when}`;
-  return `${late ? "Added late, corrected" : "Corrected"}${when}${moved ? ", to another day" : ""}`;
-}
-
-/** A version of an entry that a correction replaced. */
-export const originalWords = ({ at, status, location, note }, day) =>
-  `Was: ${[timeOnDay(at, day), DUTY_STATUS_LABELS[status], location, note].filter(Boolean).join(", ")}`;
-
-export const clockChangeNote = ({ lengthMin }) =>
-  lengthMin === 24 * 60 ? null : `The clocks changed: this day has ${lengthMin / 60} hours.`;
-
-export const forgottenPunchPrompt = ({ inAt }, timezone) =>
-  `You punched in ${formatDateTime(inAt, timezone)} and have not punched out. When did that shift end?`;
-
-export const shiftLengthLine = ({ inAt, outAt }) =>
-  `That makes a shift of ${formatMinutes(minuteOf(toMs(outAt)) - minuteOf(toMs(inAt)))}.`;
 
 const listOf = (kinds) => kinds.map((kind) => HOURS_LIMIT_LABELS[kind]).join("; ");
 

@@ -79,13 +79,20 @@ export const RECORD_KINDS = {
   },
   shiftPunch: {
     route: "/shift-punches",
-    summary: "Store a punch in, or its punch out",
+    summary: "Store a punch in, its punch out, or a correction or withdrawal of a punch",
     schema: () => shiftPunchSchema,
+    body: (punch) => ({ ...punch, keepBoth: true }),
     table: "shiftPunches",
     list: "shiftPunches",
     retention: "hours",
+    corrected: true,
     time: (punch) => punch.outAt ?? punch.inAt,
-    label: (punch) => (punch.addedAt ? "Missed shift" : `Punch ${punch.outAt ? "out" : "in"}`),
+    label({ editedFrom, addedAt, outAt }) {
+      if (editedFrom) return "Punch correction";
+      return addedAt ? "Missed shift" : `Punch ${outAt ? "out" : "in"}`;
+    },
+    parents: ({ editedFrom }) =>
+      editedFrom ? [editedFrom, `${editedFrom}:out`].map((id) => ["shiftPunch", id]) : [],
     localId: (punch) => (punch.outAt ? `${punch.id}:out` : punch.id),
   },
   dayCertification: {

@@ -150,7 +150,7 @@ export function auditHtml(report, { editionOf, photos }) {
     drivers.map(
       (driver) =>
         html`<div class="new-page">
-          ${hoursSection(driver, { timezone, from, to, now: toMs(generatedAt) })}
+          ${hoursSection(driver, { timezone, from, to, now: toMs(generatedAt), operator: fleet.name })}
         </div>`,
     ),
   ]);

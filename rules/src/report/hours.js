@@ -1,16 +1,26 @@
 import { dailyLogs } from "../hours/dailyLogs.js";
+import {
+  backdatingLine,
+  clockChangeNote,
+  dayParticulars,
+  declaredLine,
+  entryMark,
+  noteLine,
+  originalPunchWords,
+  originalWords,
+  punchMark,
+  punchTitle,
+  timeOnDay,
+  unitLine,
+} from "../hours/dayWording.js";
 import { logGrid } from "../hours/grid.js";
 import {
   CERTIFICATION_LABELS,
-  clockChangeNote,
   CYCLE_NAMES,
   DUTY_STATUS_LABELS,
-  entryMark,
   formatHours,
   NOT_AN_ELD,
-  originalWords,
-  punchWords,
-  timeOnDay,
+  settingWords,
   violationLine,
 } from "../hours/wording.js";
 import { formatDate, formatDateTime, formatMinutes } from "../time.js";
@@ -40,16 +50,17 @@ const table = (columns, rows) =>
     ${rows}
   </table>`;
 
-const originalLine = (original, day) =>
-  html`<div class="muted">${originalWords(original, day)}</div>`;
+const lines = (texts, style = "") =>
+  texts.filter(Boolean).map((text) => html`<div class="${style}">${text}</div>`);
 
 function entryRow(entry, day) {
-  const { at, status, location, note } = entry.event;
+  const { at, status, location, withdrawn } = entry.event;
+  const originals = entry.originals.map((original) => originalWords(original, day));
   return html`<tr>
     <td>${timeOnDay(at, day)}</td>
-    <td>${DUTY_STATUS_LABELS[status]}</td>
-    <td>${location}${note && html`<div class="typed">Note: ${note}</div>`}</td>
-    <td>${entryMark(entry, day)}${entry.originals.map((original) => originalLine(original, day))}</td>
+    <td>${DUTY_STATUS_LABELS[status]}${withdrawn && " (withdrawn)"}</td>
+    <td>${location}${lines([noteLine(entry.event)], "typed")}</td>
+    <td>${entryMark(entry, day)}${lines(originals, "muted")}</td>
   </tr>`;
 }
 
@@ -61,17 +72,19 @@ const ENTRY_COLUMNS = [
 ];
 
 const violationLines = (day) =>
-  day.violations.map(
+  day.breaches.map(
     (breach) => html`<div class="alarm">Violation: ${violationLine(breach, day.timezone)}</div>`,
   );
 
 const punchLines = (day) =>
-  day.punches.map((punch) => {
-    const { start, end, total } = punchWords(punch, day);
-    // In a tagged template the minifier would leave this dash, which doubles the bundle in memory.
-    const line = `Punched ${start} – ${end}: ${total}`;
-    return html`<div>${line}</div>`;
-  });
+  day.punches.map((listed) => [
+    lines([`${listed.punch.withdrawn ? "" : "Punched "}${punchTitle(listed, day)}`]),
+    lines([punchMark(listed, day), noteLine(listed.punch)], "typed"),
+    lines(
+      listed.originals.map((original) => originalPunchWords(original, day)),
+      "muted",
+    ),
+  ]);
 
 function certificationLine({ certification: { state, certifiedAt }, timezone }) {
   if (state === "open" || !certifiedAt) return CERTIFICATION_LABELS[state];
@@ -79,12 +92,13 @@ function certificationLine({ certification: { state, certifiedAt }, timezone }) 
   return state === "changed" ? `${certified}, changed since and not certified again` : certified;
 }
 
-const logDay = (day, user) =>
+const logDay = (day, { user, operator }) =>
   html`<div class="together">
     <h3>${formatDate(day.date)}: ${user.name}</h3>
+    <p class="typed">${dayParticulars(day, operator).map(([label, value]) => html`<b>${label}:</b> ${value}. `)}</p>
     ${gridSvg(day)}
     <p>
-      On duty ${formatMinutes(day.onDutyMin)}.
+      On duty ${formatMinutes(day.recordedMin)}${declaredLine(day) && `, and ${declaredLine(day)}`}.
       ${clockChangeNote(day)}
       <span class="${day.needsCertifying ? "alarm" : ""}">${certificationLine(day)}.</span>
     </p>
@@ -99,17 +113,17 @@ const logDay = (day, user) =>
     <p class="muted">${NOT_AN_ELD}</p>
   </div>`;
 
-function timeRow(day, user) {
+function timeRow(day) {
   const declared = day.kind === "declared";
-  const minutes = declared ? day.declaredMin : day.punchedMin;
   return html`<tr>
     <td>${formatDate(day.date)}</td>
     <td>
       ${declared && "Declared by the driver, as a total"}${day.kind === "nothing" && "No record"}
-      ${punchLines(day)} ${violationLines(day)}
+      ${punchLines(day)} ${lines([declaredLine(day), ...day.units.map((it) => unitLine(it, day))])}
+      ${violationLines(day)}
     </td>
-    <td>${day.kind === "punches" && (user.homeTerminal || NOT_GIVEN)}</td>
-    <td>${day.kind !== "nothing" && formatHours(minutes)}</td>
+    <td>${day.kind === "punches" && settingWords("homeTerminal", day.homeTerminal)}</td>
+    <td>${day.kind !== "nothing" && formatHours(day.onDutyMin)}</td>
   </tr>`;
 }
 
@@ -120,45 +134,66 @@ const TIME_COLUMNS = [
   ["On duty", 10],
 ];
 
-function timeTable(days, user) {
+function timeTable(days, { user }) {
   const punched = days.some(({ kind }) => kind === "punches");
   return html`<h3>
-      ${punched ? "160 km record" : "Days without a log"}: ${user.name}, ${CYCLE_NAMES[user.cycle]}
+      ${punched ? "160 km record" : "Days without a log"}: ${user.name}, ${CYCLE_NAMES[days[0].cycle]}
     </h3>
-    ${table(
-      TIME_COLUMNS,
-      days.map((day) => timeRow(day, user)),
-    )}`;
+    ${table(TIME_COLUMNS, days.map(timeRow))}`;
 }
 
-/** The days in order, with each run of days that have no log gathered for one table. */
+/** The days in order, with each run of days that have no log and one cycle gathered for a table. */
 function runsOf(days) {
   const runs = [];
   days.forEach((day, index) => {
-    if (index === 0 || day.kind === "log" || days[index - 1].kind === "log") runs.push([]);
+    const before = days[index - 1];
+    if (before?.cycle !== day.cycle || day.kind === "log" || before.kind === "log") runs.push([]);
     runs[runs.length - 1].push(day);
   });
   return runs;
 }
 
+/** A setting through the days: its first value, and each later one with its date. */
+const settingLines = (days, setting) =>
+  lines(
+    days
+      .filter((day, index) => day[setting] !== days[index - 1]?.[setting])
+      .map((day, index) => {
+        const value = settingWords(setting, day[setting]);
+        return index === 0 ? value : `${value}, from ${formatDate(day.date)}`;
+      }),
+  );
+
 /** One driver's hours from `from` to `to` (dates), for the audit report. */
-export function hoursSection({ user, ...records }, { timezone, from, to, now }) {
-  const { cycle, logMode } = user;
-  const days = dailyLogs({ ...records, timezone, cycle, logMode, from, to, now });
+export function hoursSection({ user, ...records }, { timezone, from, to, now, operator }) {
+  const { cycle, logMode, homeTerminal } = user;
+  const days = dailyLogs({ cycle, logMode, homeTerminal, ...records, timezone, from, to, now });
+  const heading = html`<h2>Hours of service: ${user.name}</h2>`;
+  const period = `${formatDate(from)} to ${formatDate(to)} (${timezone})`;
+  if (days.length === 0) {
+    return html`<section>${heading}<p>No day as an active driver from ${period}.</p></section>`;
+  }
   const inViolation = days.filter((day) => day.violations.length > 0);
+  const backdatings = [...new Set(days.flatMap((day) => day.backdatings))];
+  const people = { user, operator };
   return html`<section>
-    <h2>Hours of service: ${user.name}</h2>
+    ${heading}
     ${fieldTable([
-      ["Period", `${formatDate(from)} to ${formatDate(to)} (${timezone})`],
+      ["Period", period],
+      ["Operator", operator],
       ["Licence number", user.licenceNumber || NOT_GIVEN],
-      ["Home terminal", user.homeTerminal || NOT_GIVEN],
-      ["Cycle", CYCLE_NAMES[cycle]],
+      ["Home terminal", settingLines(days, "homeTerminal")],
+      ["Cycle", settingLines(days, "cycle")],
       [
         "Days with a violation",
         inViolation.map(({ date }) => formatDate(date)).join("; ") || "None",
       ],
     ])}
+    ${lines(
+      backdatings.map((change) => backdatingLine(change, timezone)),
+      "alarm typed",
+    )}
     <p class="muted">${NOT_AN_ELD}</p>
-    ${runsOf(days).map((run) => (run[0].kind === "log" ? logDay(run[0], user) : timeTable(run, user)))}
+    ${runsOf(days).map((run) => (run[0].kind === "log" ? logDay(run[0], people) : timeTable(run, people)))}
   </section>`;
 }

@@ -1,32 +1,71 @@
 import * as z from "zod";
+import { DUTY_STATUSES } from "../hours/law.js";
+import { DRIVER_SETTINGS } from "../hours/settings.js";
 import { LIMITS } from "../limits.js";
 import * as field from "./fields.js";
+import { userChangeSchema } from "./roster.js";
 
 const ownRecord = z.object({ id: field.uuid, driverId: field.reference.optional() });
 
-export const dutyEventSchema = ownRecord.extend({
-  status: field.oneOf(["off", "sleeper", "driving", "on_not_driving"], "The status"),
-  at: field.timestamp,
+const status = field.oneOf(DUTY_STATUSES, "The status");
+const note = field.text(LIMITS.noteChars, "The note").default("");
+
+export const entryFields = z.object({
+  status,
   location: field.text(LIMITS.locationChars, "The location").default(""),
-  editedFrom: field.uuid.nullish(),
-  // When the driver made the entry; it differs from `at` for a correction or a late entry.
-  recordedAt: field.timestamp.optional(),
-  late: z.boolean().default(false),
-  note: field.text(LIMITS.noteChars, "The note").default(""),
+  note,
 });
 
-export const shiftPunchSchema = ownRecord
+// A record with `editedFrom` replaces that one, and its `note` is the reason.
+const correctable = ownRecord.extend({
+  editedFrom: field.uuid.nullish(),
+  withdrawn: z.boolean().default(false),
+  // When the driver made a correction or a late entry.
+  recordedAt: field.timestamp.optional(),
+  note,
+});
+
+const unlessWithdrawn = (name, error) => [
+  (record) => record.withdrawn || Boolean(record[name]),
+  { path: [name], error },
+];
+
+const NAMES_ITS_ORIGINAL = [
+  ({ withdrawn, editedFrom }) => !withdrawn || Boolean(editedFrom),
+  { path: ["editedFrom"], error: "A withdrawal must name the record that it withdraws." },
+];
+
+export const dutyEventSchema = correctable
   .extend({
-    inAt: field.timestamp,
+    ...entryFields.shape,
+    status: status.optional(),
+    at: field.timestamp.optional(),
+    late: z.boolean().default(false),
+  })
+  .refine(...NAMES_ITS_ORIGINAL)
+  .refine(...unlessWithdrawn("status", "The status is required."))
+  .refine(...unlessWithdrawn("at", "The time is required."));
+
+export const shiftPunchSchema = correctable
+  .extend({
+    inAt: field.timestamp.optional(),
     outAt: field.timestamp.nullish(),
     // When the driver typed in a shift that they had not punched.
     addedAt: field.timestamp.nullish(),
+    // For a Punch Out: if the punch has another out time by now, keep this one beside it.
+    keepBoth: z.boolean().optional(),
   })
+  .refine(...NAMES_ITS_ORIGINAL)
+  .refine(...unlessWithdrawn("inAt", "The in time is required."))
   .refine(({ outAt, addedAt }) => outAt || !addedAt, {
     path: ["outAt"],
     error: "A shift that is added late needs its out time.",
   })
-  .refine(({ inAt, outAt }) => !outAt || outAt >= inAt, {
+  .refine(({ outAt, editedFrom, withdrawn }) => outAt || !editedFrom || withdrawn, {
+    path: ["outAt"],
+    error: "A correction needs both the in time and the out time.",
+  })
+  .refine(({ inAt, outAt }) => !(outAt && outAt < inAt), {
     path: ["outAt"],
     error: "The out time is before the in time.",
   });
@@ -34,6 +73,13 @@ export const shiftPunchSchema = ownRecord
 export const dayCertificationSchema = ownRecord.extend({
   date: field.date,
   certifiedAt: field.timestamp,
+  // What the driver saw: the status carried into the day, and the ids of the records in it.
+  content: z
+    .object({
+      carried: field.oneOf([...DUTY_STATUSES, "punched"], "The status"),
+      covers: z.array(field.uuid),
+    })
+    .nullish(),
 });
 
 /** A new driver's statement of their on-duty time on each of the previous 14 days. */
@@ -47,3 +93,17 @@ export const priorHoursSchema = ownRecord.extend({
       error: "A day is listed twice.",
     }),
 });
+
+/** An admin's mending of a setting that was entered wrongly: `value` holds from the day `from` on. */
+export const backdatingSchema = z.discriminatedUnion(
+  "setting",
+  DRIVER_SETTINGS.map((setting) =>
+    z.object({
+      setting: z.literal(setting),
+      value: userChangeSchema.shape[setting].unwrap(),
+      from: field.date.refine((date) => date >= "1970", "This date is out of range."),
+      reason: field.requiredText(LIMITS.noteChars, "The reason"),
+    }),
+  ),
+  `The setting must be one of: ${DRIVER_SETTINGS.join(", ")}.`,
+);

@@ -1,12 +1,15 @@
 import { insertIfNew, precompiled } from "../database/queries.js";
 
-export const insertDayCertification = (db, certification) =>
-  insertIfNew(db, "dayCertifications", certification);
+export const insertDayCertification = (db, { content, ...certification }) =>
+  insertIfNew(db, "dayCertifications", {
+    ...certification,
+    content: content ? JSON.stringify(content) : null,
+  });
 
 const windowRows = precompiled((db, { driverId, firstDate, lastDate }) =>
   db
     .selectFrom("dayCertifications")
-    .select(["id", "driverId", "date", "certifiedAt", "receivedAt"])
+    .select(["id", "driverId", "date", "certifiedAt", "content", "receivedAt"])
     .where("driverId", "=", driverId)
     .where("date", ">=", firstDate)
     .where("date", "<=", lastDate)
@@ -14,5 +17,7 @@ const windowRows = precompiled((db, { driverId, firstDate, lastDate }) =>
     .orderBy("certifiedAt"),
 );
 
-export const listDayCertifications = (db, driverId, { firstDate, lastDate }) =>
-  windowRows(db, { driverId, firstDate, lastDate });
+export async function listDayCertifications(db, driverId, { firstDate, lastDate }) {
+  const rows = await windowRows(db, { driverId, firstDate, lastDate });
+  return rows.map((row) => ({ ...row, content: JSON.parse(row.content) }));
+}

@@ -73,6 +73,7 @@ const ANY = ["insert", "update", "delete"];
 const WATCHED = [
   { table: "fleets", on: ["update"], list: "fleet", key: "row.id", fleet: "row.id" },
   { table: "users", on: ["update"], list: "user", key: "row.id", user: "row.id" },
+  { table: "settingChanges", on: ["insert"], list: "user", key: 'row."userId"', user: 'row."userId"', fleet: '(select "fleetId" from users where id = row."userId")' },
   { table: "vehicles", on: ["insert", "update"], list: "vehicles", key: "row.id" },
   { table: "inspections", on: ["insert", "delete"], list: "vehicles", key: 'row."vehicleId"' },
   { table: "inspections", on: ["insert"], list: "inspections", key: "row.id", user: DRIVER },

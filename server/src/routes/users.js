@@ -1,12 +1,33 @@
-import { addUserSchema, userChangeSchema } from "@tih/rules";
+import {
+  addUserSchema,
+  backdatingSchema,
+  DAY_MS,
+  LIMITS,
+  toMs,
+  userChangeSchema,
+} from "@tih/rules";
 import * as fields from "@tih/rules/fields";
+import * as z from "zod";
 import { pageOfUsers } from "../data/users.js";
 import { addUserOnce } from "../services/addUserOnce.js";
 import { resetPassword } from "../services/auth.js";
-import { changeUser, getUser } from "../services/users.js";
-import { flag, idParams as params, listQuery, searchWords } from "./inputs.js";
+import { readLogs } from "../services/driverDays.js";
+import { backdateSetting, changeUser, getUser } from "../services/users.js";
+import { day, flag, idParams as params, listQuery, searchWords } from "./inputs.js";
 import { page } from "./replies/common.js";
+import { logs } from "./replies/hours.js";
 import { user, userWithPassword } from "./replies/users.js";
+
+const logDays = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    error: "The last day is before the first.",
+  })
+  .refine(({ from, to }) => toMs(to) - toMs(from) < LIMITS.reportDays * DAY_MS, {
+    path: ["to"],
+    error: `Ask for at most ${LIMITS.reportDays} days at a time.`,
+  });
 
 export async function userRoutes(app, { context }) {
   const { db } = context;
@@ -58,7 +79,35 @@ export async function userRoutes(app, { context }) {
         replies: { 200: user },
       },
     },
-    ({ caller, params, body }) => changeUser(context, caller.fleetId, params.id, body),
+    ({ caller, params, body }) => changeUser(context, caller, params.id, body),
+  );
+
+  app.post(
+    "/users/:id/backdatings",
+    {
+      config,
+      schema: {
+        summary: "Mend a cycle, log mode or home terminal from an earlier day on",
+        params,
+        body: backdatingSchema,
+        replies: { 200: user },
+      },
+    },
+    ({ caller, params, body }) => backdateSetting(context, caller, params.id, body),
+  );
+
+  app.get(
+    "/users/:id/logs",
+    {
+      config: { access: "user" },
+      schema: {
+        summary: "A driver's days, each judged by the settings that applied on it",
+        params,
+        querystring: logDays,
+        replies: { 200: logs },
+      },
+    },
+    ({ caller, params, query }) => readLogs(context, caller, params.id, query),
   );
 
   app.post(

@@ -9,6 +9,12 @@ import { findUser } from "../data/users.js";
 import { listActiveVehicles } from "../data/vehicles.js";
 import { listOpenHistories } from "./defectHistories.js";
 import { hoursWindow, readHoursRecords } from "./hours.js";
+import { readSettingsHistory } from "./userSettings.js";
+
+async function readOwnUser({ db, caller, window }) {
+  const user = await findUser(db, caller.fleetId, caller.id);
+  return { ...user, settingsHistory: await readSettingsHistory(db, user, window) };
+}
 
 async function readOwnInspections({ db, caller, window }) {
   const latest = await lastInspectedAt(db, caller.id);
@@ -28,7 +34,7 @@ const ofHours = (list) => async (reading) => {
  * also gets their keys, and need not read the others.
  */
 export const READERS = {
-  user: ({ db, caller }) => findUser(db, caller.fleetId, caller.id),
+  user: readOwnUser,
   fleet: ({ db, caller }) => findFleet(db, caller.fleetId),
   vehicles: ({ db, caller }, ids) => listActiveVehicles(db, caller.fleetId, ids),
   openDefects: ({ db, caller }, ids) => listOpenDefects(db, caller.fleetId, ids),

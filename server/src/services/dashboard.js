@@ -6,6 +6,7 @@ import { lastInspectedAt } from "../data/inspections.js";
 import { listUsers } from "../data/users.js";
 import { inChunks } from "../database/queries.js";
 import { hoursWindow, readDutyRecords } from "./hours.js";
+import { readSettingsHistory } from "./userSettings.js";
 
 const DRIVERS_AT_ONCE = 5;
 
@@ -15,9 +16,11 @@ export async function readDashboard({ db, now: readClock }, { fleetId, timezone 
   const today = hoursWindow(timezone, date);
   const lookback = hoursWindow(timezone, addDays(date, -HOURS_LOOKBACK_DAYS));
 
-  async function standingOf({ id, name, cycle }) {
+  async function standingOf(driver) {
+    const { id, name } = driver;
+    const settingsHistory = await readSettingsHistory(db, driver, lookback);
     const records = await readDutyRecords(db, id, lookback);
-    const hours = summarizeHours({ timezone, cycle, ...records, now });
+    const hours = summarizeHours({ timezone, settingsHistory, ...records, now });
     return { id, name, hours, lastInspectionAt: await lastInspectedAt(db, id) };
   }
 

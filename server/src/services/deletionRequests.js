@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import * as requests from "../data/deletionRequests.js";
 import { withFleetLock } from "../data/fleets.js";
 import { deleteSessionsOf } from "../data/sessions.js";
-import { saveUser, setPassword } from "../data/users.js";
+import { setPassword } from "../data/users.js";
 import { errors } from "../errors.js";
 import { scopeOf } from "./scope.js";
 import { forecastErasure } from "./retention.js";
 import { checkNotLastAdmin, getUser } from "./users.js";
+import { saveUserChange } from "./userSettings.js";
 
 const withForecast = async (context, { timezone }, request) => ({
   ...request,
@@ -33,7 +34,8 @@ export async function listDeletionRequests(context, caller, page) {
 async function closeAccount(trx, user, closedAt) {
   await checkNotLastAdmin(trx, user, "id");
   const erased = { email: null, licenceNumber: null, assignedVehicleId: null };
-  await saveUser(trx, { ...user, ...erased, active: false, closedAt });
+  const closed = { ...user, ...erased, active: false, closedAt };
+  await saveUserChange(trx, user, closed, { madeAt: closedAt });
   await setPassword(trx, user.id, { passwordHash: null, temporary: false });
   await deleteSessionsOf(trx, user.id);
 }

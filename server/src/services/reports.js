@@ -1,15 +1,12 @@
-import { addDays, customerTrailerFromId, DAY_MS, LIMITS, toMs } from "@tih/rules";
+import { customerTrailerFromId, DAY_MS, LIMITS, toMs } from "@tih/rules";
 import { findFleet } from "../data/fleets.js";
 import { hasMoreInspections, listInspections } from "../data/inspections.js";
 import { listUsers } from "../data/users.js";
 import { findVehicles } from "../data/vehicles.js";
 import { errors } from "../errors.js";
-import { hoursWindow, readHoursRecords } from "./hours.js";
+import { readDriverRecords } from "./driverDays.js";
 import { periodOf } from "./inspections.js";
-
-// A day's violations depend on the cycle before it, and on how its last rest turns out.
-const HOURS_DAYS_BEFORE = 15;
-const HOURS_DAYS_AFTER = 2;
+import { listDriversBetween } from "./userSettings.js";
 
 const tooLarge = (most, what, remedy = "Choose fewer days, drivers or vehicles.") =>
   errors.reportTooLarge(`A report covers at most ${most} ${what}. ${remedy}`);
@@ -21,8 +18,8 @@ async function chooseVehicles(db, fleetId, ids) {
   return vehicles;
 }
 
-async function chooseDrivers(db, fleetId, ids) {
-  if (!ids) return listUsers(db, fleetId, { role: "driver" });
+async function chooseDrivers(db, fleetId, ids, range) {
+  if (!ids) return listDriversBetween(db, fleetId, range);
   const users = (await listUsers(db, fleetId)).filter((user) => ids.includes(user.id));
   if (users.length < ids.length)
     throw errors.invalid("driverIds", "A driver is not in your fleet.");
@@ -40,7 +37,8 @@ export async function readReport({ db, now }, { fleetId, timezone }, query) {
   if (days > LIMITS.reportDays) throw tooLarge(LIMITS.reportDays, "days", "Choose fewer days.");
 
   const vehicles = vehicleIds ? await chooseVehicles(db, fleetId, vehicleIds) : [];
-  const users = vehicleIds ? [] : await chooseDrivers(db, fleetId, driverIds);
+  const range = { timezone, from, to };
+  const users = vehicleIds ? [] : await chooseDrivers(db, fleetId, driverIds, range);
   if (users.length * days > LIMITS.reportDriverDays) {
     const remedy = `This one has ${users.length * days}: choose fewer days or drivers.`;
     throw tooLarge(LIMITS.reportDriverDays, "driver-days (drivers × days)", remedy);
@@ -53,11 +51,8 @@ export async function readReport({ db, now }, { fleetId, timezone }, query) {
   const inspections = await listInspections(db, filter);
   if (countPhotos(inspections) > LIMITS.reportPhotos) throw tooLarge(LIMITS.reportPhotos, "photos");
 
-  const [firstDate, lastDate] = [addDays(from, -HOURS_DAYS_BEFORE), addDays(to, HOURS_DAYS_AFTER)];
-  const window = hoursWindow(timezone, firstDate, lastDate);
   const drivers = [];
-  for (const user of users)
-    drivers.push({ user, ...(await readHoursRecords(db, user.id, window)) });
+  for (const user of users) drivers.push(await readDriverRecords(db, user, range));
 
   const fleet = await findFleet(db, fleetId);
   return { fleet, from, to, generatedAt: now(), vehicles, inspections, drivers };

@@ -4,6 +4,7 @@ import { listUnfinishedErasures, updateDeletionRequest } from "../data/deletionR
 import { withFleetLock } from "../data/fleets.js";
 import * as retention from "../data/retention.js";
 import { deleteExpiredSessions } from "../data/sessions.js";
+import { eraseSettingChanges } from "../data/settingChanges.js";
 import { findUser, saveUser } from "../data/users.js";
 import { inChunks } from "../database/queries.js";
 import { erasingDefects } from "./alerts.js";
@@ -54,6 +55,7 @@ async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
   if (due.length < reports.length || left.length > 0) return;
   const user = await findUser(trx, fleetId, userId);
   await saveUser(trx, { ...user, name: "Deleted user", homeTerminal: "" });
+  await eraseSettingChanges(trx, userId);
   await updateDeletionRequest(trx, id, { erasedAt: now });
 }
 

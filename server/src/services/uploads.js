@@ -8,8 +8,9 @@ import { addDefectAction } from "./defectActions.js";
 import { addRoadDefect } from "./defects.js";
 import { addUnitEquipment } from "./equipment.js";
 import { contentHash } from "./hashes.js";
-import { addDayCertification, addDutyEvent, addPriorHours, addShiftPunch } from "./hours.js";
+import { addDayCertification, addDutyEvent, addPriorHours } from "./hours.js";
 import { addInspection } from "./inspections.js";
+import { addShiftPunch } from "./punches.js";
 
 /**
  * How each kind of record is stored. `add(context, caller, record, contentHash, params)` returns

@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { can } from "@tih/rules";
+import { can, dateOf } from "@tih/rules";
 import { withFleetLock } from "../data/fleets.js";
 import { deleteSessionsOf } from "../data/sessions.js";
+import { insertSettingChanges } from "../data/settingChanges.js";
 import { findUser, insertUser, listUsers, saveUser } from "../data/users.js";
 import { findVehicles } from "../data/vehicles.js";
 import { isUniqueViolation } from "../database/queries.js";
 import { errors } from "../errors.js";
 import { randomPassword } from "./passwords.js";
+import { saveUserChange } from "./userSettings.js";
 
 export async function getUser(db, fleetId, id) {
   const user = await findUser(db, fleetId, id);
@@ -61,19 +63,38 @@ export async function addUser(context, fleetId, fields) {
   return { ...prepared.user, temporaryPassword: prepared.temporaryPassword };
 }
 
-export const changeUser = ({ db }, fleetId, id, changes) =>
+async function getOpenAccount(db, fleetId, id) {
+  const user = await getUser(db, fleetId, id);
+  if (user.closedAt) throw errors.invalid("id", "This account is closed and cannot be changed.");
+  return user;
+}
+
+export const changeUser = ({ db, now }, { fleetId, id: madeBy }, id, changes) =>
   withFleetLock(db, fleetId, async (trx) => {
-    const before = await getUser(trx, fleetId, id);
-    if (before.closedAt)
-      throw errors.invalid("id", "This account is closed and cannot be changed.");
+    const before = await getOpenAccount(trx, fleetId, id);
     const user = { ...before, ...changes };
     if (!user.active) await checkNotLastAdmin(trx, before, "active");
     if (!can(user, "manageUsers")) {
       await checkNotLastAdmin(trx, before, user.role === before.role ? "access" : "role");
     }
     await checkAssignment(trx, user);
-    await saveUser(trx, user).catch(explainTakenEmail);
+    await saveUserChange(trx, before, user, { madeAt: now(), madeBy }).catch(explainTakenEmail);
     // Old tokens are kept while deactivated only to say so. A lost phone must not get back in.
     if (user.active && !before.active) await deleteSessionsOf(trx, id);
+    return user;
+  });
+
+/** Makes a setting hold from an earlier day on, in place of whatever it has been since. */
+export const backdateSetting = ({ db, now }, admin, id, { setting, value, from, reason }) =>
+  withFleetLock(db, admin.fleetId, async (trx) => {
+    const before = await getOpenAccount(trx, admin.fleetId, id);
+    const madeAt = now();
+    if (from > dateOf(madeAt, admin.timezone))
+      throw errors.invalid("from", "This date is in the future.");
+    const user = { ...before, [setting]: value };
+    await saveUser(trx, user);
+    await insertSettingChanges(trx, id, [
+      { setting, was: before[setting], value, madeAt, madeBy: admin.id, backdatedTo: from, reason },
+    ]);
     return user;
   });

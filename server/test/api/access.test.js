@@ -102,6 +102,8 @@ const TABLE = [
   ["POST /users",                           "401 403 403 201 403 201 403 403  402", () => ({ name: "Sample", email: `${randomUUID()}@example.com` })],
   ["GET /users/{id}",                       "401 403 403 200 403 404 403 403  402"],
   ["PATCH /users/{id}",                     "401 403 403 200 403 404 403 403  402", () => ({ role: "admin" })],
+  ["POST /users/{id}/backdatings",          "401 403 403 200 403 404 403 403  402", () => ({ setting: "cycle", value: "c2_120_14", from: "2026-01-01", reason: "Set up wrongly" })],
+  ["GET /users/{id}/logs",                  "401 200 403 200 403 404 403 403  402"],
   ["POST /users/{id}/password-reset",       "401 403 403 200 403 404 403 403  402"],
   ["GET /vehicles",                         "401 200 200 200 200 200 403 403  402"],
   ["POST /vehicles",                        "401 403 403 201 403 201 403 403  402", () => ({ unitNumber: "7", plate: "ZZ7", vin: "7".repeat(17), type: "bus" })],
@@ -123,6 +125,8 @@ function pathIn({ fleet, driver, inspection, defect, photoId, deletion }, templa
   const byNoun = { inspections: inspection, defects: defect, users: driver, vehicles: fleet.truck };
   const { id } = byNoun[template.split("/")[1]] ?? deletion;
   const path = template.replace("{id}", id).replace("{photoId}", photoId);
+  if (path.endsWith("/logs"))
+    return `${path}?from=${toIso(Date.now() - 2e8).slice(0, 10)}&to=${today}`;
   if (path === "/sync/changes") return `${path}?since=${fleet.cursor}`;
   return path === "/reports" ? `${path}?from=${today}&to=${today}&driverIds=${driver.id}` : path;
 }

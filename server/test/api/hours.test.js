@@ -124,6 +124,78 @@ describe("a correction", () => {
   });
 });
 
+describe("a punch's correction", () => {
+  const post = (driver, punch) => driver.client.post("/shift-punches", punch);
+  const onDutyMin = async (driver) => {
+    const range = `from=${daysAgo(6).slice(0, 10)}&to=${daysAgo(0).slice(0, 10)}`;
+    const { items } = await driver.client.read(`/users/${driver.id}/logs?${range}`);
+    return items.reduce((sum, day) => sum + day.onDutyMin, 0);
+  };
+
+  it("counts in place of its original, once however often it is sent", async () => {
+    const { driver, drivers } = await server.createFleet();
+    const original = await upload(driver, "/shift-punches", {
+      inAt: daysAgo(4),
+      outAt: daysAgo(1),
+    });
+    const mended = {
+      id: randomUUID(),
+      editedFrom: original.id,
+      inAt: daysAgo(4),
+      note: "Wrong day",
+    };
+    assertReply(await post(driver, mended), 422, { field: "outAt" });
+    mended.outAt = daysAgo(3.75);
+    assertReply(await post(drivers[1], mended), 422, { field: "editedFrom" });
+    assertReply(await post(driver, mended), 201, mended);
+    assertReply(await post(driver, mended), 409);
+    assert.equal(await onDutyMin(driver), 360);
+    assert.deepEqual(
+      idsOf((await bootstrap(driver)).shiftPunches).sort(),
+      idsOf([original, mended]).sort(),
+    );
+  });
+
+  it("can withdraw a punch or a duty event by its id alone", async () => {
+    const { driver } = await server.createFleet();
+    for (const [route, fields] of [
+      ["/shift-punches", { inAt: daysAgo(1) }],
+      ["/duty-events", { status: "driving", at: daysAgo(1) }],
+    ]) {
+      const { id: editedFrom } = await upload(driver, route, fields);
+      const withdrawal = { id: randomUUID(), withdrawn: true };
+      assertReply(await driver.client.post(route, withdrawal), 422, { field: "editedFrom" });
+      assertReply(await driver.client.post(route, { ...withdrawal, editedFrom }), 201, fields);
+      assertReply(await driver.client.post(route, { ...withdrawal, editedFrom }), 409);
+      assert.equal(await onDutyMin(driver), 0);
+    }
+  });
+
+  it("takes an old punch that was left open out of a new phone's download", async () => {
+    const { driver } = await server.createFleet();
+    const { id: editedFrom } = await upload(driver, "/shift-punches", { inAt: daysAgo(45) });
+    await upload(driver, "/shift-punches", { editedFrom, withdrawn: true });
+    assert.deepEqual((await bootstrap(driver)).shiftPunches, []);
+  });
+
+  it("is made by the server for a second out time, and the later counts until one is picked", async () => {
+    const { driver } = await server.createFleet();
+    const first = await upload(driver, "/shift-punches", { inAt: daysAgo(2), outAt: daysAgo(1.5) });
+    const second = { ...first, outAt: daysAgo(1.75), keepBoth: true };
+    assertReply(await post(driver, second), 201, { id: first.id });
+    assertReply(await post(driver, second), 409, { id: first.id });
+    const both = (await bootstrap(driver)).shiftPunches.find((punch) => punch.editedFrom);
+    assertFields(both, { editedFrom: first.id, outAt: first.outAt, otherOutAt: second.outAt });
+    assert.equal(await onDutyMin(driver), 720);
+    await upload(driver, "/shift-punches", {
+      editedFrom: both.id,
+      inAt: first.inAt,
+      outAt: second.outAt,
+    });
+    assert.equal(await onDutyMin(driver), 360);
+  });
+});
+
 describe("a new phone gets", () => {
   const event = (driver, days, edited) =>
     upload(driver, "/duty-events", { status: "off", at: daysAgo(days), editedFrom: edited?.id });

@@ -23,7 +23,7 @@ export function CertifyButton({ day, look }) {
         <ConfirmSheet
           title={date}
           confirmLabel="I certify"
-          onConfirm={() => certify(day.date)}
+          onConfirm={() => certify(day)}
           onClose={() => setAsking(false)}
         >
           <DayGraph day={day} />

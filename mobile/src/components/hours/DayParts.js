@@ -1,52 +1,42 @@
 import {
+  backdatingLine,
   CERTIFICATION_LABELS,
   clockChangeNote,
-  DUTY_STATUS_LABELS,
-  entryMark,
+  dayParticulars,
+  declaredLine,
   formatHours,
   formatMinutes,
   NOT_AN_ELD,
-  originalWords,
-  punchWords,
-  timeOnDay,
   violationLine,
 } from "@tih/rules";
+import { useSession } from "../../hooks/useSession.js";
 import { Badge } from "../ui/Badge.js";
+import { LabelValue } from "../ui/Card.js";
 import { Notice } from "../ui/Notice.js";
-import { Row, Stack } from "../ui/Row.js";
+import { Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { LogGrid } from "./LogGrid.js";
 
-// The parts of one day of `dailyLogs`, shared by Log, Shift and Roadside View.
+// The parts of one day of `dailyLogs`, shared by Log, Shift, Roadside View and the admin.
 
 export const NotAnEld = () => <Text variant="detail">{NOT_AN_ELD}</Text>;
 
-function totalsOf({ kind, totals, onDutyMin, punchedMin, declaredMin }) {
+function totalsOf({ kind, totals, recordedMin, punchedMin, declaredMin }) {
   if (kind === "punches") return [`Total ${formatHours(punchedMin)}`];
   if (kind === "declared") return [`${formatHours(declaredMin)} on duty, as declared`];
   if (kind === "nothing") return ["No time recorded"];
-  return [`Driving ${formatMinutes(totals.driving)}`, `On duty ${formatMinutes(onDutyMin)}`];
+  return [`Driving ${formatMinutes(totals.driving)}`, `On duty ${formatMinutes(recordedMin)}`];
 }
 
 export const DayTotals = ({ day, variant }) => (
   <Row wrap style={{ columnGap: 18, rowGap: 0 }}>
-    {totalsOf(day).map((total, index) => (
+    {[...totalsOf(day), declaredLine(day)].filter(Boolean).map((total, index) => (
       <Text key={index} variant={variant}>
         {total}
       </Text>
     ))}
   </Row>
 );
-
-export const PunchLines = ({ day, variant }) =>
-  day.punches.map((listed) => {
-    const { start, end, total } = punchWords(listed, day);
-    return (
-      <Text key={listed.punch.id} variant={variant}>
-        {`${start} – ${end}: ${total}`}
-      </Text>
-    );
-  });
 
 export function DayGraph({ day, large }) {
   const note = clockChangeNote(day);
@@ -55,39 +45,30 @@ export function DayGraph({ day, large }) {
       <LogGrid day={day} large={large} />
       <DayTotals day={{ ...day, kind: "log" }} variant={large ? "large" : "body"} />
       {note && <Text variant="label">{note}</Text>}
-      {day.punches.length > 0 && <Text variant="label">Punched, and shown as on duty</Text>}
-      <PunchLines day={day} />
+      {day.punchedMin > 0 && <Text variant="label">Punched time is shown as on duty.</Text>}
     </>
   );
 }
 
-export function EntryLines({ entry, day, large }) {
-  const { at, status, location, note } = entry.event;
-  const mark = entryMark(entry, day);
-  const small = large ? "body" : "detail";
+/** Whose day it was and under what settings, with any backdating that reaches it. */
+export function DayParticulars({ day, large }) {
+  const { fleet } = useSession();
   return (
-    <Stack gap={2}>
-      <Text
-        variant={large ? "large" : "strong"}
-      >{`${timeOnDay(at, day)} ${DUTY_STATUS_LABELS[status]}`}</Text>
-      {location ? <Text variant={small}>{location}</Text> : null}
-      {note ? <Text variant={small}>Note: {note}</Text> : null}
-      {mark && (
-        <Text variant="label" tone="caution">
-          {mark}
-        </Text>
-      )}
-      {entry.originals.map((original) => (
-        <Text key={original.id} variant={small}>
-          {originalWords(original, day)}
+    <>
+      {dayParticulars(day, fleet.name).map(([label, value]) => (
+        <LabelValue key={label} large={large} label={label} value={value} />
+      ))}
+      {day.backdatings.map((change, index) => (
+        <Text key={index} variant="label" tone="caution">
+          {backdatingLine(change, day.timezone)}
         </Text>
       ))}
-    </Stack>
+    </>
   );
 }
 
 export const Violations = ({ day }) =>
-  day.violations.map((breach) => (
+  day.breaches.map((breach) => (
     <Notice
       key={breach.kind}
       tone="danger"

@@ -9,38 +9,37 @@ import { useHoursSummary } from "../../hooks/useHours.js";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { useNow } from "../../hooks/useNow.js";
+import { useTimezone } from "../../hooks/useSession.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { FormField } from "../form/FormField.js";
 import { LocationField, WhenFields } from "./EntryFields.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
+import { MendSheet } from "./MendSheet.js";
 
-function EntrySheet({ check, values, onClose, ...heading }) {
-  const { addEntry } = useHoursActions();
-  const form = useHoursForm(check, values, (entry) => addEntry(entry).then(onClose));
-  return (
-    <HoursFormSheet form={form} onClose={onClose} {...heading}>
-      <FormField
-        form={form}
-        name="status"
-        as={ChoiceField}
-        label="Duty status"
-        choices={DUTY_STATUS_LABELS}
-      />
-      <WhenFields form={form} />
-      <LocationField form={form} />
-      <FormField form={form} name="note" label="Note (optional)" maxLength={LIMITS.noteChars} />
-    </HoursFormSheet>
-  );
-}
+const Fields = ({ form }) => (
+  <>
+    <FormField
+      form={form}
+      name="status"
+      as={ChoiceField}
+      label="Duty status"
+      choices={DUTY_STATUS_LABELS}
+    />
+    <WhenFields form={form} />
+    <LocationField form={form} />
+  </>
+);
 
-export function CorrectionSheet({ original, day, onClose }) {
-  const { status, location, note = "", at } = original;
+export function EntryCorrectionSheet({ entry: { event }, onClose }) {
+  const { status, location, at } = event;
   return (
-    <EntrySheet
-      title="Correct this entry"
-      detail="The original stays in the log."
-      check={(typed, context) => checkCorrection(typed, { ...context, original })}
-      values={{ status, location, note, ...dateTimeFields(at, day.timezone) }}
+    <MendSheet
+      noun="entry"
+      original={event}
+      check={checkCorrection}
+      values={{ status, location, ...dateTimeFields(at, useTimezone()) }}
+      Fields={Fields}
+      save={useHoursActions().addEntry}
       onClose={onClose}
     />
   );
@@ -48,14 +47,22 @@ export function CorrectionSheet({ original, day, onClose }) {
 
 export function LateEntrySheet({ day, onClose }) {
   const { location } = useHoursSummary();
+  const { addEntry } = useHoursActions();
   const { time } = dateTimeFields(useNow(), day.timezone);
+  const form = useHoursForm(
+    checkLateEntry,
+    { status: null, date: day.date, time, pass: "first", location, note: "" },
+    (entry) => addEntry(entry).then(onClose),
+  );
   return (
-    <EntrySheet
+    <HoursFormSheet
+      form={form}
       title="Add a missed entry"
       detail="It is marked as late, and holds until the next entry."
-      check={checkLateEntry}
-      values={{ status: null, date: day.date, time, location, note: "" }}
       onClose={onClose}
-    />
+    >
+      <Fields form={form} />
+      <FormField form={form} name="note" label="Note (optional)" maxLength={LIMITS.noteChars} />
+    </HoursFormSheet>
   );
 }

@@ -1,21 +1,14 @@
-import {
-  checkOutTime,
-  dateTimeFields,
-  forgottenPunchPrompt,
-  formatDateTime,
-  shiftLengthLine,
-} from "@tih/rules";
+import { checkOutTime, dateTimeFields, forgottenPunchPrompt, formatDateTime } from "@tih/rules";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
 import { Button } from "../ui/Button.js";
 import { Notice } from "../ui/Notice.js";
-import { Text } from "../ui/Text.js";
 import { WhenFields } from "./EntryFields.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
+import { ShiftLength } from "./ShiftLength.js";
 
 /** It starts from the in time, which cannot be saved: an out time is never taken by default. */
 function OutTimeSheet({ punch, onClose }) {
@@ -24,10 +17,9 @@ function OutTimeSheet({ punch, onClose }) {
   const { closePunch } = useHoursActions();
   const form = useHoursForm(
     (typed, context) => checkOutTime(typed, { ...context, punch }),
-    dateTimeFields(punch.inAt, timezone),
+    { out: { ...dateTimeFields(punch.inAt, timezone), pass: "second" }, confirmedMin: null },
     (closed) => closePunch(closed).then(onClose),
   );
-  const { record } = checkOutTime(useWatch({ control: form.control }), { punch, timezone, now });
   return (
     <HoursFormSheet
       form={form}
@@ -35,14 +27,18 @@ function OutTimeSheet({ punch, onClose }) {
       detail={`Punched in ${formatDateTime(punch.inAt, timezone)}`}
       onClose={onClose}
     >
-      <WhenFields form={form} />
-      {record && <Text variant="strong">{shiftLengthLine(record)}</Text>}
+      <WhenFields form={form} within="out" />
+      <ShiftLength form={form} />
       <Button
         label="Use the present time"
         look="plain"
-        onPress={() => form.reset(dateTimeFields(now, timezone), { keepDefaultValues: true })}
+        onPress={() =>
+          form.reset(
+            { out: dateTimeFields(now, timezone), confirmedMin: null },
+            { keepDefaultValues: true },
+          )
+        }
       />
-      <Text variant="detail">A saved out time cannot be changed.</Text>
     </HoursFormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  awaitedCycleLine,
   CYCLE_NAMES,
   DUTY_STATUS_LABELS,
   formatMinutes,
@@ -58,7 +59,7 @@ export function Figures({ summary }) {
 }
 
 export function HoursLeft({ summary }) {
-  const { user } = useSession();
+  const awaited = summary.awaitedCycle && awaitedCycleLine(summary);
   const first = `First limit: ${HOURS_LIMIT_LABELS[summary.firstLimit]}.`;
   return (
     <Card>
@@ -67,7 +68,9 @@ export function HoursLeft({ summary }) {
       </Row>
       <Figures summary={summary} />
       <Text variant="detail">
-        {[first, summary.assumption, `${CYCLE_NAMES[user.cycle]}.`].filter(Boolean).join(" ")}
+        {[first, summary.assumption, `${CYCLE_NAMES[summary.cycle]}.`, awaited]
+          .filter(Boolean)
+          .join(" ")}
       </Text>
     </Card>
   );

@@ -1,44 +1,42 @@
-import { checkMissedShift, dateTimeFields, shiftLengthLine } from "@tih/rules";
+import { checkMissedShift, dateTimeFields } from "@tih/rules";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useHoursInput } from "../../hooks/useHours.js";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { DateTimeField } from "../form/DateTimeField.js";
 import { FormField } from "../form/FormField.js";
 import { Button } from "../ui/Button.js";
-import { Text } from "../ui/Text.js";
 import { WhenFields } from "./EntryFields.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
+import { ShiftLength } from "./ShiftLength.js";
 
 /** Both times start alike, which cannot be saved: no shift is added by default. */
 function MissedShiftSheet({ onClose }) {
   const input = useHoursInput();
-  const { addShift } = useHoursActions();
-  const start = dateTimeFields(input.now, input.timezone);
+  const { addPunch } = useHoursActions();
+  const start = { ...dateTimeFields(input.now, input.timezone), pass: "first" };
   const form = useHoursForm(
-    (typed, context) => checkMissedShift(typed, { ...input, ...context }),
-    { ...start, outTime: start.time },
-    (shift) => addShift(shift).then(onClose),
+    checkMissedShift,
+    { in: start, out: { time: start.time }, confirmedMin: null },
+    (shift) => addPunch(shift).then(onClose),
   );
-  const { record } = checkMissedShift(useWatch({ control: form.control }), input);
   return (
     <HoursFormSheet
       form={form}
       title="Add a missed shift"
-      detail="It is marked as added late, and cannot be changed."
+      detail="It is marked as added late."
       onClose={onClose}
     >
-      <WhenFields form={form} timeLabel="In time" />
+      <WhenFields form={form} within="in" timeLabel="In time" />
       <FormField
         form={form}
-        name="outTime"
+        name="out.time"
         as={DateTimeField}
         mode="time"
         label="Out time"
         hint="A time before the in time is on the next day."
       />
-      {record && <Text variant="strong">{shiftLengthLine(record)}</Text>}
+      <ShiftLength form={form} />
     </HoursFormSheet>
   );
 }

@@ -10,6 +10,7 @@ import { Icon } from "../ui/Icon.js";
 import { ErrorNotice } from "../ui/Notice.js";
 import { Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
+import { useFirstEntry } from "./FirstEntry.js";
 import { OutTimeButton } from "./ForgottenPunch.js";
 import { PresentState } from "./HoursLeft.js";
 
@@ -32,7 +33,9 @@ export function OnDutyPrompt() {
   const starting = useMutation({
     mutationFn: () => (exempt ? punchIn() : changeStatus({ status: "on_not_driving", location })),
   });
+  const { afterAsking, question } = useFirstEntry();
 
+  if (question) return <Card>{question}</Card>;
   if (openPunch && !runningPunch) {
     return (
       <Prompt>
@@ -48,7 +51,8 @@ export function OnDutyPrompt() {
         <Button
           label={exempt ? "Punch In" : "Go on duty"}
           look="outline"
-          onPress={() => starting.mutate()}
+          held={starting.isPending}
+          onPress={() => afterAsking(starting.mutate)}
         />
       </Prompt>
     );

@@ -1,31 +1,79 @@
-import { checkPriorHours, formatDate, formatHours, isNewDriver, priorHoursRows } from "@tih/rules";
+import {
+  checkPriorHours,
+  formatDate,
+  formatHours,
+  formatMinutes,
+  hoursReadings,
+  isNewDriver,
+  priorHoursRows,
+} from "@tih/rules";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useHoursInput } from "../../hooks/useHours.js";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { FormField } from "../form/FormField.js";
-import { Button } from "../ui/Button.js";
-import { LabelValue } from "../ui/Card.js";
+import { Button, ButtonRow, share } from "../ui/Button.js";
 import { Notice } from "../ui/Notice.js";
 import { Text } from "../ui/Text.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
 
-const typedHours = ({ declaredMin }) => (declaredMin === null ? "" : formatHours(declaredMin));
+function typedHours({ declaredMin, recordedMin }) {
+  if (declaredMin === null) return recordedMin > 0 ? "0" : "";
+  return declaredMin === 0 ? "0" : formatMinutes(declaredMin);
+}
 
-function PriorHoursSheet({ input, onClose }) {
+const fill = (form, date, text) =>
+  form.setValue(date, text, { shouldDirty: true, shouldValidate: true });
+
+/** Hours that can be read in two ways, such as 8.30, get a button for each. */
+function DayField({ form, row: { date, recordedMin } }) {
+  const readings = hoursReadings(useWatch({ control: form.control, name: date }));
+  return (
+    <>
+      <FormField
+        form={form}
+        name={date}
+        label={formatDate(date)}
+        hint={
+          recordedMin > 0
+            ? `Only hours besides the ${formatHours(recordedMin)} recorded.`
+            : undefined
+        }
+        placeholder="Hours on duty"
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+      />
+      {readings.length > 1 && (
+        <ButtonRow>
+          {readings.map(formatMinutes).map((reading) => (
+            <Button
+              key={reading}
+              label={`I mean ${reading}`}
+              look="outline"
+              style={share}
+              onPress={() => fill(form, date, reading)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+    </>
+  );
+}
+
+export function PriorHoursSheet({ onClose, onSaved = onClose }) {
+  const input = useHoursInput();
   const { declarePriorHours } = useHoursActions();
   const [rows] = useState(() => priorHoursRows(input).reverse());
-  const asked = rows.filter(({ recordedMin }) => recordedMin === null);
   const form = useHoursForm(
-    checkPriorHours,
-    Object.fromEntries(asked.map((row) => [row.date, typedHours(row)])),
-    (statement) => declarePriorHours(statement).then(onClose),
+    (typed, context) => checkPriorHours(typed, { ...context, rows }),
+    Object.fromEntries(rows.map((row) => [row.date, typedHours(row)])),
+    (statement) => declarePriorHours(statement).then(onSaved),
   );
 
   function markEmptyDaysOff() {
-    for (const { date } of asked.filter((row) => !form.getValues(row.date).trim())) {
-      form.setValue(date, "0", { shouldDirty: true, shouldValidate: true });
-    }
+    for (const { date } of rows) if (!form.getValues(date).trim()) fill(form, date, "0");
   }
 
   return (
@@ -34,31 +82,14 @@ function PriorHoursSheet({ input, onClose }) {
         Enter each day&apos;s hours on duty, for any employer, such as 8.5, or 0 for a day off.
       </Text>
       <Button label="Put 0 in the empty days" look="outline" onPress={markEmptyDaysOff} />
-      {rows.map(({ date, recordedMin }) =>
-        recordedMin === null ? (
-          <FormField
-            key={date}
-            form={form}
-            name={date}
-            label={formatDate(date)}
-            placeholder="Hours on duty"
-            inputMode="decimal"
-            autoComplete="off"
-            selectTextOnFocus
-          />
-        ) : (
-          <LabelValue
-            key={date}
-            label={formatDate(date)}
-            value={`${formatHours(recordedMin)} recorded`}
-          />
-        ),
-      )}
+      {rows.map((row) => (
+        <DayField key={row.date} form={form} row={row} />
+      ))}
     </HoursFormSheet>
   );
 }
 
-/** Asks a new driver for the hours worked before this app, and then lets them be changed. */
+/** Reminds a new driver of the hours worked before this app, and then lets them be changed. */
 export function PriorHours() {
   const input = useHoursInput();
   const [open, setOpen] = useState(false);
@@ -73,7 +104,7 @@ export function PriorHours() {
   return (
     <>
       {isNewDriver(input) && offer}
-      {open && <PriorHoursSheet input={input} onClose={() => setOpen(false)} />}
+      {open && <PriorHoursSheet onClose={() => setOpen(false)} />}
     </>
   );
 }

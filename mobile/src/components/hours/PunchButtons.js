@@ -3,24 +3,33 @@ import { StyleSheet } from "react-native";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { Button, ButtonRow } from "../ui/Button.js";
 import { ErrorNotice } from "../ui/Notice.js";
+import { useFirstEntry } from "./FirstEntry.js";
 import { OutTimeButton } from "./ForgottenPunch.js";
 
-/** Two buttons and not one that toggles, so that a double tap cannot punch in and out. */
-export function PunchButtons({ summary: { openPunch, runningPunch } }) {
+/** With `outOnly`, a shift can be ended and none begun. */
+export function PunchButtons({ summary: { openPunch, runningPunch }, outOnly }) {
   const { punchIn, punchOut } = useHoursActions();
   const punching = useMutation({ mutationFn: (punch) => (punch ? punchOut(punch) : punchIn()) });
-  const out = { label: "Punch Out", icon: "log-out", style: styles.half };
+  const { afterAsking, question } = useFirstEntry();
+  const half = { style: styles.half, held: punching.isPending };
+  const out = { ...half, label: "Punch Out", icon: "log-out" };
+  if (question) return question;
   return (
     <>
       <ErrorNotice error={punching.error} />
+      {runningPunch && (
+        <OutTimeButton label="I finished earlier" look="plain" punch={runningPunch} />
+      )}
       <ButtonRow>
-        <Button
-          label="Punch In"
-          icon="log-in"
-          disabled={Boolean(runningPunch)}
-          style={styles.half}
-          onPress={() => punching.mutate(null)}
-        />
+        {!outOnly && (
+          <Button
+            {...half}
+            label="Punch In"
+            icon="log-in"
+            disabled={Boolean(runningPunch)}
+            onPress={() => afterAsking(() => punching.mutate(null))}
+          />
+        )}
         {openPunch && !runningPunch ? (
           <OutTimeButton {...out} punch={openPunch} />
         ) : (

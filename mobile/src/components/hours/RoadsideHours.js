@@ -1,55 +1,25 @@
-import { CYCLE_NAMES, formatDate, PREVIOUS_DAYS } from "@tih/rules";
+import { formatDate, PREVIOUS_DAYS } from "@tih/rules";
 import { useState } from "react";
 import { isExempt, useRecentDays } from "../../hooks/useHours.js";
 import { useSession } from "../../hooks/useSession.js";
 import { Button } from "../ui/Button.js";
 import { Card, Divider, LabelValue } from "../ui/Card.js";
 import { Text } from "../ui/Text.js";
-import {
-  CertificationBadge,
-  DayGraph,
-  DayTotals,
-  EntryLines,
-  NotAnEld,
-  PunchLines,
-} from "./DayParts.js";
-
-function DayRecord({ day, asLog }) {
-  if (!asLog) {
-    return (
-      <>
-        <DayTotals day={day} variant="large" />
-        <PunchLines day={day} variant="large" />
-      </>
-    );
-  }
-  return (
-    <>
-      <DayGraph large day={day} />
-      <CertificationBadge day={day} />
-      {day.entries.map((entry) => (
-        <EntryLines large key={entry.event.id} entry={entry} day={day} />
-      ))}
-    </>
-  );
-}
+import { NotAnEld } from "./DayParts.js";
+import { DayRecord } from "./DayRecord.js";
 
 /** The earlier days wait for a tap, so that Roadside View opens quickly. */
 export function RoadsideHours() {
   const { user, fleet } = useSession();
   const [showAll, setShowAll] = useState(false);
   const [today, ...previous] = useRecentDays(showAll ? PREVIOUS_DAYS : 0);
-  const exempt = isExempt(user);
+  const exempt = isExempt(today);
   return (
     <>
       <Card title={`${exempt ? "160 km record" : "Daily log"}: ${formatDate(today.date)}`}>
-        <DayRecord day={today} asLog={!exempt || today.kind === "log"} />
+        <DayRecord large day={today} asLog={!exempt || today.kind === "log"} />
         <Divider />
         <LabelValue large label="Driver" value={user.name} />
-        <LabelValue large label="Cycle" value={CYCLE_NAMES[user.cycle]} />
-        {user.homeTerminal ? (
-          <LabelValue large label="Home terminal" value={user.homeTerminal} />
-        ) : null}
         <Text variant="detail">Times are in {fleet.timezone}.</Text>
         <NotAnEld />
       </Card>
@@ -58,7 +28,7 @@ export function RoadsideHours() {
       )}
       {previous.map((day) => (
         <Card key={day.date} title={formatDate(day.date)}>
-          <DayRecord day={day} asLog={day.kind === "log"} />
+          <DayRecord large day={day} />
         </Card>
       ))}
     </>

@@ -5,10 +5,11 @@ import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { Button, ButtonRow } from "../ui/Button.js";
 import { LocationField } from "./EntryFields.js";
+import { useFirstEntry } from "./FirstEntry.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
 import { HoursNotices } from "./HoursNotices.js";
 
-function StatusSheet({ status, summary, onClose }) {
+export function StatusSheet({ status, summary, onClose }) {
   const { changeStatus } = useHoursActions();
   const form = useHoursForm(
     checkStatusChange,
@@ -28,6 +29,8 @@ function StatusSheet({ status, summary, onClose }) {
 
 export function StatusButtons({ summary }) {
   const [chosen, setChosen] = useState(null);
+  const { afterAsking, question } = useFirstEntry({ opensSheet: true });
+  if (question) return question;
   return (
     <ButtonRow>
       {DUTY_STATUSES.map((status) => (
@@ -37,7 +40,7 @@ export function StatusButtons({ summary }) {
           look={status === summary.status ? "filled" : "outline"}
           aria-current={status === summary.status}
           style={styles.half}
-          onPress={() => setChosen(status)}
+          onPress={() => afterAsking(() => setChosen(status))}
         />
       ))}
       {chosen && <StatusSheet status={chosen} summary={summary} onClose={() => setChosen(null)} />}

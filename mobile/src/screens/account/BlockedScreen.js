@@ -1,6 +1,7 @@
 import { LIMITS, plural } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { SignOutButton } from "../../components/account/SignOutButton.js";
+import { EndShift } from "../../components/hours/EndShift.js";
 import { Button } from "../../components/ui/Button.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
 import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
@@ -25,6 +26,7 @@ export function BlockedScreen() {
   return (
     <Screen title="Truck Inspection Hours" lead="none">
       <EmptyState {...MESSAGES[gate]} />
+      <EndShift />
       {pending > 0 && (
         <Notice
           icon="cloud-upload"

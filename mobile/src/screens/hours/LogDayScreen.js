@@ -3,6 +3,7 @@ import { CertifyButton } from "../../components/hours/CertifyButton.js";
 import {
   CertificationBadge,
   DayGraph,
+  DayParticulars,
   NotAnEld,
   Violations,
 } from "../../components/hours/DayParts.js";
@@ -32,6 +33,7 @@ export function LogDayScreen({ route: { params } }) {
       <Card>
         <CertificationBadge day={day} />
         <DayGraph day={day} />
+        <DayParticulars day={day} />
         <NotAnEld />
       </Card>
       <Entries day={day} />

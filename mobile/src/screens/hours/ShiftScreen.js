@@ -2,18 +2,19 @@ import { useMutation } from "@tanstack/react-query";
 import { DUTY_STATUS_LABELS, formatDate, formatHours, isOnDuty, punchWords } from "@tih/rules";
 import { DayList } from "../../components/hours/DayList.js";
 import { NotAnEld } from "../../components/hours/DayParts.js";
-import { ForgottenPunch } from "../../components/hours/ForgottenPunch.js";
 import { HoursLeft } from "../../components/hours/HoursLeft.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { MissedShiftButton } from "../../components/hours/MissedShift.js";
 import { PriorHours } from "../../components/hours/PriorHours.js";
 import { PunchButtons } from "../../components/hours/PunchButtons.js";
+import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
+import { RecordsAhead } from "../../components/hours/RecordsAhead.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card, LabelValue } from "../../components/ui/Card.js";
 import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
-import { useHoursSummary, useListedDays } from "../../hooks/useHours.js";
+import { useDay, useHoursSummary } from "../../hooks/useHours.js";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 
 /** A driver switched from the logbook while on duty has no punch to close. */
@@ -26,14 +27,22 @@ function StatusLeftOn({ summary: { status, openPunch, location } }) {
       tone="caution"
       text={`Your logbook still shows ${DUTY_STATUS_LABELS[status]}. Punch in to go on working, or go off duty.`}
     >
-      <Button label="Go off duty" look="outline" tone="caution" onPress={() => ending.mutate()} />
+      <Button
+        label="Go off duty"
+        look="outline"
+        tone="caution"
+        held={ending.isPending}
+        onPress={() => ending.mutate()}
+      />
       <ErrorNotice error={ending.error} />
     </Notice>
   );
 }
 
 function Today({ day }) {
-  const shifts = day.punches.map((punch) => punchWords(punch, day));
+  const shifts = day.punches
+    .filter(({ state, moved }) => state !== "withdrawn" && !moved)
+    .map((punch) => punchWords(punch, day));
   return (
     <Card title={`Today, ${formatDate(day.date)}`}>
       {shifts.length === 0 ? (
@@ -52,18 +61,19 @@ function Today({ day }) {
 
 export function ShiftScreen() {
   const summary = useHoursSummary();
-  const days = useListedDays();
+  const today = useDay(summary.date);
   return (
     <Screen title="Shift" footer={<PunchButtons summary={summary} />}>
-      <ForgottenPunch punch={summary.forgottenPunch} />
+      <PunchQuestions summary={summary} />
       <StatusLeftOn summary={summary} />
       <HoursNotices notices={summary.notices} />
+      <RecordsAhead ahead={summary.ahead} />
       <HoursLeft summary={summary} />
-      <Today day={days[0]} />
+      <Today day={today} />
       <PriorHours />
       <DayList
         title="14-day history"
-        days={days.filter(({ kind }) => kind !== "nothing")}
+        withToday
         empty="Your shifts are listed here once you punch in."
       />
       <NotAnEld />

@@ -1,9 +1,9 @@
 import * as z from "zod";
 import { date, list, time } from "./common.js";
 import { fleet } from "./fleets.js";
-import { hours } from "./hours.js";
+import { driverRecords } from "./hours.js";
 import { inspection } from "./inspections.js";
-import { user } from "./users.js";
+
 import { vehicle } from "./vehicles.js";
 
 export const report = z.object({
@@ -13,5 +13,5 @@ export const report = z.object({
   generatedAt: time,
   vehicles: list(vehicle),
   inspections: list(inspection),
-  drivers: list(z.object({ user, ...hours })),
+  drivers: list(driverRecords),
 });

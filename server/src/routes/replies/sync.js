@@ -3,7 +3,7 @@ import { count, list, text, time } from "./common.js";
 import { defectAction, newRepair, openDefect, openHistory } from "./defects.js";
 import { equipmentLists } from "./equipment.js";
 import { fleet } from "./fleets.js";
-import { hours } from "./hours.js";
+import { hours, settingsHistory } from "./hours.js";
 import { inspection } from "./inspections.js";
 import { user } from "./users.js";
 import { vehicle } from "./vehicles.js";
@@ -14,7 +14,7 @@ export const bootstrap = z.object({
   checklistVersion: count,
   checklist,
   busChecklist: checklist,
-  user,
+  user: user.extend({ settingsHistory }),
   fleet,
   vehicles: list(vehicle.extend({ lastOdometer: z.object({ km: count, at: time }).nullable() })),
   openDefects: list(openDefect),
