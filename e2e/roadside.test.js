@@ -68,7 +68,7 @@ test("a customer's trailer is hooked offline, gets its own short inspection, and
 
   await app.tap("Roadside View");
   await app.see("RZ941 (Quebec)");
-  assert.equal(await app.count("Within 24 hours"), 2);
+  assert.equal(await app.count(/^Valid until/), 2);
   const html = await app.printed(() => app.tap("Share as PDF"));
   assert.deepEqual(html.match(/(?<=Daily inspection report: )[^<]+/g), [
     "Truck 101",
@@ -98,7 +98,7 @@ test('Home counts down the 24 hours, then shows "Inspection required"', async ()
   await app.page.clock.fastForward("01:01:00");
   await app.see("Inspection required");
   await app.tap("Roadside View");
-  await app.see("Over 24 hours old");
+  await app.see(/^Ran out/);
   await app.see("412,330 km");
 });
 

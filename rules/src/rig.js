@@ -26,12 +26,6 @@ export function rigOf({ inspections, vehicles, rig, assignedVehicleId, now }) {
   return { power, nextPower, assigned, trailers, units: power ? [power, ...trailers] : trailers };
 }
 
-/** The latest report for each unit in use; failing any, the latest that the driver signed. */
-export function roadsideReports(inspections, units) {
-  const reports = new Set(units.map((unit) => latestFor(inspections, unit.id)).filter(Boolean));
-  return reports.size > 0 ? [...reports] : inspections.slice(0, 1);
-}
-
 /** A unit's odometer readings as `{km, at}`, newest first. */
 export function odometerReadings(inspections, vehicle) {
   const own = inspections

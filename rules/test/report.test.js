@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { inspectionsHtml, LATEST_EDITION, signatureSvg } from "../src/index.js";
+import { LATEST_EDITION, reportModel, sharedHtml, signatureSvg } from "../src/index.js";
 import { sampleInspection } from "../src/samples.js";
 import { receive } from "./support/units.js";
 
@@ -8,10 +8,12 @@ const htmlOf = (fields) => {
   const inspection = receive(
     sampleInspection({ vehicleId: "truck", signedAt: "2027-01-11T10:12:00Z", ...fields }),
   );
-  return inspectionsHtml([{ inspection, edition: LATEST_EDITION }], {
+  const model = reportModel({
+    inspections: [inspection],
     timezone: "America/Toronto",
-    photos: {},
+    editionOf: () => LATEST_EDITION,
   });
+  return sharedHtml(model, {});
 };
 
 test("a report shows every field that the Regulation asks for", () => {

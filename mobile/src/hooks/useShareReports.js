@@ -1,29 +1,22 @@
 import { useMutation } from "@tanstack/react-query";
-import { dateOf, inspectionsHtml, unitName } from "@tih/rules";
+import { dateOf, defectsOfReport, sharedHtml, unitName } from "@tih/rules";
 import { photoFiles, sharePdf } from "../device/index.js";
-import { useEditionOf } from "./useInspections.js";
 import { useTimezone } from "./useSession.js";
 
-/** Shares these inspections as one PDF, made only from what is on this device. */
-export function useShareReports(inspections) {
+/** Shares a `reportModel` as a PDF, made only from what is on this device. */
+export function useShareReports(model) {
   const timezone = useTimezone();
-  const editionOf = useEditionOf();
   return useMutation({
     async mutationFn() {
+      const reports = model.reports.map(({ report }) => report);
       const photos = {};
-      for (const { defects, laterDefects } of inspections) {
-        for (const id of [...defects, ...laterDefects].flatMap((defect) => defect.photoIds)) {
-          photos[id] = await photoFiles.dataUri(id);
-        }
+      for (const id of reports.flatMap(defectsOfReport).flatMap((defect) => defect.photoIds)) {
+        photos[id] = await photoFiles.dataUri(id);
       }
-      const reports = inspections.map((inspection) => ({
-        inspection,
-        edition: editionOf(inspection),
-      }));
-      const [{ units, signedAt }] = inspections;
+      const [{ units, signedAt }] = reports;
       await sharePdf(
-        inspectionsHtml(reports, { timezone, photos }),
-        `Inspection ${unitName(units[0])} ${dateOf(signedAt, timezone)}`,
+        sharedHtml(model, photos),
+        `Inspection ${unitName(model.units[0]?.unit ?? units[0])} ${dateOf(signedAt, timezone)}`,
       );
     },
   });

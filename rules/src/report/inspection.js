@@ -1,95 +1,103 @@
-import { checklistFor } from "../checklist.js";
 import { signatureSvg } from "../inspection/signature.js";
-import { majorFirst } from "../inspection/validity.js";
-import {
-  defectPlace,
-  MUST_NOT_OPERATE,
-  NO_DEFECTS,
-  repairLine,
-  reportFields,
-  resultLines,
-  SEVERITY_LABELS,
-  SIGNED_STATEMENT,
-} from "../inspection/wording.js";
-import { formatDateTime } from "../time.js";
-import { unitName } from "../units.js";
+import { defectPlace, SEVERITY_LABELS } from "../inspection/wording.js";
 import { plural } from "../words.js";
 import { html, trusted } from "./html.js";
+import { reportModel } from "./model.js";
 import { fieldTable, reportPage } from "./page.js";
 
-function defectRow(defect, { timezone, photos }) {
-  const shown = defect.photoIds.filter((id) => photos[id]);
-  const missing = defect.photoIds.length - shown.length;
+// A `reportModel` on paper. `photos` maps a photo id to a data URI: iOS prints only inlined images.
+
+const alarmIf = (condition) => (condition ? "alarm" : "");
+
+function defectRow({ defect, place, badges, notes }, photos) {
+  const { severity, text, photoIds = [] } = defect;
+  const shown = photoIds.filter((id) => photos[id]);
+  const missing = photoIds.length - shown.length;
   return html`<tr>
-    <td class="${defect.severity === "major" ? "alarm" : ""}" width="10%">
-      ${SEVERITY_LABELS[defect.severity]}
-    </td>
+    <td class="${alarmIf(severity === "major")}" width="10%">${SEVERITY_LABELS[severity]}</td>
     <td>
-      <b>${defect.text}</b>
-      <div class="muted">${defectPlace(defect)}</div>
-      ${defect.onRoad && html`<div>Found ${formatDateTime(defect.foundAt, timezone)}</div>`}
-      ${defect.continuesDefectId && html`<div>Reported before, and still there</div>`}
-      ${defect.warning && html`<div>${defect.warning}</div>`}
-      ${defect.note && html`<div class="typed">Note: ${defect.note}</div>`}
-      ${defect.state === "repaired" && html`<div class="typed">${repairLine(defect, timezone)}</div>`}
+      <b>${text}</b>
+      <div class="muted">${[place, ...badges.map(({ label }) => label)].join(" · ")}</div>
+      ${notes.map((note) => html`<div class="typed">${note.text}</div>`)}
       ${shown.map((id) => html`<img class="photo" alt="Photo of the defect" src="${photos[id]}" />`)}
       ${missing > 0 && html`<div class="muted">${plural(missing, "photo")} not in this copy</div>`}
     </td>
   </tr>`;
 }
 
-const defectTable = (defects, context) =>
-  html`<table>
-    ${[...defects].sort(majorFirst).map((defect) => defectRow(defect, context))}
-  </table>`;
+const itemLine = ({ code, title, ok, answer }) =>
+  html`<li class="${alarmIf(!ok)}">${code}. ${title}: <b>${answer}</b></li>`;
 
-const resultItem = ({ code, title, ok, answer }) =>
-  html`<li class="${ok ? "" : "alarm"}">${code}. ${title}: <b>${answer}</b></li>`;
+const LAYOUTS = {
+  fields: ({ fields }) => fieldTable(fields),
+  finding: ({ text }) => html`<p><b>${text}</b></p>`,
+  defects: ({ defects }, photos) =>
+    html`<table>
+      ${defects.map((defect) => defectRow(defect, photos))}
+    </table>`,
+  signature: ({ statement, signature, caption }) =>
+    html`<div class="together signature">
+      <p>${statement}</p>
+      ${trusted(signatureSvg(signature))}
+      <p>${caption}</p>
+    </div>`,
+  items: ({ items }) =>
+    html`<ul class="results">
+      ${items.map(itemLine)}
+    </ul>`,
+};
 
-/**
- * One signed report, then what was found after it. `edition` is the report's own checklist
- * version, and `photos` maps a photo id to a data URI: iOS prints only inlined images.
- */
-export function inspectionSection(inspection, context) {
-  const { timezone, edition } = context;
-  const { defects, laterDefects = [], units } = inspection;
-  const grounded = [...defects, ...laterDefects].some(
-    (defect) => defect.severity === "major" && defect.state === "open",
-  );
-  return html`<section>
-    <h2>Daily inspection report: ${units.map(unitName).join(", ")}</h2>
-    ${grounded && html`<p class="alarm">${MUST_NOT_OPERATE}: a major defect is open.</p>`}
-    ${fieldTable(reportFields(inspection, timezone))}
-    <h3>Defects</h3>
-    ${defects.length === 0 ? html`<p>${NO_DEFECTS}</p>` : defectTable(defects, context)}
-    ${inspection.remarks && html`<p class="typed">Remarks: ${inspection.remarks}</p>`}
-    <div class="together signature">
-      <h3>Signed statement</h3>
-      <p>${SIGNED_STATEMENT}</p>
-      ${trusted(signatureSvg(inspection.signature))}
-      <p>Signed by ${inspection.driverName}, ${formatDateTime(inspection.signedAt, timezone)}</p>
-    </div>
-    ${
-      laterDefects.length > 0 &&
-      html`<h3>Defects found after signing</h3>
-        ${defectTable(laterDefects, context)}`
-    }
-    <h3>Items inspected</h3>
-    <ul class="results">
-      ${resultLines(inspection, checklistFor(edition, units)).map(resultItem)}
-    </ul>
-    <p class="muted">Record ${inspection.id}</p>
+const sectionHtml = (section, photos) => [
+  section.title && html`<h3>${section.title}</h3>`,
+  LAYOUTS[section.kind](section, photos),
+];
+
+const noticeHtml = ({ tone, title, text }) =>
+  html`<p class="notice ${alarmIf(tone === "danger")}"><b>${title}.</b> ${text}</p>`;
+
+const openDefectLine = (defect) =>
+  html`<div class="${alarmIf(defect.severity === "major")}">
+    ${SEVERITY_LABELS[defect.severity]}: ${defect.text}
+    <span class="muted">(${defectPlace({ ...defect, unit: null })})</span>
+  </div>`;
+
+const unitRow = ({ name, plate, validity, signers, defects, noDefects }) =>
+  html`<tr>
+    <td><b>${name}</b><br />${plate}</td>
+    <td><b>${validity.text}</b><br />${signers}</td>
+    <td>${noDefects || defects.map(openDefectLine)}</td>
+  </tr>`;
+
+const unitsHtml = (units) =>
+  html`<h2>Units in use</h2>
+    <table>
+      <tr>
+        <th width="26%">Unit</th>
+        <th width="34%">Report</th>
+        <th>Open defects</th>
+      </tr>
+      ${units.map(unitRow)}
+    </table>`;
+
+const reportHtml = ({ report, title, sections }, index, photos) =>
+  html`<section class="${index > 0 ? "new-page" : ""}">
+    <h2>${title}</h2>
+    ${sections.map((section) => sectionHtml(section, photos))}
+    <p class="muted">Record ${report.id}</p>
   </section>`;
-}
 
-/** The driver's own copy: `reports` are `{inspection, edition}`, one to a page. */
-export const inspectionsHtml = (reports, { timezone, photos }) =>
-  reportPage(
-    "Daily inspection report",
-    reports.map(
-      ({ inspection, edition }, index) =>
-        html`<div class="${index > 0 ? "new-page" : ""}">
-          ${inspectionSection(inspection, { timezone, photos, edition })}
-        </div>`,
-    ),
-  );
+/** A model as part of a document. */
+export const modelHtml = ({ notices, units, elsewhere, reports }, photos) => [
+  notices.map(noticeHtml),
+  units.length > 0 && unitsHtml(units),
+  elsewhere && sectionHtml(elsewhere, photos),
+  reports.map((report, index) => reportHtml(report, index, photos)),
+];
+
+/** One signed report as a record. `edition` is its own checklist version. */
+export const inspectionSection = (inspection, { timezone, edition, photos }) =>
+  modelHtml(reportModel({ inspections: [inspection], timezone, editionOf: () => edition }), photos);
+
+/** The document that a driver shares. */
+export const sharedHtml = (model, photos) =>
+  reportPage("Daily inspection report", modelHtml(model, photos));

@@ -19,6 +19,7 @@ const STYLE = `
   .muted { color: #55606b; }
   .typed { white-space: pre-wrap; }
   .alarm { color: #b71c1c; font-weight: bold; }
+  .notice { border: 2px solid; padding: 5pt 7pt; font-size: 11pt; }
   .photo { max-height: 1.2in; max-width: 1.6in; margin: 3pt 3pt 0 0; }
   .signature svg { height: 0.7in; border-bottom: 1px solid #1b1b33; }
   .results { columns: 3; font-size: 8.5pt; margin: 0; padding: 0; list-style: none; }
@@ -48,7 +49,7 @@ export const fieldTable = (rows) =>
       ([label, value]) =>
         html`<tr>
           <th>${label}</th>
-          <td>${value}</td>
+          <td class="typed">${value}</td>
         </tr>`,
     )}
   </table>`;

@@ -1,21 +1,25 @@
-import { majorFirst } from "@tih/rules";
+import { defectSection } from "@tih/rules";
 import { Fragment } from "react";
+import { useTimezone } from "../../hooks/useSession.js";
 import { Card, Divider } from "../ui/Card.js";
-import { DefectLine } from "./DefectLine.js";
+import { DefectContent } from "./DefectLine.js";
 
-/** A card of defects, or nothing if there are none. `below` renders something under each. */
-export function DefectList({ title, defects, below, ...line }) {
-  if (defects.length === 0) return null;
-  return (
-    <Card title={title}>
-      {[...defects].sort(majorFirst).map((defect, index) => (
-        <Fragment key={defect.id}>
-          {index > 0 && <Divider />}
-          <DefectLine defect={defect} {...line}>
-            {below?.(defect)}
-          </DefectLine>
-        </Fragment>
-      ))}
-    </Card>
-  );
+/** Lays out a `defectSection`. `below` renders something under each defect. */
+export const DefectSection = ({ section, below, large, localOnly }) => (
+  <Card title={section.title}>
+    {section.defects.map((content, index) => (
+      <Fragment key={content.defect.id}>
+        {index > 0 && <Divider />}
+        <DefectContent content={content} large={large} localOnly={localOnly}>
+          {below?.(content.defect)}
+        </DefectContent>
+      </Fragment>
+    ))}
+  </Card>
+);
+
+/** A card of defects, or nothing if there are none. `timed` adds when each was found. */
+export function DefectList({ title, defects, timed, ...layout }) {
+  const section = defectSection(title, defects, { timezone: useTimezone(), timed });
+  return section ? <DefectSection section={section} {...layout} /> : null;
 }

@@ -1,39 +1,17 @@
 import { useMutation } from "@tanstack/react-query";
-import { DO_NOT_OPERATE, MUST_NOT_OPERATE, unitName } from "@tih/rules";
+import { operatingNotices } from "@tih/rules";
 import { call } from "../../device/index.js";
 import { useSession } from "../../hooks/useSession.js";
 import { Button } from "../ui/Button.js";
 import { Notice } from "../ui/Notice.js";
 import { Text } from "../ui/Text.js";
 
-const unitNames = (defects) => [...new Set(defects.map(({ unit }) => unitName(unit)))].join(", ");
+/** `notices` come from the rules. */
+export const Notices = ({ notices }) =>
+  notices.map((notice) => <Notice key={notice.title} {...notice} />);
 
 /** What these open defects forbid: all driving, or driving under some condition. */
-export function OperatingNotices({ defects }) {
-  const majors = defects.filter((defect) => defect.severity === "major" && defect.unit);
-  const warnings = new Set(defects.map((defect) => defect.warning).filter(Boolean));
-  return (
-    <>
-      {majors.length > 0 && (
-        <Notice
-          loud
-          tone="danger"
-          icon="hand-left"
-          title={MUST_NOT_OPERATE}
-          text={`${DO_NOT_OPERATE}: major defect on ${unitNames(majors)}.`}
-        />
-      )}
-      {[...warnings].map((warning) => (
-        <Notice
-          key={warning}
-          tone="caution"
-          title={warning}
-          text={unitNames(defects.filter((defect) => defect.unit && defect.warning === warning))}
-        />
-      ))}
-    </>
-  );
-}
+export const OperatingNotices = ({ defects }) => <Notices notices={operatingNotices(defects)} />;
 
 /** Nobody may be watching the dashboard, and the record may be waiting in the queue. */
 export function ReportNowNotice() {

@@ -1,8 +1,8 @@
 import { useShareReports } from "../../hooks/useShareReports.js";
 import { Button, share } from "../ui/Button.js";
 
-export function ShareButton({ inspections }) {
-  const sharing = useShareReports(inspections);
+export function ShareButton({ model }) {
+  const sharing = useShareReports(model);
   return (
     <Button
       label="Share as PDF"

@@ -1,0 +1,18 @@
+import { defectPlace } from "@tih/rules";
+import { SeverityBadge } from "../ui/Badge.js";
+import { Fill, Row } from "../ui/Row.js";
+import { Text } from "../ui/Text.js";
+
+const BESIDE_BADGE = { flexBasis: 180 };
+
+/** One unit's open defects in brief, under its name. */
+export const OpenDefectLines = ({ defects, large }) =>
+  defects.map((defect) => (
+    <Row key={defect.id} wrap>
+      <SeverityBadge severity={defect.severity} />
+      <Fill style={BESIDE_BADGE}>
+        <Text variant={large ? "strong" : "body"}>{defect.text}</Text>
+        <Text variant="detail">{defectPlace({ ...defect, unit: null })}</Text>
+      </Fill>
+    </Row>
+  ));
