@@ -84,7 +84,7 @@ testAtBothSizes("inspections are found by unit, driver and date, and open locked
 
   await app.tap(INSPECTIONS);
   await app.see("Signed and locked");
-  await app.see(/^Walk-around took12 min$/);
+  await app.see(/^Walk-around time12 min$/);
   await app.page.getByRole("img", { name: "Signature of Sample Driver 2" }).waitFor();
   assert.equal(await app.page.getByRole("textbox").count(), 0);
   assert.equal(await app.count("clock"), 0);

@@ -1,29 +1,91 @@
-import { minutesValid } from "./inspection/validity.js";
-import { isPowerUnit, toUnit } from "./units.js";
+import { scheduleFor } from "./checklist.js";
+import { inspectedAt, minutesValid } from "./inspection/validity.js";
+import { toMs } from "./time.js";
+import { customerTrailerFromId, isPowerUnit, isTrailer, toUnit, unitName } from "./units.js";
 
 export const latestFor = (inspections, unitId) =>
   inspections.find((inspection) => inspection.units.some((unit) => unit.id === unitId));
 
+/** The units of a report that the driver signed for: all of their own, or those that they took over. */
+const unitsSignedFor = ({ units, takenOver }) =>
+  takenOver ? units.filter(({ id }) => takenOver.unitIds.includes(id)) : units;
+
+const signedByDriverAt = (report) =>
+  report.takenOver ? toMs(report.takenOver.at) : inspectedAt(report);
+
+/** The last report that the driver signed for a truck or bus. */
+export const lastPowerReport = (inspections) =>
+  inspections
+    .filter((report) => unitsSignedFor(report).some(isPowerUnit))
+    .sort((a, b) => signedByDriverAt(b) - signedByDriverAt(a))[0];
+
+/** Why the roster no longer lets a unit serve as it did, or undefined. */
+function whyLeft(unit, vehicles) {
+  if (!vehicles || customerTrailerFromId(unit.id)) return undefined;
+  const listed = vehicles.find(({ id }) => id === unit.id);
+  if (!listed) return `Your fleet retired ${unitName(unit)}.`;
+  if (isTrailer(listed) === isTrailer(unit)) return undefined;
+  return `Your fleet now lists ${unitName(unit)} as a ${listed.type}.`;
+}
+
 /**
- * `power` is the truck or bus in use, and `nextPower` the one that a new inspection starts from.
- * A new assignment takes over at the next inspection, or when the present report runs out.
+ * The units in use. `power` is the truck or bus, and `nextPower` the one that a new inspection
+ * starts from: a new assignment takes over then, or when the present report runs out. `left` says
+ * why units have left the rig. `vehicles` is undefined while the roster is not at hand.
+ *
+ * `rig` is what the driver has chosen on this device, as `rigToKeep` gives it. A later report, from
+ * any device, says more about the rig than that does.
  */
-export function rigOf({ inspections, vehicles, rig, assignedVehicleId, now }) {
-  const lastReport = inspections.find((inspection) => isPowerUnit(inspection.units[0]));
-  const powerUnits = vehicles.filter(isPowerUnit).map(toUnit);
+export function rigOf({ inspections, vehicles, rig = {}, assignedVehicleId, now }) {
+  const lastReport = lastPowerReport(inspections);
+  const [reported, ...towed] = lastReport ? unitsSignedFor(lastReport) : [];
+  const after = lastReport?.id ?? null;
+  const chosen = rig.after === undefined || rig.after === after ? rig : {};
+
+  const powerUnits = (vehicles ?? []).filter(isPowerUnit).map(toUnit);
   const onRoster = (id) => powerUnits.find((unit) => unit.id === id);
-
+  const inHand = vehicles ? (onRoster(chosen.pickedId) ?? onRoster(reported?.id)) : reported;
   const assigned = onRoster(assignedVehicleId);
-  const newlyAssigned = rig?.assignedAtSigning === assignedVehicleId ? undefined : assigned;
+  const newlyAssigned = rig.assignedAtSigning === assignedVehicleId ? undefined : assigned;
   const onlyOne = powerUnits.length === 1 ? powerUnits[0] : undefined;
-  const nextPower = newlyAssigned ?? onRoster(lastReport?.vehicleId) ?? assigned ?? onlyOne;
-  const stillCovered = lastReport && minutesValid(lastReport, now) > 0;
-  const power = stillCovered ? lastReport.units[0] : nextPower;
+  const nextPower = newlyAssigned ?? inHand ?? assigned ?? onlyOne;
+  const report = inHand && latestFor(inspections, inHand.id);
+  const power = report && minutesValid(report, now) > 0 ? inHand : nextPower;
 
-  const trailers = (rig?.trailers ?? lastReport?.units.slice(1) ?? []).map((trailer) =>
-    toUnit(vehicles.find((vehicle) => vehicle.id === trailer.id) ?? trailer),
-  );
-  return { power, nextPower, assigned, trailers, units: power ? [power, ...trailers] : trailers };
+  const hooked = chosen.trailers ?? towed;
+  const trailers = hooked
+    .filter((trailer) => !whyLeft(trailer, vehicles))
+    .map((trailer) => toUnit(vehicles?.find(({ id }) => id === trailer.id) ?? trailer));
+  const seenPower = chosen.seenPower === undefined ? reported : chosen.seenPower;
+  const left = [seenPower ?? [], hooked].flat().flatMap((unit) => whyLeft(unit, vehicles) ?? []);
+
+  const units = power ? [power, ...trailers] : trailers;
+  return { power, nextPower, assigned, trailers, units, left, after, pickedId: chosen.pickedId };
+}
+
+/** What a device keeps of a `rigOf`. With `seenPower` it can say why that unit has gone. */
+export const rigToKeep = ({ power, trailers, after, pickedId }) => ({
+  trailers,
+  after,
+  pickedId,
+  seenPower: power ?? null,
+});
+
+/**
+ * Where a defect found on one of the `units` in use is filed: `{report, units, offReport}`, or
+ * undefined if the unit must be inspected first. A trailer with no report goes under the truck's.
+ */
+export function roadDefectFiling(inspections, units, unit) {
+  const own = latestFor(inspections, unit.id);
+  const report = own ?? (isTrailer(unit) ? latestFor(inspections, units[0].id) : undefined);
+  if (!report) return undefined;
+  // The rig as it is now says which lamps are rearmost, but the report's schedule gives the items.
+  const isSameSchedule = scheduleFor(units) === report.schedule;
+  return {
+    report,
+    units: isSameSchedule ? units : [...report.units, ...(own ? [] : [unit])],
+    offReport: !own,
+  };
 }
 
 /** A unit's odometer readings as `{km, at}`, newest first. */

@@ -1,7 +1,8 @@
-import { checklistFor } from "@tih/rules";
+import { checklistFor, latestFor, minutesValid } from "@tih/rules";
 import { useMemo } from "react";
 import { useLocal } from "../context/CoreContext.js";
 import { editionOf, knownEditions, ownInspections } from "../storage/views.js";
+import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
 
 /** The user's signed inspections on this device, newest first. */
@@ -9,6 +10,16 @@ export function useInspections() {
   const session = useSession();
   const records = useLocal((state) => state.records);
   return useMemo(() => ownInspections(records, session), [records, session]);
+}
+
+/** A function that gives a unit's latest report, while that is valid. */
+export function useValidReports() {
+  const inspections = useInspections();
+  const now = useNow();
+  return (unit) => {
+    const report = latestFor(inspections, unit.id);
+    return report && minutesValid(report, now) > 0 ? report : undefined;
+  };
 }
 
 /** A function that gives the checklist version of a record or draft. */

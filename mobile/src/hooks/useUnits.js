@@ -1,10 +1,11 @@
-import { rigOf } from "@tih/rules";
+import { rigOf, rigToKeep, standingsOf } from "@tih/rules";
 import { useMemo } from "react";
 import { useCore, useLocal } from "../context/CoreContext.js";
-import { ownerOf } from "../storage/tables.js";
+import { fleetOf, ownerOf } from "../storage/tables.js";
 import { fleetData } from "../storage/views.js";
 import { useInspections } from "./useInspections.js";
 import { useNow } from "./useNow.js";
+import { useOpenDefects } from "./useOpenDefects.js";
 import { useSession } from "./useSession.js";
 
 /** The fleet's active vehicles as last downloaded. */
@@ -13,26 +14,42 @@ export function useVehicles() {
   return useLocal((state) => fleetData(state.fleets, session).vehicles);
 }
 
-/** The units in use, and the way to hook or drop a trailer. */
+/** The units in use, and the ways to change them. */
 export function useRig() {
-  const { drafts } = useCore();
+  const { store } = useCore();
   const session = useSession();
   const inspections = useInspections();
-  const vehicles = useVehicles();
-  const rigs = useLocal((state) => state.rigs);
+  const vehicles = useLocal((state) => state.fleets[fleetOf(session)]?.vehicles);
+  const kept = useLocal((state) => state.rigs[ownerOf(session)]);
   const now = useNow();
   return useMemo(() => {
-    const rig = rigOf({
-      inspections,
-      vehicles,
-      rig: rigs[ownerOf(session)],
-      assignedVehicleId: session.user.assignedVehicleId,
-      now,
-    });
+    const { assignedVehicleId } = session.user;
+    const rig = rigOf({ inspections, vehicles, rig: kept, assignedVehicleId, now });
+    const keep = (changes, more) =>
+      store.stage([
+        ["rigs", ownerOf(session), { ...kept, ...rigToKeep({ ...rig, ...changes }), ...more }],
+      ]);
+    const without = (trailer) => rig.trailers.filter(({ id }) => id !== trailer.id);
     return {
       ...rig,
-      hook: (trailer) => drafts.setTrailers([...rig.trailers, trailer]),
-      drop: (trailer) => drafts.setTrailers(rig.trailers.filter(({ id }) => id !== trailer.id)),
+      hook: (trailer) => keep({ trailers: [...without(trailer), trailer] }),
+      drop: (trailer) => keep({ trailers: without(trailer) }),
+      swap: (old, trailer) =>
+        keep({ trailers: rig.trailers.map((it) => (it.id === old.id ? trailer : it)) }),
+      // A choice of the driver's outranks the assignment that they knew of.
+      pick: (power) =>
+        keep({ power, pickedId: power.id }, { assignedAtSigning: assignedVehicleId }),
+      isSeen: rig.power?.id === kept?.seenPower?.id,
+      markSeen: () => keep(),
     };
-  }, [drafts, inspections, vehicles, rigs, session, now]);
+  }, [store, inspections, vehicles, kept, session, now]);
 }
+
+/** How each of these units stands. */
+export const useStandings = (units) =>
+  standingsOf({
+    units,
+    inspections: useInspections(),
+    openDefects: useOpenDefects(),
+    now: useNow(),
+  });

@@ -133,7 +133,7 @@ test("a driver signs in, inspects with a defect photo, and shows and shares the 
   relaunch();
   const reopened = launch();
   await tap("Roadside View");
-  await see("Within 24 hours");
+  await see(/^Valid until \w+ \d/);
   await see(/Seen at the gate/);
   expect(screen.getByLabelText("Signature of Sample Driver 1")).toBeOnTheScreen();
   await tap("Share as PDF");

@@ -158,4 +158,5 @@ export const sealRoadDefect = (defect, { edition, units }) =>
     inspectionId: defect.inspectionId,
     foundAt: defect.foundAt,
     onRoad: true,
+    ...(defect.offReport && { offReport: true }),
   });

@@ -4,7 +4,8 @@ import { DAY_MS, MINUTE_MS, toMs } from "../time.js";
 export const orderingTime = (time, receivedAt) =>
   receivedAt && receivedAt < time ? receivedAt : time;
 
-const inspectedAt = (inspection) => toMs(orderingTime(inspection.signedAt, inspection.receivedAt));
+export const inspectedAt = (inspection) =>
+  toMs(orderingTime(inspection.signedAt, inspection.receivedAt));
 
 export const newestFirst = (a, b) => inspectedAt(b) - inspectedAt(a);
 

@@ -1,4 +1,4 @@
-import { formatDateTime, formatMinutes, MINUTE_MS, toMs } from "../time.js";
+import { dateOf, formatDateTime, formatMinutes, formatTime, MINUTE_MS, toMs } from "../time.js";
 import { unitName } from "../units.js";
 import { plural } from "../words.js";
 import { positionWords } from "./position.js";
@@ -21,6 +21,10 @@ export function signersOf({ driverName, countersignatures = [] }) {
   const others = countersignatures.map((it) => it.driverName).join(" and ");
   return others ? `${driverName}, taken over by ${others}` : driverName;
 }
+
+/** A time within the next 24 hours: "05:14 today" or "05:14 tomorrow". */
+export const formatSoon = (time, now, timezone) =>
+  `${formatTime(time, timezone)} ${dateOf(time, timezone) === dateOf(now, timezone) ? "today" : "tomorrow"}`;
 
 export function walkAroundTime({ startedAt, signedAt }) {
   const minutes = (toMs(signedAt) - toMs(startedAt)) / MINUTE_MS;

@@ -35,7 +35,7 @@ export function defectContent(defect, { timezone, timed, nameOf = unitName, repo
     notes: present([
       timed && { text: `Found ${formatDateTime(defect.foundAt, timezone)}`, quiet: true },
       afterExpiry && { text: "This report had run out by then.", tone: "caution" },
-      defect.hookedSince && { text: "This trailer was hooked after the inspection.", quiet: true },
+      defect.offReport && { text: "This trailer is not on the signed report.", quiet: true },
       defect.warning && !repaired && { text: defect.warning, tone: "caution" },
       defect.note && { text: `Note: ${defect.note}` },
       repaired && { text: repairLine(defect, timezone), tone: "good" },

@@ -10,7 +10,7 @@ import { operatingNotices, rigNotices, standingsOf } from "./standing.js";
 /** The defects that a report was signed with, and those found after. */
 export const defectsOfReport = ({ defects, laterDefects = [] }) => [...defects, ...laterDefects];
 
-// A trailer that was hooked since is named only by its defects.
+// A trailer that was dropped before signing, or hooked since, is named only by its defects.
 const unitsNamedBy = (report) => [...report.units, ...defectsOfReport(report).map((it) => it.unit)];
 
 const isOpen = (defect) => defect.state === "open";

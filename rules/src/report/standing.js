@@ -51,7 +51,9 @@ export function inspectionNotices(standings, timezone) {
         : `No report for ${unitName(unit)}.`,
     );
   if (reasons.length === 0) return [];
-  return [{ tone: "caution", icon: "clipboard", title: INSPECTION_REQUIRED, text: reasons.join(" ") }];
+  return [
+    { tone: "caution", icon: "clipboard", title: INSPECTION_REQUIRED, text: reasons.join(" ") },
+  ];
 }
 
 /** All that the records hold against driving these units, the gravest first. */

@@ -96,6 +96,8 @@ export const roadDefectSchema = defect.extend({
   driverId: field.reference.optional(),
   inspectionId: field.uuid,
   foundAt: field.timestamp,
+  // On a trailer that the report does not name: dropped before signing, or hooked since.
+  offReport: z.boolean().optional(),
 });
 
 export const repairSchema = z.object({

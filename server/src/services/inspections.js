@@ -1,5 +1,6 @@
 import {
   addDays,
+  customerTrailerFromId,
   findEdition,
   resolveUnits,
   sealInspection,
@@ -61,6 +62,16 @@ export async function addInspection({ db, now, writeInspection }, caller, record
     throw isUniqueViolation(error) ? errors.idConflict("defects") : error;
   }
   return { id: sealed.id, receivedAt: sealed.receivedAt, hasMajor: sealed.hasMajor };
+}
+
+/** The report that a defect found on the road goes under, with the units that it may be on. */
+export async function reportOfRoadDefect(db, caller, { inspectionId, vehicleId, offReport }) {
+  const { fleetId } = caller;
+  const report = await findInspection(db, { fleetId, driverId: caller.id }, inspectionId);
+  if (!report) throw errors.invalid("inspectionId", "The server has no such inspection of yours.");
+  const trailer =
+    offReport && (customerTrailerFromId(vehicleId) ?? (await findUnit(db, fleetId, vehicleId)));
+  return { ...report, units: trailer ? [...report.units, trailer] : report.units };
 }
 
 export async function getInspection({ db }, caller, id) {

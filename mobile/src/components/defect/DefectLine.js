@@ -3,6 +3,7 @@ import { useTimezone } from "../../hooks/useSession.js";
 import { Badge, SeverityBadge } from "../ui/Badge.js";
 import { Row, Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
+import { DefectSpot } from "./DefectSpot.js";
 import { PhotoStrip } from "./PhotoStrip.js";
 
 /** Lays out a `defectContent`. `children` go below. */
@@ -24,6 +25,7 @@ export function DefectContent({ content, large, localOnly, children }) {
           {text}
         </Text>
       ))}
+      <DefectSpot defect={defect} />
       {defect.photoIds?.length > 0 && <PhotoStrip defect={defect} localOnly={localOnly} />}
       {children}
     </Stack>

@@ -5,14 +5,15 @@ import { Text } from "../ui/Text.js";
 
 const BESIDE_BADGE = { flexBasis: 180 };
 
-/** One unit's open defects in brief, under its name. */
-export const OpenDefectLines = ({ defects, large }) =>
+/** One unit's open defects in brief, under its name. `noted` adds their notes. */
+export const OpenDefectLines = ({ defects, large, noted }) =>
   defects.map((defect) => (
     <Row key={defect.id} wrap>
       <SeverityBadge severity={defect.severity} />
       <Fill style={BESIDE_BADGE}>
         <Text variant={large ? "strong" : "body"}>{defect.text}</Text>
         <Text variant="detail">{defectPlace({ ...defect, unit: null })}</Text>
+        {noted && defect.note ? <Text variant="detail">Note: {defect.note}</Text> : null}
       </Fill>
     </Row>
   ));

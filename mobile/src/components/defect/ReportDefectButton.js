@@ -1,26 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { latestFor, unitName, unitPlate } from "@tih/rules";
+import { roadDefectFiling, unitName, unitPlate } from "@tih/rules";
 import { useState } from "react";
-import { useDraft, useDraftLifecycle } from "../../hooks/useDraft.js";
+import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
+import { useEquipped } from "../../hooks/useEquipment.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useRig } from "../../hooks/useUnits.js";
 import { Sheet } from "../sheet/Sheet.js";
 import { Button, share } from "../ui/Button.js";
 import { ListRow } from "../ui/ListRow.js";
 
-/** A defect found on the road goes under a signed report, so its unit must have one. */
+/** A defect found on the road goes under a signed report. With none, the inspection records it. */
 export function ReportDefectButton() {
   const navigation = useNavigation();
   const inspections = useInspections();
   const { startRoadDefect } = useDraftLifecycle();
+  const actions = useDraftActions("road");
   const unfinished = useDraft("road", (draft) => draft.defects.length > 0);
-  const units = useRig().units.filter((unit) => latestFor(inspections, unit.id));
+  const isInspecting = useDraft("inspection", () => true);
+  const units = useEquipped(useRig().units);
   const [asking, setAsking] = useState(false);
-  if (units.length === 0 && !unfinished) return null;
+  const filingOf = (unit) => roadDefectFiling(inspections, units, unit);
+  if (!units.some(filingOf) && !unfinished) return null;
 
   function start(unit) {
     setAsking(false);
-    startRoadDefect(latestFor(inspections, unit.id), unit);
+    const filing = filingOf(unit);
+    if (!filing) return navigation.navigate(isInspecting ? "Checklist" : "StartInspection");
+    startRoadDefect({ ...filing.report, units: filing.units }, unit);
+    actions.set({ offReport: filing.offReport });
     navigation.navigate("RoadDefect");
   }
 
@@ -46,7 +53,7 @@ export function ReportDefectButton() {
             <ListRow
               key={unit.id}
               title={unitName(unit)}
-              detail={unitPlate(unit)}
+              detail={filingOf(unit) ? unitPlate(unit) : "No report yet: record it as you inspect"}
               onPress={() => start(unit)}
             />
           ))}

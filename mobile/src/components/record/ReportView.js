@@ -72,7 +72,9 @@ export const ReportView = ({ model: { elsewhere, reports }, ...layout }) => (
     {elsewhere && <Section section={elsewhere} {...layout} />}
     {reports.map(({ report, title, sections }) => (
       <Fragment key={report.id}>
-        <Text variant="heading" style={{ marginTop: 4 }}>{title}</Text>
+        <Text variant="heading" style={{ marginTop: 4 }}>
+          {title}
+        </Text>
         {sections.map((section, index) => (
           <Section key={index} section={section} {...layout} />
         ))}

@@ -1,55 +1,76 @@
 import { useNavigation } from "@react-navigation/native";
-import { latestFor, unitName } from "@tih/rules";
+import { isPowerUnit, isTrailer, unitName } from "@tih/rules";
 import { Fragment } from "react";
-import { useInspections } from "../../hooks/useInspections.js";
-import { useOpenDefects } from "../../hooks/useOpenDefects.js";
-import { useRig } from "../../hooks/useUnits.js";
+import { useRig, useStandings, useVehicles } from "../../hooks/useUnits.js";
+import { useValidReports } from "../../hooks/useInspections.js";
 import { Button } from "../ui/Button.js";
 import { Card, Divider } from "../ui/Card.js";
-import { Badge } from "../ui/Badge.js";
+import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
-import { DropButton, HookButton } from "./HookButton.js";
+import { ChangeVehicleButton, DropButton, HookButton, SwapButton } from "./HookButton.js";
 import { UnitStatus } from "./UnitStatus.js";
 
 /** The units in use. With `canInspect`, a trailer without a report offers its own inspection. */
 export function RigCard({ canInspect }) {
   const navigation = useNavigation();
-  const { power, assigned, trailers, hook, drop } = useRig();
-  const inspections = useInspections();
-  const openDefects = useOpenDefects();
-  const status = (unit) => ({ unit, openDefects, report: latestFor(inspections, unit.id) });
+  const { power, assigned, trailers, units, hook, drop, swap, pick } = useRig();
+  const standings = useStandings(units);
+  const validReportFor = useValidReports();
+  const hasOthers = useVehicles().some((unit) => isPowerUnit(unit) && unit.id !== power?.id);
+  const changeVehicle = hasOthers && <ChangeVehicleButton power={power} onPick={pick} />;
+  // Behind a truck that needs an inspection too, one walk-around does for both.
+  const isTrailersTurn = canInspect && power && Boolean(validReportFor(power));
+  const inspect = (trailer) => navigation.navigate("StartInspection", { trailer });
+
+  function swapFor(old, trailer) {
+    swap(old, trailer);
+    if (isTrailersTurn && !validReportFor(trailer)) inspect(trailer);
+  }
+
   return (
     <Card>
       {power ? (
-        <UnitStatus {...status(power)} />
+        <UnitStatus standing={standings[0]} actions={changeVehicle} />
       ) : (
-        <>
-          <Text variant="heading">No vehicle yet</Text>
-          <Badge tone="caution" icon="alert-circle" label="Inspection required" />
-        </>
+        <Row>
+          <Fill>
+            <Text variant="heading">No vehicle yet</Text>
+          </Fill>
+          {changeVehicle}
+        </Row>
       )}
       {assigned && assigned.id !== power?.id && (
         <Text variant="label">Assigned to you: {unitName(assigned)}</Text>
       )}
-      {trailers.map((trailer) => (
-        <Fragment key={trailer.id}>
-          <Divider />
-          <UnitStatus
-            {...status(trailer)}
-            action={<DropButton name={unitName(trailer)} onPress={() => drop(trailer)} />}
-            inspectButton={
-              canInspect && (
+      {standings
+        .filter(({ unit }) => isTrailer(unit))
+        .map(({ unit: trailer, ...standing }) => (
+          <Fragment key={trailer.id}>
+            <Divider />
+            <UnitStatus
+              standing={{ unit: trailer, ...standing }}
+              actions={
+                <>
+                  <SwapButton
+                    trailer={trailer}
+                    trailers={trailers}
+                    onPick={(next) => swapFor(trailer, next)}
+                  />
+                  <DropButton trailer={trailer} onPress={() => drop(trailer)} />
+                </>
+              }
+            >
+              {canInspect && standing.minutesLeft === 0 && (
                 <Button
                   label="Inspect this trailer"
                   aria-label={`Inspect this trailer: ${unitName(trailer)}`}
-                  look="outline"
-                  onPress={() => navigation.navigate("StartInspection", { trailer })}
+                  look={isTrailersTurn ? "filled" : "outline"}
+                  onPress={() => inspect(trailer)}
                 />
-              )
-            }
-          />
-        </Fragment>
-      ))}
+              )}
+            </UnitStatus>
+          </Fragment>
+        ))}
       <HookButton trailers={trailers} onHook={hook} />
     </Card>
   );

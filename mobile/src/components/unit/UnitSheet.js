@@ -6,6 +6,7 @@ import {
   isTrailer,
   RuleError,
   toUnit,
+  unitKeywords,
   unitName,
   unitPlate,
 } from "@tih/rules";
@@ -31,13 +32,22 @@ export function useUnitOption() {
     key: unit.id,
     title: unitName(unit),
     detail: unitPlate(unit),
+    keywords: unitKeywords(unit),
     ...(flagged.has(unit.id) && { badges: <DoNotOperateBadge />, badgeText: DO_NOT_OPERATE }),
     unit: toUnit(unit),
   });
 }
 
-/** Picks a unit of the fleet, or a customer's trailer by its plate. `except` are already taken. */
-export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
+const NONE_LEFT = {
+  trailers: "The fleet has no other trailer.",
+  power: "The fleet has no other truck or bus.",
+};
+
+/**
+ * Picks a unit of the fleet, or a customer's trailer by its plate. `only` is "trailers" or "power",
+ * and `except` are already taken.
+ */
+export function UnitSheet({ title, only, except = [], onPick, onClose }) {
   const vehicles = useVehicles();
   const unitOption = useUnitOption();
   const [typingPlate, setTypingPlate] = useState(false);
@@ -75,25 +85,29 @@ export function UnitSheet({ trailersOnly, except = [], onPick, onClose }) {
     );
   }
 
-  const powerUnits = trailersOnly ? [] : vehicles.filter(isPowerUnit);
-  const offered = [...powerUnits, ...vehicles.filter(isTrailer)].filter((unit) => !isTaken(unit));
+  const offered = [
+    ...(only === "trailers" ? [] : vehicles.filter(isPowerUnit)),
+    ...(only === "power" ? [] : vehicles.filter(isTrailer)),
+  ].filter((unit) => !isTaken(unit));
   return (
     <Sheet
       list
-      title={trailersOnly ? "Hook a trailer" : "Vehicle"}
+      title={title}
       onClose={onClose}
       footer={
-        <Button
-          label="Customer's trailer"
-          icon="create-outline"
-          look="outline"
-          onPress={() => setTypingPlate(true)}
-        />
+        only !== "power" && (
+          <Button
+            label="Customer's trailer"
+            icon="create-outline"
+            look="outline"
+            onPress={() => setTypingPlate(true)}
+          />
+        )
       }
     >
       <SearchList
         searchLabel="Search by unit or plate"
-        emptyText={trailersOnly ? "The fleet has no other trailer." : NO_VEHICLES}
+        emptyText={NONE_LEFT[only] ?? NO_VEHICLES}
         options={offered.map(unitOption)}
         onPick={(option) => pick(option.unit)}
       />

@@ -1,64 +1,56 @@
 import {
+  defectsOfReport,
   defectsOn,
   formatDateTime,
-  formatMinutes,
-  hasMajor,
   KIND_LABELS,
-  minutesValid,
+  NO_DEFECTS,
+  signersOf,
   unitName,
   unitPlate,
 } from "@tih/rules";
-import { useNow } from "../../hooks/useNow.js";
 import { useTimezone } from "../../hooks/useSession.js";
-import { DefectSummaryBadge } from "../record/InspectionRow.js";
-import { Badge, DoNotOperateBadge } from "../ui/Badge.js";
+import { OpenDefectLines } from "../defect/OpenDefectLines.js";
+import { Icon } from "../ui/Icon.js";
 import { Fill, Row, Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 
-const RUNNING_OUT_MIN = 120;
+const NAME = { flexBasis: 130 };
 
-/** A unit in use: its latest `report`, what is left of its 24 hours, and its open defects. */
-export function UnitStatus({ unit, report, openDefects, action, inspectButton }) {
-  const timezone = useTimezone();
-  const now = useNow();
-  const left = report ? minutesValid(report, now) : 0;
-  const open = defectsOn(openDefects, [unit]);
-  const reported = report ? defectsOn([...report.defects, ...report.laterDefects], [unit]) : [];
+function NothingOpen({ unit, report }) {
+  const hadDefects = defectsOn(defectsOfReport(report), [unit]).length > 0;
   return (
-    <Stack>
-      <Row>
-        <Fill>
+    <Row style={{ columnGap: 6 }}>
+      <Icon name="checkmark-circle" size={20} tone="good" />
+      <Text variant="label" tone="good">
+        {hadDefects ? "Defects repaired" : NO_DEFECTS}
+      </Text>
+    </Row>
+  );
+}
+
+/** A unit in use, from its standing. `actions` go beside its name, and `children` below. */
+export function UnitStatus({ standing, actions, children }) {
+  const timezone = useTimezone();
+  const { unit, report, minutesLeft, defects } = standing;
+  return (
+    <Stack gap={6}>
+      <Row wrap style={{ columnGap: 8 }}>
+        <Fill style={NAME}>
           <Text variant="heading">{unitName(unit)}</Text>
           <Text variant="detail">{unitPlate(unit)}</Text>
         </Fill>
-        {action}
+        {actions}
       </Row>
-      <Row wrap>
-        {hasMajor(open) && <DoNotOperateBadge />}
-        {left > 0 ? (
-          <Badge
-            quiet
-            icon="time"
-            tone={left > RUNNING_OUT_MIN ? "primary" : "caution"}
-            label={`Report: ${formatMinutes(left)} left`}
-          />
-        ) : (
-          <Badge tone="caution" icon="alert-circle" label="Inspection required" />
-        )}
-        {(left > 0 || open.length > 0) && (
-          <DefectSummaryBadge
-            defects={open}
-            noneLabel={reported.length > 0 ? "Defects repaired" : undefined}
-          />
-        )}
-      </Row>
+      <OpenDefectLines defects={defects} />
+      {minutesLeft > 0 && defects.length === 0 && <NothingOpen unit={unit} report={report} />}
       {report && (
         <Text variant="detail">
           {`${KIND_LABELS[report.kind]} signed ${formatDateTime(report.signedAt, timezone)}`}
+          {report.takenOver ? ` by ${signersOf(report)}` : ""}
           {report.status === "signed" ? " · waiting to send" : " · sent"}
         </Text>
       )}
-      {left === 0 && inspectButton}
+      {children}
     </Stack>
   );
 }

@@ -1,6 +1,8 @@
-import { unitName } from "@tih/rules";
-import { useState } from "react";
+import { defectsOn, isTrailer } from "@tih/rules";
+import { Fragment, useState } from "react";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useRig } from "../../hooks/useUnits.js";
+import { OpenDefectLines } from "../defect/OpenDefectLines.js";
 import { PickerButton } from "../form/PickerField.js";
 import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
@@ -11,8 +13,10 @@ import { UnitSheet, useUnitOption } from "./UnitSheet.js";
 export function UnitsFields({ vehicle, onPick }) {
   const { trailers, hook, drop } = useRig();
   const unitOption = useUnitOption();
+  const openDefects = useOpenDefects();
   const [picking, setPicking] = useState(false);
-  const trailerOnly = vehicle?.type === "trailer";
+  const trailerOnly = vehicle && isTrailer(vehicle);
+  const defectLines = (unit) => <OpenDefectLines noted defects={defectsOn(openDefects, [unit])} />;
   return (
     <>
       <PickerButton
@@ -21,19 +25,23 @@ export function UnitsFields({ vehicle, onPick }) {
         option={vehicle && unitOption(vehicle)}
         onPress={() => setPicking(true)}
       />
-      {picking && <UnitSheet onPick={onPick} onClose={() => setPicking(false)} />}
+      {picking && <UnitSheet title="Vehicle" onPick={onPick} onClose={() => setPicking(false)} />}
+      {vehicle && defectLines(vehicle)}
       {!trailerOnly &&
         trailers.map((trailer) => {
           const { title, detail, badges } = unitOption(trailer);
           return (
-            <Row key={trailer.id}>
-              <Fill>
-                <Text variant="strong">{title}</Text>
-                <Text variant="detail">{detail}</Text>
-                {badges}
-              </Fill>
-              <DropButton name={unitName(trailer)} onPress={() => drop(trailer)} />
-            </Row>
+            <Fragment key={trailer.id}>
+              <Row>
+                <Fill>
+                  <Text variant="strong">{title}</Text>
+                  <Text variant="detail">{detail}</Text>
+                  {badges}
+                </Fill>
+                <DropButton trailer={trailer} onPress={() => drop(trailer)} />
+              </Row>
+              {defectLines(trailer)}
+            </Fragment>
           );
         })}
       {!trailerOnly && <HookButton trailers={trailers} onHook={hook} />}

@@ -1,6 +1,5 @@
-import { defectsOn } from "@tih/rules";
+import { hasMajor } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
-import { OperatingNotices } from "../../components/defect/DefectNotices.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
 import { ForgottenPunch } from "../../components/hours/ForgottenPunch.js";
 import { HoursCard } from "../../components/hours/HoursCard.js";
@@ -8,24 +7,31 @@ import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
-import { SyncBanner } from "../../components/ui/SyncBanner.js";
+import { SyncBanner, useSyncAction } from "../../components/ui/SyncBanner.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
+import { DrivingWarning, LeftTheRig, ValidUntil } from "../../components/unit/RigNotices.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useHoursSummary } from "../../hooks/useHours.js";
-import { useOpenDefects } from "../../hooks/useOpenDefects.js";
-import { useRig, useVehicles } from "../../hooks/useUnits.js";
+import { useRig, useStandings, useVehicles } from "../../hooks/useUnits.js";
 
+/** From the top: what stands against driving, until when the rig is covered, and its units. */
 export function HomeScreen({ navigation }) {
   const hasDraft = useDraft("inspection", () => true);
-  const { units } = useRig();
-  const vehicles = useVehicles();
+  const { power, units } = useRig();
+  const standings = useStandings(units);
+  const hasUnits = useVehicles().length + units.length > 0;
   const hours = useHoursSummary();
-  const openDefects = useOpenDefects();
+  const syncAction = useSyncAction();
+  const isPowerCovered = Boolean(power) && standings[0].minutesLeft > 0;
+  const isClear =
+    isPowerCovered &&
+    standings.every(({ minutesLeft, defects }) => minutesLeft > 0 && !hasMajor(defects));
   return (
     <Screen
       title="Home"
       lead="menu"
+      action={syncAction}
       footer={
         <>
           <ButtonRow>
@@ -35,18 +41,21 @@ export function HomeScreen({ navigation }) {
           <Button
             label={hasDraft ? "Resume Inspection" : "Start Inspection"}
             icon="clipboard"
+            look={hasDraft || !isPowerCovered ? "filled" : "outline"}
             style={{ minHeight: 64 }}
             onPress={() => navigation.navigate(hasDraft ? "Checklist" : "StartInspection")}
           />
         </>
       }
     >
-      <SyncBanner />
-      <OperatingNotices defects={defectsOn(openDefects, units)} />
+      <SyncBanner onlyTrouble />
+      {hasUnits && <DrivingWarning />}
       <HoursNotices notices={hours.notices} />
+      {isClear && <ValidUntil standings={standings} />}
       <ForgottenPunch punch={hours.forgottenPunch} />
+      <LeftTheRig />
       {hasDraft && <DraftCard />}
-      {vehicles.length + units.length > 0 ? <RigCard canInspect={!hasDraft} /> : <NoVehicles />}
+      {hasUnits ? <RigCard canInspect={!hasDraft} /> : <NoVehicles />}
       <HoursCard summary={hours} />
     </Screen>
   );

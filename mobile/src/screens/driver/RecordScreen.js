@@ -1,4 +1,3 @@
-import { inspectionNotices, standingsOf } from "@tih/rules";
 import { Notices, ReportNowNotice } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
 import { ShareButton } from "../../components/record/ShareButton.js";
@@ -6,18 +5,10 @@ import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
+import { InspectionRequired } from "../../components/unit/RigNotices.js";
 import { useInspections } from "../../hooks/useInspections.js";
-import { useNow } from "../../hooks/useNow.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useReportModel } from "../../hooks/useReportModel.js";
-import { useTimezone } from "../../hooks/useSession.js";
-
-/** Filing a defect under a report does not make that report cover its unit. */
-function InspectionStillRequired({ unit }) {
-  const known = { inspections: useInspections(), openDefects: [], now: useNow() };
-  const standings = standingsOf({ units: [unit], ...known });
-  return <Notices notices={inspectionNotices(standings, useTimezone())} />;
-}
 
 function SignedReport({ inspection, just, onDone }) {
   const model = useReportModel({ inspections: [inspection], openDefects: useOpenDefects() });
@@ -36,7 +27,7 @@ function SignedReport({ inspection, just, onDone }) {
       }
     >
       <Notices notices={model.notices} />
-      {reported && <InspectionStillRequired unit={reported.unit} />}
+      {reported && <InspectionRequired unit={reported.unit} />}
       {(reported || (just && defects.length > 0)) && <ReportNowNotice />}
       {reported ? (
         <Notice icon="lock-closed" title="Defect recorded" />

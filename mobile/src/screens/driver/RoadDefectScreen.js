@@ -10,6 +10,7 @@ import { Sheet } from "../../components/sheet/Sheet.js";
 import { Card } from "../../components/ui/Card.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
+import { InspectionRequired } from "../../components/unit/RigNotices.js";
 import {
   useDraft,
   useDraftActions,
@@ -39,13 +40,14 @@ function RoadDefect({ draft, recording, onLeave }) {
   const [listing, setListing] = useState(null);
   const [triedToSave, setTriedToSave] = useState(false);
   const [defect] = draft.defects;
+  const where = { vehicleId: unit.id, ...(draft.offReport && { offReport: true }) };
   const title = `Defect on ${unitName(unit)}`;
 
   function pick({ item, description }) {
     setListing(description ? null : item);
     if (!description) return;
     if (defect) actions.changeDefect(defect.id, { defectId: description.id });
-    else actions.addDefect({ itemCode: item.code, defectId: description.id, vehicleId: unit.id });
+    else actions.addDefect({ itemCode: item.code, defectId: description.id, ...where });
   }
 
   const descriptions = listing && (
@@ -87,6 +89,7 @@ function RoadDefect({ draft, recording, onLeave }) {
         </>
       }
     >
+      <InspectionRequired unit={unit} />
       <Card title={item.title}>
         <DefectForm
           slot={SLOT}

@@ -1,82 +1,109 @@
 import {
-  defectsOn,
-  formatKm,
-  isTrailerOnly,
+  formatDistance,
+  isTrailer,
   KIND_LABELS,
   LIMITS,
   odometerDoubt,
   odometerReadings,
-  startFormSchema,
   unitName,
 } from "@tih/rules";
 import { useEffect, useState } from "react";
-import { DefectList } from "../../components/defect/DefectList.js";
+import {
+  OdometerUnitChoice,
+  useOdometerUnit,
+} from "../../components/equipment/OdometerUnitChoice.js";
 import { ChoiceField } from "../../components/form/ChoiceField.js";
 import { FormField } from "../../components/form/FormField.js";
 import { OnDutyPrompt } from "../../components/hours/OnDutyPrompt.js";
 import { ConfirmSheet } from "../../components/sheet/ConfirmSheet.js";
+import { Sheet } from "../../components/sheet/Sheet.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
+import { PlaceField } from "../../components/unit/PlaceField.js";
 import { UnitsFields } from "../../components/unit/UnitsFields.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
 import { useInspections } from "../../hooks/useInspections.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { useSession } from "../../hooks/useSession.js";
+import { useStartForm } from "../../hooks/useStartForm.js";
 import { useSync } from "../../hooks/useSync.js";
-import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useRig, useVehicles } from "../../hooks/useUnits.js";
+
+/** A trailer can be inspected for someone else to pull. */
+function HookQuestion({ trailer, onAnswer, onClose }) {
+  const { trailers, hook } = useRig();
+  const isFull = trailers.length >= LIMITS.trailers;
+  function hookIt() {
+    hook(trailer);
+    onAnswer();
+  }
+  return (
+    <Sheet title={`Are you hooking ${unitName(trailer)}?`} onClose={onClose}>
+      <Button
+        label="Yes, I am pulling it"
+        detail={isFull && "Drop a trailer first"}
+        icon="link"
+        look="outline"
+        disabled={isFull}
+        onPress={hookIt}
+      />
+      <Button label="No, it stays here" icon="location" look="outline" onPress={onAnswer} />
+    </Sheet>
+  );
+}
 
 /** With `params.trailer` it starts that trailer's own inspection; with `params.amend` it changes the draft's details. */
 export function StartInspectionScreen({ navigation, route: { params } }) {
-  const { user } = useSession();
   const { refresh } = useSync();
   const rig = useRig();
   const vehicles = useVehicles();
   const inspections = useInspections();
-  const openDefects = useOpenDefects();
   const { startInspection } = useDraftLifecycle();
   const actions = useDraftActions("inspection");
   const amended = useDraft("inspection", (draft) => (params?.amend ? draft : undefined));
   const [picked, setPicked] = useState(params?.trailer);
-  const [doubt, setDoubt] = useState(null);
+  // Details that wait for an answer: to a `doubt` of the odometer, or else to whether it is hooked.
+  const [asking, setAsking] = useState(null);
 
   // Another driver may have reported a defect since the last download.
   useEffect(() => void refresh(), [refresh]);
 
   const vehicle = amended?.units[0] ?? picked ?? rig.nextPower;
-  const hasOdometer = !vehicle || !isTrailerOnly([vehicle]);
-  const units = amended?.units ?? (vehicle ? [vehicle, ...(hasOdometer ? rig.trailers : [])] : []);
+  const hasOdometer = !vehicle || !isTrailer(vehicle);
+  const [chosenUnit, chooseOdometerUnit] = useOdometerUnit(vehicle);
+  const odometerUnit = amended ? (amended.odometerUnit ?? "km") : chosenUnit;
+  const standsInYard =
+    !amended && !hasOdometer && !rig.trailers.some(({ id }) => id === vehicle.id);
   const readings = vehicle
     ? odometerReadings(inspections, vehicles.find(({ id }) => id === vehicle.id) ?? vehicle)
     : [];
 
   function begin(details) {
+    setAsking(null);
     if (amended) {
       actions.set(details);
       navigation.goBack();
     } else {
-      startInspection({ units, ...details });
+      startInspection({ units: [vehicle, ...(hasOdometer ? rig.trailers : [])], ...details });
       navigation.replace("Checklist");
     }
   }
 
-  const last = amended ?? inspections[0];
-  const form = useSchemaForm(
-    startFormSchema(hasOdometer),
-    {
-      kind: params?.trailer ? "pre" : (last?.kind ?? "pre"),
-      location: last?.location ?? user.homeTerminal ?? "",
-      odometerKm: String(amended?.odometerKm ?? ""),
-    },
-    (details) => {
-      const text = hasOdometer && odometerDoubt(details.odometerKm, readings, Date.now());
-      if (text) setDoubt({ text, details });
-      else begin(details);
-    },
-  );
+  const values = amended && {
+    kind: amended.kind,
+    location: amended.location,
+    odometerKm: hasOdometer
+      ? formatDistance(amended.odometerKm, odometerUnit).replace(/\D/g, "")
+      : "",
+  };
+  const form = useStartForm({ unit: vehicle, hasOdometer, odometerUnit, values }, (typed) => {
+    const details = hasOdometer ? { ...typed, odometerUnit } : typed;
+    const doubt =
+      hasOdometer && odometerDoubt(details.odometerKm, readings, Date.now(), odometerUnit);
+    if (doubt || standsInYard) setAsking({ doubt, details });
+    else begin(details);
+  });
 
   if (!vehicle && vehicles.length === 0) {
     return (
@@ -105,13 +132,17 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
           <FormField
             form={form}
             name="odometerKm"
-            label="Odometer (km)"
-            hint={readings[0] && `Last reading: ${formatKm(readings[0].km)}`}
+            label={`Odometer (${odometerUnit})`}
+            hint={readings[0] && `Last reading: ${formatDistance(readings[0].km, odometerUnit)}`}
             inputMode="numeric"
             autoComplete="off"
             onSubmitEditing={vehicle && form.submit}
           />
         )}
+        {hasOdometer && !amended && (
+          <OdometerUnitChoice unit={vehicle} value={odometerUnit} onChange={chooseOdometerUnit} />
+        )}
+        <PlaceField form={form} />
         <FormField
           form={form}
           name="kind"
@@ -119,25 +150,23 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
           label="Inspection"
           choices={KIND_LABELS}
         />
-        <FormField
-          form={form}
-          name="location"
-          label="Place"
-          placeholder="Town or highway location"
-          maxLength={LIMITS.locationChars}
-          selectTextOnFocus
-        />
         <ErrorNotice error={form.error} />
       </Card>
-      <DefectList timed title="Open defects" defects={defectsOn(openDefects, units)} />
-      {doubt && (
+      {asking?.doubt && (
         <ConfirmSheet
           title="Check the odometer"
-          text={doubt.text}
+          text={asking.doubt}
           cancelLabel="Change it"
           confirmLabel="It is right"
-          onConfirm={() => begin(doubt.details)}
-          onClose={() => setDoubt(null)}
+          onConfirm={() => begin(asking.details)}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {asking && !asking.doubt && (
+        <HookQuestion
+          trailer={vehicle}
+          onAnswer={() => begin(asking.details)}
+          onClose={() => setAsking(null)}
         />
       )}
     </Screen>
