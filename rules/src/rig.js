@@ -1,10 +1,11 @@
 import { scheduleFor } from "./checklist.js";
+import { isSameUnit } from "./defects/units.js";
 import { inspectedAt, minutesValid } from "./inspection/validity.js";
 import { toMs } from "./time.js";
 import { customerTrailerFromId, isPowerUnit, isTrailer, toUnit, unitName } from "./units.js";
 
-export const latestFor = (inspections, unitId) =>
-  inspections.find((inspection) => inspection.units.some((unit) => unit.id === unitId));
+export const latestFor = (inspections, unit) =>
+  inspections.find(({ units }) => units.some((named) => isSameUnit(named, unit)));
 
 /** The units of a report that the driver signed for: all of their own, or those that they took over. */
 const unitsSignedFor = ({ units, takenOver }) =>
@@ -14,7 +15,7 @@ const signedByDriverAt = (report) =>
   report.takenOver ? toMs(report.takenOver.at) : inspectedAt(report);
 
 /** The last report that the driver signed for a truck or bus. */
-export const lastPowerReport = (inspections) =>
+const lastPowerReport = (inspections) =>
   inspections
     .filter((report) => unitsSignedFor(report).some(isPowerUnit))
     .sort((a, b) => signedByDriverAt(b) - signedByDriverAt(a))[0];
@@ -49,13 +50,13 @@ export function rigOf({ inspections, vehicles, rig = {}, assignedVehicleId, now 
   const newlyAssigned = rig.assignedAtSigning === assignedVehicleId ? undefined : assigned;
   const onlyOne = powerUnits.length === 1 ? powerUnits[0] : undefined;
   const nextPower = newlyAssigned ?? inHand ?? assigned ?? onlyOne;
-  const report = inHand && latestFor(inspections, inHand.id);
+  const report = inHand && latestFor(inspections, inHand);
   const power = report && minutesValid(report, now) > 0 ? inHand : nextPower;
 
   const hooked = chosen.trailers ?? towed;
   const trailers = hooked
     .filter((trailer) => !whyLeft(trailer, vehicles))
-    .map((trailer) => toUnit(vehicles?.find(({ id }) => id === trailer.id) ?? trailer));
+    .map((trailer) => toUnit(vehicles?.find((vehicle) => isSameUnit(vehicle, trailer)) ?? trailer));
   const seenPower = chosen.seenPower === undefined ? reported : chosen.seenPower;
   const left = [seenPower ?? [], hooked].flat().flatMap((unit) => whyLeft(unit, vehicles) ?? []);
 
@@ -72,18 +73,24 @@ export const rigToKeep = ({ power, trailers, after, pickedId }) => ({
 });
 
 /**
- * Where a defect found on one of the `units` in use is filed: `{report, units, offReport}`, or
+ * Where a defect found on one of the `units` in use is filed: `{report, units, unit, offReport}`, or
  * undefined if the unit must be inspected first. A trailer with no report goes under the truck's.
  */
 export function roadDefectFiling(inspections, units, unit) {
-  const own = latestFor(inspections, unit.id);
-  const report = own ?? (isTrailer(unit) ? latestFor(inspections, units[0].id) : undefined);
+  const own = latestFor(inspections, unit);
+  const report = own ?? (isTrailer(unit) ? latestFor(inspections, units[0]) : undefined);
   if (!report) return undefined;
+  // A customer's trailer that has joined the roster keeps the id that its report gave it.
+  const named = report.units.find((it) => it.id !== unit.id && isSameUnit(it, unit)) ?? unit;
   // The rig as it is now says which lamps are rearmost, but the report's schedule gives the items.
-  const isSameSchedule = scheduleFor(units) === report.schedule;
+  const rig =
+    scheduleFor(units) === report.schedule
+      ? units
+      : [...report.units.slice(0, 1).filter((it) => !isSameUnit(it, unit)), unit];
   return {
     report,
-    units: isSameSchedule ? units : [...report.units, ...(own ? [] : [unit])],
+    units: rig.map((it) => (it === unit ? named : it)),
+    unit: named,
     offReport: !own,
   };
 }

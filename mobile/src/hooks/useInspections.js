@@ -17,7 +17,7 @@ export function useValidReports() {
   const inspections = useInspections();
   const now = useNow();
   return (unit) => {
-    const report = latestFor(inspections, unit.id);
+    const report = latestFor(inspections, unit);
     return report && minutesValid(report, now) > 0 ? report : undefined;
   };
 }

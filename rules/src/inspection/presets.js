@@ -14,7 +14,7 @@ const SHORTEST_TRIP_MS = HOUR_MS;
 
 /** Post-trip only when this unit's pre-trip was earlier today. */
 export function presetKind({ inspections, unit, now, timezone }) {
-  const last = unit && latestFor(inspections, unit.id);
+  const last = unit && latestFor(inspections, unit);
   const endsTrip =
     last?.kind === "pre" &&
     now - inspectedAt(last) >= SHORTEST_TRIP_MS &&

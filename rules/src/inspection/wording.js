@@ -48,5 +48,6 @@ export function defectPlace({ unit, position, itemTitle }, nameOf = unitName) {
 
 export function repairLine(defect, timezone) {
   const by = defect.repairedByName ? ` by ${defect.repairedByName}` : "";
-  return `Marked repaired ${formatDateTime(defect.repairedAt, timezone)}${by}: ${defect.repairNote}`;
+  const closed = defect.closedAs === "no_repair_needed" ? "no repair needed" : "repaired";
+  return `Marked ${closed} ${formatDateTime(defect.repairedAt, timezone)}${by}: ${defect.repairNote}`;
 }

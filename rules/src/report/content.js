@@ -29,7 +29,11 @@ export function defectContent(defect, { timezone, timed, nameOf = unitName, repo
     defect,
     place: defectPlace(defect, nameOf),
     badges: present([
-      repaired && { label: "Repaired", tone: "good", icon: "build" },
+      repaired && {
+        label: defect.closedAs === "no_repair_needed" ? "No repair needed" : "Repaired",
+        tone: "good",
+        icon: "build",
+      },
       defect.continuesDefectId && { label: "Still there", quiet: true },
     ]),
     notes: present([

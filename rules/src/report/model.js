@@ -1,7 +1,7 @@
 import { faultKey } from "../defects/fault.js";
 import { expiresAt } from "../inspection/validity.js";
 import { NO_OPEN_DEFECTS, signersOf } from "../inspection/wording.js";
-import { defectsOn } from "../rig.js";
+import { defectsOn, isSameUnit } from "../defects/units.js";
 import { formatDateTime } from "../time.js";
 import { isPowerUnit, isTrailer, unitName, unitPlate } from "../units.js";
 import { defectSection, historySection, reportSections } from "./content.js";
@@ -24,7 +24,7 @@ function reportsInUse(standings, inspections) {
 }
 
 const nameAmong = (inUse) => (unit) =>
-  inUse.some(({ id }) => id === unit.id)
+  inUse.some((used) => isSameUnit(used, unit))
     ? unitName(unit)
     : `${unitName(unit)} (${isTrailer(unit) ? "dropped" : "not in use"})`;
 

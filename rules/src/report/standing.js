@@ -1,6 +1,7 @@
 import { expiresAt, majorFirst, minutesValid } from "../inspection/validity.js";
 import { DO_NOT_OPERATE, INSPECTION_REQUIRED, MUST_NOT_OPERATE } from "../inspection/wording.js";
-import { defectsOn, latestFor } from "../rig.js";
+import { defectsOn } from "../defects/units.js";
+import { latestFor } from "../rig.js";
 import { formatDateTime } from "../time.js";
 import { unitName } from "../units.js";
 
@@ -9,7 +10,7 @@ import { unitName } from "../units.js";
 /** For each unit: its latest report if any, what is left of its 24 hours, and its open defects. */
 export const standingsOf = ({ units, inspections, openDefects, now }) =>
   units.map((unit) => {
-    const report = latestFor(inspections, unit.id);
+    const report = latestFor(inspections, unit);
     return {
       unit,
       report,

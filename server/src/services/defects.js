@@ -1,10 +1,10 @@
 import { findEdition, sealRoadDefect } from "@tih/rules";
 import { findDefectRow, toDefectRow } from "../data/defects.js";
 import { withFleetLock } from "../data/fleets.js";
-import { findInspection } from "../data/inspections.js";
 import { isUniqueViolation } from "../database/queries.js";
 import { errors } from "../errors.js";
 import { addDefects } from "./alerts.js";
+import { reportOfRoadDefect } from "./inspections.js";
 import { scopeOf } from "./scope.js";
 
 /** The row of a defect that the caller may read. */
@@ -18,8 +18,7 @@ export async function getDefectRow(db, caller, id) {
 /** Stores a defect found after signing. Returns nothing if its id is taken. */
 export async function addRoadDefect({ db, now }, caller, defect, contentHash) {
   const { fleetId } = caller;
-  const report = await findInspection(db, { fleetId, driverId: caller.id }, defect.inspectionId);
-  if (!report) throw errors.invalid("inspectionId", "The server has no such inspection of yours.");
+  const report = await reportOfRoadDefect(db, caller, defect);
   const edition = findEdition(report.checklistVersion);
   const sealed = sealRoadDefect(defect, { edition, units: report.units });
   const row = toDefectRow(sealed, { ...report, receivedAt: now() }, { contentHash });

@@ -26,7 +26,7 @@ export function ReportDefectButton() {
     setAsking(false);
     const filing = filingOf(unit);
     if (!filing) return navigation.navigate(isInspecting ? "Checklist" : "StartInspection");
-    startRoadDefect({ ...filing.report, units: filing.units }, unit);
+    startRoadDefect({ ...filing.report, units: filing.units }, filing.unit);
     actions.set({ offReport: filing.offReport });
     navigation.navigate("RoadDefect");
   }

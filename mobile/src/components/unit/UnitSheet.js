@@ -1,6 +1,7 @@
 import {
   customerTrailer,
   customerTrailerSchema,
+  defectsOn,
   DO_NOT_OPERATE,
   isPowerUnit,
   isTrailer,
@@ -27,13 +28,15 @@ export const NO_VEHICLES = "Ask your admin to add a vehicle.";
 /** A function that makes a unit's line in a picker, with its flag. */
 export function useUnitOption() {
   const majors = useOpenDefects().filter((defect) => defect.severity === "major");
-  const flagged = new Set(majors.map((defect) => defect.vehicleId));
   return (unit) => ({
     key: unit.id,
     title: unitName(unit),
     detail: unitPlate(unit),
     keywords: unitKeywords(unit),
-    ...(flagged.has(unit.id) && { badges: <DoNotOperateBadge />, badgeText: DO_NOT_OPERATE }),
+    ...(defectsOn(majors, [unit]).length > 0 && {
+      badges: <DoNotOperateBadge />,
+      badgeText: DO_NOT_OPERATE,
+    }),
     unit: toUnit(unit),
   });
 }

@@ -45,6 +45,7 @@ const report = z.object({
 export const defect = found.extend(report.shape).extend({
   photoIds: list(text),
   photoUris: list(text),
+  offReport: z.boolean().optional(),
   driverId: text,
   closedAs: kind.nullable(),
   repairedAt: time.nullable(),
