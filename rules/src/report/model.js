@@ -1,4 +1,4 @@
-import { faultKey } from "../defects/fault.js";
+import { faultOf } from "../defects/fault.js";
 import { expiresAt } from "../inspection/validity.js";
 import { NO_OPEN_DEFECTS, signersOf } from "../inspection/wording.js";
 import { defectsOn, isSameUnit } from "../defects/units.js";
@@ -50,7 +50,7 @@ function openElsewhere(openDefects, reports) {
   const shown = reports.flatMap(defectsOfReport).filter(isOpen);
   const isReportOf = (open) => (defect) =>
     [defect.id, defect.continuesDefectId, defect.alertId].includes(open.id) ||
-    (faultKey(defect) === faultKey(open) && defect.note === open.note);
+    faultOf(defect) === faultOf(open);
   return openDefects.filter((open) => !shown.some(isReportOf(open)));
 }
 
