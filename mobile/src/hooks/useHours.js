@@ -1,7 +1,7 @@
 import { addDays, dailyLogs, dateOf, MINUTE_MS, recordsAhead, summarizeHours } from "@tih/rules";
 import { useMemo } from "react";
 import { useLocal } from "../context/CoreContext.js";
-import { ownHours } from "../storage/hoursRecords.js";
+import { ownHours, ownUnitsUsed } from "../storage/hoursRecords.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
 
@@ -24,6 +24,7 @@ function shared(compute) {
 
 const inputOf = shared((records, server, user, fleet, now) => ({
   ...ownHours(records, { server, user }),
+  unitsUsed: ownUnitsUsed(records, { server, user }),
   cycle: user.cycle,
   logMode: user.logMode,
   homeTerminal: user.homeTerminal,

@@ -14,6 +14,11 @@ export function ownHours(records, session) {
     shiftPunches: [...punches.values()],
     dayCertifications: payloads("dayCertification"),
     priorHours: payloads("priorHours"),
-    unitsUsed: payloads("inspection"),
   };
 }
+
+/** The user's inspections, from which a day's log takes its units and odometer readings. */
+export const ownUnitsUsed = (records, session) =>
+  rowsOf(records, session)
+    .filter((row) => row.entity === "inspection")
+    .map((row) => row.payload);

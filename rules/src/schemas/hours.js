@@ -21,7 +21,7 @@ const correctable = ownRecord.extend({
   editedFrom: field.uuid.nullish(),
   withdrawn: z.boolean().default(false),
   // When the driver made a correction or a late entry.
-  recordedAt: field.timestamp.optional(),
+  recordedAt: field.timestamp.nullish(),
   note,
 });
 
@@ -52,6 +52,8 @@ export const shiftPunchSchema = correctable
     outAt: field.timestamp.nullish(),
     // When the driver typed in a shift that they had not punched.
     addedAt: field.timestamp.nullish(),
+    // The earlier of two out times. A phone sends it only to a server that has lost the record.
+    otherOutAt: field.timestamp.nullish(),
     // For a Punch Out: if the punch has another out time by now, keep this one beside it.
     keepBoth: z.boolean().optional(),
   })

@@ -12,6 +12,6 @@ export async function addUserOnce(context, admin, { requestId: id, ...fields }) 
   if (!earlier) return addUser(context, fleetId, id ? { ...fields, id } : fields);
   const isUntouched = earlier.mustChangePassword && earlier.email === fields.email;
   if (!isUntouched) return addUser(context, fleetId, fields);
-  const user = await changeUser(context, fleetId, id, fields);
+  const user = await changeUser(context, admin, id, fields);
   return { ...(await resetPassword(context, user)), alreadyAdded: true };
 }
