@@ -3,6 +3,8 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import { isSqliteFile } from "../database/location.js";
 import { SetupError } from "../errors.js";
+import { secureRestored } from "../services/restore.js";
+import { withContext } from "./database.js";
 
 function requireSqlite(database, tool) {
   if (!isSqliteFile(database))
@@ -25,31 +27,34 @@ function syncToDisk(file, flags) {
   closeSync(descriptor);
 }
 
-/** Writes one moment of `source` to `target`, whole or not at all. */
-function copy(source, target, beforeRename) {
+/** Writes one moment of `source` to `target`, whole or not at all. `finish` may change the copy first. */
+async function copy(source, target, finish) {
   const partial = `${target}.${process.pid}.partial`;
   mkdirSync(path.dirname(target), { recursive: true, mode: 0o700 });
   try {
     closeSync(openSync(partial, "w", 0o600));
     // Unlike SQLite's backup API, this does not start again each time that the server writes.
-    source.prepare("vacuum into ?").run(partial);
+    withSqlite(source.file, source.options, (opened) =>
+      opened.prepare("vacuum into ?").run(partial),
+    );
+    const result = await finish?.(partial);
     syncToDisk(partial, "r+");
-    beforeRename?.();
     renameSync(partial, target);
     if (process.platform !== "win32") syncToDisk(path.dirname(target), "r");
+    return result;
   } finally {
     rmSync(partial, { force: true });
   }
 }
 
-export function backup({ database }, file, { force }) {
+export async function backup({ database }, file, { force }) {
   requireSqlite(database, "pg_dump");
   const target = path.resolve(file);
   if (target.startsWith(database) && /^(-wal|-shm)?$/.test(target.slice(database.length))) {
     throw new SetupError("That is the database itself. Name another file.");
   }
   if (existsSync(target) && !force) throw new SetupError(`${target} exists. --force replaces it.`);
-  withSqlite(database, {}, (source) => copy(source, target));
+  await copy({ file: database }, target);
   console.log(`Backed up to ${target}`);
 }
 
@@ -89,15 +94,52 @@ function setAside(database) {
   if (present.includes("")) console.log(`The data that was there is kept as ${kept}`);
 }
 
-export function restore({ database }, file, { force }) {
-  requireSqlite(database, "pg_restore");
-  if (existsSync(database)) {
+/** The users of the database that is about to be replaced, or null if it is too damaged to say. */
+function readUsers(database) {
+  try {
+    return withSqlite(database, {}, (current) => current.prepare("select * from users").all());
+  } catch (error) {
+    if (isDamage(error) || /no such table/.test(error.message)) return null;
+    throw error;
+  }
+}
+
+const secure = (settings, laterUsers) =>
+  withContext(settings, {}, (context) => secureRestored(context, laterUsers ?? []));
+
+function printAdmins(fleets, laterUsers) {
+  console.log(
+    laterUsers
+      ? "Deactivations, demotions and password changes made since the backup are kept."
+      : "Deactivations, demotions and password changes made since the backup are undone: make them again.",
+  );
+  console.log("Everyone must sign in again. These admins can:");
+  for (const { name, admins } of fleets) {
+    for (const admin of admins) console.log(`  ${name}: ${admin.name} <${admin.email}>`);
+  }
+}
+
+export async function restore({ database }, file, { force }) {
+  requireSqlite(database, "pg_restore, then `tih restored`,");
+  const replaces = existsSync(database);
+  if (replaces) {
     if (!force) throw new SetupError(`${database} holds data already. --force replaces it.`);
     checkNotInUse(database);
   }
-  withSqlite(path.resolve(file), { readonly: true }, (source) => {
-    if (!isWholeBackup(source)) throw new SetupError(`${file} is not a whole backup made by tih.`);
-    copy(source, database, () => setAside(database));
+  const source = { file: path.resolve(file), options: { readonly: true } };
+  if (!withSqlite(source.file, source.options, isWholeBackup)) {
+    throw new SetupError(`${file} is not a whole backup made by tih.`);
+  }
+  const laterUsers = replaces ? readUsers(database) : null;
+  // The copy is made safe before it takes the database's place, so no crash leaves old tokens good.
+  const fleets = await copy(source, database, async (partial) => {
+    const secured = await secure({ database: partial }, laterUsers);
+    setAside(database);
+    return secured;
   });
   console.log(`Restored to ${database}`);
+  printAdmins(fleets, laterUsers);
 }
+
+/** For a database that another tool has restored. */
+export const restored = async (settings) => printAdmins(await secure(settings, null), null);

@@ -83,6 +83,11 @@ tih
   .option("--force", "replace the data that is there, keeping it beside under another name")
   .action(run("./backup.js", "restore"));
 
+tih
+  .command("restored")
+  .description("after pg_restore: end every session, and list the admins")
+  .action(run("./backup.js", "restored"));
+
 try {
   await tih.parseAsync();
 } catch (error) {

@@ -2,7 +2,7 @@ import { readPage } from "../database/paging.js";
 import { toFlag, whereGiven } from "../database/queries.js";
 import { searchText, sortKey, whereWords } from "../database/search.js";
 
-const toUser = ({ passwordHash, sortKey, search, ...row }) => ({
+const toUser = ({ passwordHash, passwordSetAt, sortKey, search, ...row }) => ({
   ...row,
   active: row.active === 1,
   mustChangePassword: row.mustChangePassword === 1,
@@ -45,9 +45,11 @@ export async function findCredentials(db, key) {
 
 /** With `replacing`, only while that hash is still the user's. Says whether it was set. */
 export async function setPassword(db, id, { passwordHash, temporary, replacing }) {
-  const update = db
-    .updateTable("users")
-    .set({ passwordHash, mustChangePassword: toFlag(temporary) });
+  const update = db.updateTable("users").set({
+    passwordHash,
+    mustChangePassword: toFlag(temporary),
+    passwordSetAt: new Date().toISOString(),
+  });
   const result = await whereGiven(update, { id, passwordHash: replacing }).executeTakeFirst();
   return result.numUpdatedRows > 0;
 }

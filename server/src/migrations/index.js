@@ -4,6 +4,7 @@ import { addEquipment } from "./003-equipment.js";
 import { addDefectActions } from "./005-defects.js";
 import { addHoursHistory } from "./006-hours.js";
 import { addOffice } from "./007-office.js";
+import { addPasswordTimes } from "./008-password-times.js";
 import { addSync } from "./009-sync.js";
 
 /** A released migration never changes: add another. `engine` is "sqlite" or "postgres". */
@@ -14,5 +15,6 @@ export const migrations = (engine) => ({
   "005-defects": { up: (db) => addDefectActions(db, engine) },
   "006-hours": { up: (db) => addHoursHistory(db, engine) },
   "007-office": { up: (db) => addOffice(db, engine) },
+  "008-password-times": { up: (db) => addPasswordTimes(db, engine) },
   "009-sync": { up: (db) => addSync(db, engine) },
 });

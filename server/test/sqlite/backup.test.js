@@ -22,7 +22,7 @@ await load.stop();
 async function assertRestored(restoredSettings) {
   const restored = await serveTih(restoredSettings);
   try {
-    await assertHolds(createClient(restored.url, fleet.admin.client.session), acknowledgedBefore);
+    await assertHolds(await createClient(restored.url).signIn(fleet.admin), acknowledgedBefore);
   } finally {
     await restored.stop();
   }
