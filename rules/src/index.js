@@ -19,6 +19,7 @@ export * from "./inspection/presets.js";
 export * from "./inspection/seal.js";
 export * from "./inspection/signature.js";
 export * from "./inspection/spots.js";
+export * from "./inspection/takeOver.js";
 export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";
 export * from "./jurisdictions.js";
@@ -77,3 +78,4 @@ export {
   userChangeSchema,
   vehicleChangeSchema,
 } from "./schemas/roster.js";
+export { countersignatureSchema } from "./schemas/takeOver.js";

@@ -34,7 +34,7 @@ function whyLeft(unit, vehicles) {
  * starts from: a new assignment takes over then, or when the present report runs out. `left` says
  * why units have left the rig. `vehicles` is undefined while the roster is not at hand.
  *
- * `rig` is what the driver has chosen on this device, as `rigToKeep` gives it. A later report, from
+ * `rig` is what the driver has chosen on this device, through RIG_STEPS. A later report, from
  * any device, says more about the rig than that does.
  */
 export function rigOf({ inspections, vehicles, rig = {}, assignedVehicleId, now }) {
@@ -64,13 +64,40 @@ export function rigOf({ inspections, vehicles, rig = {}, assignedVehicleId, now 
   return { power, nextPower, assigned, trailers, units, left, after, pickedId: chosen.pickedId };
 }
 
-/** What a device keeps of a `rigOf`. With `seenPower` it can say why that unit has gone. */
-export const rigToKeep = ({ power, trailers, after, pickedId }) => ({
+const without = (rig, trailer) => rig.trailers.filter(({ id }) => id !== trailer.id);
+
+// With `seenPower`, the device can say why that unit has gone.
+const keep = ({ power, trailers, after, pickedId }) => ({
   trailers,
   after,
   pickedId,
   seenPower: power ?? null,
 });
+
+// A choice of the driver's outranks the assignment that they knew of.
+const keepWith = (power, rig) => ({
+  ...keep({ ...rig, power, pickedId: power.id }),
+  assignedAtSigning: rig.assigned?.id,
+});
+
+/** What a driver can do to a `rigOf`. Each step gives the fields for the device to keep. */
+export const RIG_STEPS = {
+  markSeen: keep,
+  hook: (rig, trailer) => keep({ ...rig, trailers: [...without(rig, trailer), trailer] }),
+  drop: (rig, trailer) => keep({ ...rig, trailers: without(rig, trailer) }),
+  swap: (rig, old, trailer) =>
+    keep({ ...rig, trailers: rig.trailers.map((it) => (it.id === old.id ? trailer : it)) }),
+  pick: (rig, power) => keepWith(power, rig),
+  /** A truck that was inspected alone pulls the trailers that the driver had. */
+  takeOver(rig, report, [first, ...towed]) {
+    if (isTrailer(first))
+      return rig.trailers.some(({ id }) => id === first.id)
+        ? keep(rig)
+        : RIG_STEPS.hook(rig, first);
+    const trailers = towed.length > 0 ? towed.map(toUnit) : rig.trailers;
+    return keepWith(toUnit(first), { ...rig, trailers, after: report.id });
+  },
+};
 
 /**
  * Where a defect found on one of the `units` in use is filed: `{report, units, unit, offReport}`, or

@@ -1,4 +1,4 @@
-import { rigOf, rigToKeep, standingsOf } from "@tih/rules";
+import { RIG_STEPS, rigOf, standingsOf } from "@tih/rules";
 import { useMemo } from "react";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { fleetOf, ownerOf } from "../storage/tables.js";
@@ -14,7 +14,7 @@ export function useVehicles() {
   return useLocal((state) => fleetData(state.fleets, session).vehicles);
 }
 
-/** The units in use, and the ways to change them. */
+/** The units in use, and a function for each of RIG_STEPS. */
 export function useRig() {
   const { store } = useCore();
   const session = useSession();
@@ -25,23 +25,11 @@ export function useRig() {
   return useMemo(() => {
     const { assignedVehicleId } = session.user;
     const rig = rigOf({ inspections, vehicles, rig: kept, assignedVehicleId, now });
-    const keep = (changes, more) =>
-      store.stage([
-        ["rigs", ownerOf(session), { ...kept, ...rigToKeep({ ...rig, ...changes }), ...more }],
-      ]);
-    const without = (trailer) => rig.trailers.filter(({ id }) => id !== trailer.id);
-    return {
-      ...rig,
-      hook: (trailer) => keep({ trailers: [...without(trailer), trailer] }),
-      drop: (trailer) => keep({ trailers: without(trailer) }),
-      swap: (old, trailer) =>
-        keep({ trailers: rig.trailers.map((it) => (it.id === old.id ? trailer : it)) }),
-      // A choice of the driver's outranks the assignment that they knew of.
-      pick: (power) =>
-        keep({ power, pickedId: power.id }, { assignedAtSigning: assignedVehicleId }),
-      isSeen: rig.power?.id === kept?.seenPower?.id,
-      markSeen: () => keep(),
-    };
+    const steps = Object.entries(RIG_STEPS).map(([name, step]) => [
+      name,
+      (...args) => store.stage([["rigs", ownerOf(session), { ...kept, ...step(rig, ...args) }]]),
+    ]);
+    return { ...rig, ...Object.fromEntries(steps), isSeen: rig.power?.id === kept?.seenPower?.id };
   }, [store, inspections, vehicles, kept, session, now]);
 }
 

@@ -6,6 +6,7 @@ import { RecordScreen } from "../screens/driver/RecordScreen.js";
 import { RoadDefectScreen } from "../screens/driver/RoadDefectScreen.js";
 import { SignScreen } from "../screens/driver/SignScreen.js";
 import { StartInspectionScreen } from "../screens/driver/StartInspectionScreen.js";
+import { TakeOverScreen } from "../screens/driver/TakeOverScreen.js";
 import { SyncScreen } from "../screens/SyncScreen.js";
 import { adminRoutes } from "./adminRoutes.js";
 import { hoursRoutes } from "./hoursRoutes.js";
@@ -24,6 +25,7 @@ const driverRoutes = (user) => [
     menu: { label: "Inspections", icon: "clipboard" },
   },
   { name: "StartInspection", getComponent: () => StartInspectionScreen },
+  { name: "TakeOver", getComponent: () => TakeOverScreen },
   { name: "Checklist", getComponent: () => ChecklistScreen },
   { name: "Sign", getComponent: () => SignScreen },
   { name: "Record", getComponent: () => RecordScreen },

@@ -1,4 +1,4 @@
-import { EDITIONS, findEdition, newestFirst } from "@tih/rules";
+import { EDITIONS, findEdition, signedReports } from "@tih/rules";
 import { isUnsent, rowsOf } from "./records.js";
 import { fleetOf } from "./tables.js";
 
@@ -18,18 +18,14 @@ export const knownEditions = (editions, session) =>
 export const editionOf = (record, known) =>
   findEdition(record.checklistVersion, known) ?? known[known.length - 1];
 
-/** The user's signed inspections, newest first, each with the defects found after it. */
+/** The reports that the user made or took over, newest first, each with the defects found after it. */
 export function ownInspections(records, session) {
   const rows = rowsOf(records, session);
-  const later = rows.filter((row) => row.entity === "defect").map((row) => row.payload);
-  return rows
-    .filter((row) => row.entity === "inspection")
-    .map((row) => ({
-      ...row.payload,
-      status: isUnsent(row) ? "signed" : "synced",
-      laterDefects: later
-        .filter((defect) => defect.inspectionId === row.payload.id)
-        .sort((a, b) => a.foundAt.localeCompare(b.foundAt)),
-    }))
-    .sort(newestFirst);
+  const ofKind = (entity) => rows.filter((row) => row.entity === entity);
+  const withStatus = (row) => ({ ...row.payload, status: isUnsent(row) ? "signed" : "synced" });
+  return signedReports({
+    inspections: ofKind("inspection").map(withStatus),
+    countersignatures: ofKind("countersignature").map(withStatus),
+    roadDefects: ofKind("defect").map((row) => row.payload),
+  });
 }

@@ -17,5 +17,5 @@ export function positionWords(position) {
 }
 
 /** "Trailer 5301, axle 2, left outer", or as much of it as the defect says. */
-export const spotWords = ({ unit, position }) =>
-  [unit && unitName(unit), positionWords(position)].filter(Boolean).join(", ");
+export const spotWords = ({ unit, position }, nameOf = unitName) =>
+  [unit && nameOf(unit), positionWords(position)].filter(Boolean).join(", ");

@@ -1,7 +1,6 @@
 import { dateOf, formatDateTime, formatMinutes, formatTime, MINUTE_MS, toMs } from "../time.js";
-import { unitName } from "../units.js";
 import { plural } from "../words.js";
-import { positionWords } from "./position.js";
+import { spotWords } from "./position.js";
 
 // The words of inspections, written once for the screens and the PDFs.
 
@@ -18,7 +17,7 @@ export const TAKE_OVER_STATEMENT = "I have read this report and its defects, and
 
 /** "Dana Roy", or "Dana Roy, taken over by Sam Lee". */
 export function signersOf({ driverName, countersignatures = [] }) {
-  const others = countersignatures.map((it) => it.driverName).join(" and ");
+  const others = [...new Set(countersignatures.map((it) => it.driverName))].join(" and ");
   return others ? `${driverName}, taken over by ${others}` : driverName;
 }
 
@@ -41,10 +40,8 @@ export function defectSummary(defects) {
 }
 
 /** "Trailer 5301, axle 2, left outer · Left tires". */
-export function defectPlace({ unit, position, itemTitle }, nameOf = unitName) {
-  const spot = [unit && nameOf(unit), positionWords(position)].filter(Boolean).join(", ");
-  return [spot, itemTitle].filter(Boolean).join(" · ");
-}
+export const defectPlace = (defect, nameOf) =>
+  [spotWords(defect, nameOf), defect.itemTitle].filter(Boolean).join(" · ");
 
 export function repairLine(defect, timezone) {
   const by = defect.repairedByName ? ` by ${defect.repairedByName}` : "";

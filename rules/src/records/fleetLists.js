@@ -12,6 +12,7 @@ const compareText = (a, b) => (a > b) - (a < b);
  * withFleet  it depends on a setting, and is sent whole when the fleet changes
  */
 export const FLEET_LISTS = {
+  currentReports: { key: "vehicleId", access: "drive", withFleet: true },
   equipment: { key: "vehicleId" },
   vehicles: {
     key: "id",

@@ -9,6 +9,7 @@ import {
   shiftPunchSchema,
 } from "../schemas/hours.js";
 import { inspectionSchema, roadDefectSchema } from "../schemas/inspection.js";
+import { countersignatureSchema } from "../schemas/takeOver.js";
 import { formatDate } from "../time.js";
 import { unitName } from "../units.js";
 
@@ -55,6 +56,19 @@ export const RECORD_KINDS = {
     label: (defect) => `Defect found on the road, ${unitName(defect.unit)}`,
     parents: (defect) => [["inspection", defect.inspectionId]],
     ...reporting((defect) => [defect]),
+  },
+  // The phone holds it with the `report` that it is on, which is no record of this driver's.
+  countersignature: {
+    route: "/countersignatures",
+    summary: "Store a driver's signature on another person's report",
+    schema: () => countersignatureSchema,
+    body: ({ report, ...signed }) => signed,
+    table: "countersignatures",
+    list: "countersignatures",
+    retention: "inspections",
+    time: (countersignature) => countersignature.signedAt,
+    label: ({ report, unitIds }) =>
+      `Take-over of ${unitName(report.units.find(({ id }) => id === unitIds[0]))}`,
   },
   unitEquipment: {
     route: "/unit-equipment",

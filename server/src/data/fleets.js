@@ -1,16 +1,34 @@
-import { transact } from "../database/queries.js";
+import { toFlag, transact } from "../database/queries.js";
 
 export const SUBSCRIPTION_STATUSES = ["active", "past_due", "canceled"];
 
 export const insertFleet = (db, fleet) => db.insertInto("fleets").values(fleet).execute();
 
-export const findFleet = (db, id) =>
-  db.selectFrom("fleets").selectAll().where("id", "=", id).executeTakeFirst();
+const toFleet = ({ handOverEndedAt, ...row }) => ({ ...row, handOver: row.handOver === 1 });
 
-export const listFleets = (db) => db.selectFrom("fleets").selectAll().orderBy("name").execute();
+const fleets = (db) => db.selectFrom("fleets").selectAll();
 
-export const updateFleet = (db, id, changes) =>
-  db.updateTable("fleets").set(changes).where("id", "=", id).returningAll().executeTakeFirst();
+export async function findFleet(db, id) {
+  const row = await fleets(db).where("id", "=", id).executeTakeFirst();
+  return row && toFleet(row);
+}
+
+export const listFleets = async (db) => (await fleets(db).orderBy("name").execute()).map(toFleet);
+
+export async function findHandOver(db, id) {
+  const row = await fleets(db).where("id", "=", id).executeTakeFirstOrThrow();
+  return { handOver: row.handOver === 1, handOverEndedAt: row.handOverEndedAt };
+}
+
+export async function updateFleet(db, id, changes) {
+  const row = await db
+    .updateTable("fleets")
+    .set({ ...changes, handOver: toFlag(changes.handOver) })
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirst();
+  return row && toFleet(row);
+}
 
 /** Makes other servers' checked writes to this fleet wait until the transaction ends. */
 export const lockFleet = (trx, id) =>

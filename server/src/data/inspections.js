@@ -1,7 +1,8 @@
 import { MINUTE_MS, orderingTime, toMs, unitName } from "@tih/rules";
 import { readPage } from "../database/paging.js";
-import { precompiled, whereGiven } from "../database/queries.js";
+import { inChunks, precompiled, whereGiven } from "../database/queries.js";
 import { replatedVehicles, searchText, whereWords } from "../database/search.js";
+import { lastTookOverAt, listCountersignaturesOf } from "./countersignatures.js";
 import { listDefectsOf, toDefectRow } from "./defects.js";
 import { formerIdsOf } from "./formerUnitIds.js";
 
@@ -44,11 +45,12 @@ export async function insertTrailers(db, rows) {
   if (rows.length > 0) await db.insertInto("inspectionTrailers").values(rows).execute();
 }
 
+const withoutSignature = ({ signature, ...countersignature }) => countersignature;
+
 async function toInspections(db, rows) {
-  const defectsOf = await listDefectsOf(
-    db,
-    rows.map((row) => row.id),
-  );
+  const ids = rows.map((row) => row.id);
+  const defectsOf = await listDefectsOf(db, ids);
+  const countersignaturesOf = await listCountersignaturesOf(db, ids);
   return rows.map(({ id, content, results, signature }) => {
     const record = JSON.parse(content);
     const aheadMs = Math.max(0, toMs(record.signedAt) - toMs(record.receivedAt));
@@ -59,6 +61,9 @@ async function toInspections(db, rows) {
       clockAheadMin: Math.round(aheadMs / MINUTE_MS),
       defects: defectsOf.get(id).filter((defect) => !defect.onRoad),
       laterDefects: defectsOf.get(id).filter((defect) => defect.onRoad),
+      countersignatures: countersignaturesOf
+        .get(id)
+        .map((it) => (signature ? it : withoutSignature(it))),
     });
   });
 }
@@ -80,10 +85,26 @@ function idsWithUnit(db, vehicleIds, period) {
     .reduce((all, query) => all.unionAll(query));
 }
 
-/** `filter` is `{fleetId, driverIds?, vehicleIds?, from?, before?}`. */
-function matching(db, { fleetId, driverIds, vehicleIds, ...period }) {
+function idsSignedBy(db, driverIds, period) {
+  const own = db.selectFrom("inspections").select("id").where("driverId", "in", driverIds);
+  const takenOver = db
+    .selectFrom("countersignatures")
+    .select("inspectionId as id")
+    .where("driverId", "in", driverIds);
+  return between(own, period).unionAll(takenOver);
+}
+
+/**
+ * `filter` is `{fleetId, driverIds?, vehicleIds?, from?, before?}`. `withTakenOver` adds the reports
+ * that those drivers took over to the ones that they made.
+ */
+function matching(db, { fleetId, driverIds, withTakenOver, vehicleIds, ...period }) {
   let query = between(db.selectFrom("inspections"), period);
-  if (driverIds) query = query.where("driverId", "in", driverIds);
+  if (driverIds) {
+    query = withTakenOver
+      ? query.where("id", "in", idsSignedBy(db, driverIds, period))
+      : query.where("driverId", "in", driverIds);
+  }
   if (vehicleIds) query = query.where("id", "in", idsWithUnit(db, vehicleIds, period));
   // Hidden in an expression, the fleet cannot draw the engine to an index of all its reports.
   const narrowed = driverIds || vehicleIds;
@@ -117,6 +138,15 @@ export async function findInspection(db, scope, id) {
   return inspection;
 }
 
+export async function findInspections(db, fleetId, ids) {
+  const found = [];
+  for (const some of inChunks(ids)) {
+    const query = db.selectFrom("inspections").select(WHOLE).where("id", "in", some);
+    found.push(...(await toInspections(db, await query.execute())));
+  }
+  return found.filter((inspection) => inspection.fleetId === fleetId);
+}
+
 const latestRows = precompiled((db, { driverId }) =>
   db
     .selectFrom("inspections")
@@ -128,3 +158,9 @@ const latestRows = precompiled((db, { driverId }) =>
 
 export const lastInspectedAt = async (db, driverId) =>
   (await latestRows(db, { driverId }))[0]?.orderedAt ?? null;
+
+/** When a driver last signed a report: their own, or one that they took over. */
+export async function lastSignedAt(db, driverId) {
+  const times = [await lastInspectedAt(db, driverId), await lastTookOverAt(db, driverId)];
+  return times.filter(Boolean).sort().at(-1) ?? null;
+}

@@ -65,6 +65,13 @@ const ownRecords = (table, on = ["insert"]) => ({
   fleet: `(select "fleetId" from users where id = ${DRIVER})`,
 });
 
+const ofReport = (column) => `(select "${column}" from inspections where id = row."inspectionId")`;
+
+const ofLastTakeOver = (column) => `(select "${column}" from countersignatures
+  where "inspectionId" = row."inspectionId" order by "orderedAt" desc, id limit 1)`;
+
+const handsOver = (fleet) => `(select "handOver" from fleets where id = ${fleet}) = 1`;
+
 const ANY = ["insert", "update", "delete"];
 
 // A write `on` a `table` changes the rows of a download's `list` that have this `key`, for one
@@ -86,6 +93,12 @@ const WATCHED = [
   { table: "defects", on: ["insert", "update"], list: "inspections", key: 'row."inspectionId"', user: DRIVER },
   { table: "photos", on: ["insert"], list: "inspections", key: ofDefect("inspectionId"), user: ofDefect("driverId"), fleet: ofDefect("fleetId") },
   { table: "unitEquipment", on: ["insert"], list: "equipment", key: 'row."vehicleId"' },
+  { table: "inspections", on: ["insert"], list: "currentReports", key: 'row."vehicleId"', when: handsOver(FLEET) },
+  { table: "inspectionTrailers", on: ["insert"], list: "currentReports", key: 'row."trailerId"', fleet: ofReport("fleetId"), when: handsOver(ofReport("fleetId")) },
+  { table: "defects", on: ["insert", "update"], list: "currentReports", key: 'row."vehicleId"', when: handsOver(FLEET) },
+  { table: "defects", on: ["insert", "update"], list: "countersignatures", key: ofLastTakeOver("id"), user: ofLastTakeOver("driverId") },
+  { table: "countersignatures", on: ["insert"], list: "inspections", key: 'row."inspectionId"', user: ofReport("driverId") },
+  ownRecords("countersignatures"),
   ownRecords("unitEquipment"),
   ownRecords("dutyEvents"),
   ownRecords("shiftPunches", ["insert", "update"]),

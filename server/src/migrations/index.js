@@ -1,6 +1,7 @@
 import { createTables } from "./001-tables.js";
 import { lockRecords } from "./002-locks.js";
 import { addEquipment } from "./003-equipment.js";
+import { addTakeOver } from "./004-take-over.js";
 import { addDefectActions } from "./005-defects.js";
 import { addHoursHistory } from "./006-hours.js";
 import { addOffice } from "./007-office.js";
@@ -12,6 +13,7 @@ export const migrations = (engine) => ({
   "001-tables": { up: (db) => createTables(db, engine) },
   "002-locks": { up: (db) => lockRecords(db, engine) },
   "003-equipment": { up: (db) => addEquipment(db, engine) },
+  "004-take-over": { up: (db) => addTakeOver(db, engine) },
   "005-defects": { up: (db) => addDefectActions(db, engine) },
   "006-hours": { up: (db) => addHoursHistory(db, engine) },
   "007-office": { up: (db) => addOffice(db, engine) },

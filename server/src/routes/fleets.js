@@ -1,15 +1,22 @@
 import { fleetChangeSchema } from "@tih/rules";
-import { findFleet, updateFleet } from "../data/fleets.js";
+import * as z from "zod";
+import { findFleet } from "../data/fleets.js";
+import { changeFleet } from "../services/fleets.js";
 import { fleet } from "./replies/fleets.js";
 
-export async function fleetRoutes(app, { context: { db } }) {
+const settings = fleetChangeSchema
+  .extend({ handOver: z.boolean("Hand-over is true or false.") })
+  .partial()
+  .refine((given) => Object.keys(given).length > 0, "Give dispatchPhone or handOver.");
+
+export async function fleetRoutes(app, { context }) {
   app.get(
     "/fleet",
     {
       config: { access: "user", whileUnpaid: true, withTemporaryPassword: true },
       schema: { summary: "The caller's fleet and its subscription", replies: { 200: fleet } },
     },
-    ({ caller }) => findFleet(db, caller.fleetId),
+    ({ caller }) => findFleet(context.db, caller.fleetId),
   );
 
   app.patch(
@@ -17,12 +24,11 @@ export async function fleetRoutes(app, { context: { db } }) {
     {
       config: { access: "changeSettings" },
       schema: {
-        summary: "Set the dispatch number",
-        body: fleetChangeSchema,
+        summary: "Set the dispatch number, or turn hand-over on or off",
+        body: settings,
         replies: { 200: fleet },
       },
     },
-    ({ caller, body }) =>
-      updateFleet(db, caller.fleetId, { dispatchPhone: body.dispatchPhone || null }),
+    ({ caller, body }) => changeFleet(context, caller.fleetId, body),
   );
 }

@@ -16,7 +16,7 @@ export async function inspectionRoutes(app, { context }) {
     {
       config,
       schema: {
-        summary: "Inspections, newest first. A driver gets only their own",
+        summary: "Inspections, newest first. A driver gets those that they signed",
         querystring: listQuery({
           vehicleId: fields.reference,
           driverId: fields.reference,

@@ -9,6 +9,7 @@ import { findUser } from "../data/users.js";
 import { listActiveVehicles } from "../data/vehicles.js";
 import { listOpenHistories } from "./defectHistories.js";
 import { hoursWindow, readHoursRecords } from "./hours.js";
+import { readCurrentReports, readOwnCountersignatures, withOwnLaterDefects } from "./takeOvers.js";
 import { readSettingsHistory } from "./userSettings.js";
 
 async function readOwnUser({ db, caller, window }) {
@@ -20,7 +21,7 @@ async function readOwnInspections({ db, caller, window }) {
   const latest = await lastInspectedAt(db, caller.id);
   const from = latest && latest < window.from ? latest : window.from;
   const filter = { fleetId: caller.fleetId, driverIds: [caller.id], from };
-  return (await listInspections(db, filter)).reverse();
+  return (await listInspections(db, filter)).reverse().map(withOwnLaterDefects);
 }
 
 const ofHours = (list) => async (reading) => {
@@ -42,6 +43,8 @@ export const READERS = {
   repairs: ({ db, caller }, unitIds) => listNewRepairs(db, caller.fleetId, unitIds),
   defectActions: ({ db, caller, window }, ids) => listActionsBy(db, caller.id, window.from, ids),
   inspections: readOwnInspections,
+  currentReports: readCurrentReports,
+  countersignatures: readOwnCountersignatures,
   equipment: ({ db, caller }, ids) => listStandingEquipment(db, caller.fleetId, ids),
   unitEquipment: ({ db, caller, window }) => listOwnEquipment(db, caller.id, window.from),
   dutyEvents: ofHours("dutyEvents"),

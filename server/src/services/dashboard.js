@@ -2,10 +2,11 @@ import { setImmediate } from "node:timers/promises";
 import { addDays, dateOf, HOURS_LOOKBACK_DAYS, summarizeHours } from "@tih/rules";
 import { countOpenBySeverity } from "../data/alerts.js";
 import { countPendingDeletionRequests } from "../data/deletionRequests.js";
-import { lastInspectedAt } from "../data/inspections.js";
+import { lastSignedAt } from "../data/inspections.js";
 import { listUsers } from "../data/users.js";
 import { inChunks } from "../database/queries.js";
 import { hoursWindow, readDutyRecords } from "./hours.js";
+import { listTakeOvers } from "./takeOvers.js";
 import { readSettingsHistory } from "./userSettings.js";
 
 const DRIVERS_AT_ONCE = 5;
@@ -21,7 +22,7 @@ export async function readDashboard({ db, now: readClock }, { fleetId, timezone 
     const settingsHistory = await readSettingsHistory(db, driver, lookback);
     const records = await readDutyRecords(db, id, lookback);
     const hours = summarizeHours({ timezone, settingsHistory, ...records, now });
-    return { id, name, hours, lastInspectionAt: await lastInspectedAt(db, id) };
+    return { id, name, hours, lastInspectionAt: await lastSignedAt(db, id) };
   }
 
   const standings = [];
@@ -56,6 +57,7 @@ export async function readDashboard({ db, now: readClock }, { fleetId, timezone 
     },
     noInspection,
     overHours,
+    takeOvers: await listTakeOvers(db, fleetId, today.from),
     pendingDeletionRequests: await countPendingDeletionRequests(db, fleetId),
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { newUserSchema } from "@tih/rules";
-import { insertFleet } from "../data/fleets.js";
+import { findFleet, insertFleet, updateFleet, withFleetLock } from "../data/fleets.js";
 import { transact } from "../database/queries.js";
 import { addUser } from "./users.js";
 
@@ -11,4 +11,15 @@ export const createFleet = (context, { id = randomUUID(), name, timezone, admin 
     await insertFleet(db, fleet);
     const fields = newUserSchema.parse({ ...admin, role: "admin" });
     return { fleet, admin: await addUser({ ...context, db }, id, fields) };
+  });
+
+/** Changes the settings that are given, and leaves the rest. */
+export const changeFleet = ({ db, now }, id, { dispatchPhone, handOver }) =>
+  withFleetLock(db, id, async (trx) => {
+    const endsHandOver = handOver === false && (await findFleet(trx, id)).handOver;
+    return updateFleet(trx, id, {
+      ...(dispatchPhone !== undefined && { dispatchPhone: dispatchPhone || null }),
+      ...(endsHandOver && { handOverEndedAt: now() }),
+      handOver,
+    });
   });

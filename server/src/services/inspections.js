@@ -21,6 +21,7 @@ import { isUniqueViolation, transact } from "../database/queries.js";
 import { errors } from "../errors.js";
 import { addDefects, dropOldNews } from "./alerts.js";
 import { scopeOf } from "./scope.js";
+import { isHandedTo, signerOf } from "./takeOvers.js";
 
 /** Writes the rows of several inspections at once. Says of each whether its id was free. */
 export const writeInspections = (db, batch) =>
@@ -64,19 +65,28 @@ export async function addInspection({ db, now, writeInspection }, caller, record
   return { id: sealed.id, receivedAt: sealed.receivedAt, hasMajor: sealed.hasMajor };
 }
 
-/** The report that a defect found on the road goes under, with the units that it may be on. */
+/** The report that a defect found on the road goes under, with its finder and the units that it may be on. */
 export async function reportOfRoadDefect(db, caller, { inspectionId, vehicleId, offReport }) {
   const { fleetId } = caller;
-  const report = await findInspection(db, { fleetId, driverId: caller.id }, inspectionId);
-  if (!report) throw errors.invalid("inspectionId", "The server has no such inspection of yours.");
+  const report = await findInspection(db, { fleetId }, inspectionId);
+  const signer = report && signerOf(report, caller);
+  if (!signer) throw errors.invalid("inspectionId", "The server has no such inspection of yours.");
   const trailer =
     offReport && (customerTrailerFromId(vehicleId) ?? (await findUnit(db, fleetId, vehicleId)));
-  return { ...report, units: trailer ? [...report.units, trailer] : report.units };
+  const { driverId, driverName } = signer;
+  return {
+    ...report,
+    driverId,
+    driverName,
+    units: trailer ? [...report.units, trailer] : report.units,
+  };
 }
 
-export async function getInspection({ db }, caller, id) {
-  const inspection = await findInspection(db, scopeOf(caller), id);
-  if (!inspection) throw errors.notFound("inspection");
+export async function getInspection(context, caller, id) {
+  const { fleetId, driverId } = scopeOf(caller);
+  const inspection = await findInspection(context.db, { fleetId }, id);
+  const mayRead = inspection && (!driverId || (await isHandedTo(context, caller, inspection)));
+  if (!mayRead) throw errors.notFound("inspection");
   return inspection;
 }
 
@@ -98,6 +108,7 @@ export function searchInspections({ db }, caller, { driverId, vehicleId, from, t
   const filter = {
     fleetId: scope.fleetId,
     driverIds: onlyDriver && [onlyDriver],
+    withTakenOver: true,
     vehicleIds: vehicleId && [vehicleId],
     ...periodOf({ from, to }, caller.timezone),
   };

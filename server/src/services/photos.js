@@ -6,6 +6,7 @@ import { findActionWithPhoto } from "./defectActions.js";
 import { getDefectRow } from "./defects.js";
 import { sha256 } from "./hashes.js";
 import { preparePhoto } from "./jpeg.js";
+import { isDefectHandedTo } from "./takeOvers.js";
 
 async function checkRoomFor(db, { defectId, id, contentHash }, reservedIds) {
   const storedHash = await readPhoto(db, defectId, id, "contentHash");
@@ -42,8 +43,10 @@ export async function addPhoto({ db, now }, caller, defectId, { id, bytes }) {
   return { id };
 }
 
-export async function getPhoto({ db }, caller, defectId, id, size) {
-  if (!(await findActionWithPhoto(db, caller, defectId, id))) {
+export async function getPhoto(context, caller, defectId, id, size) {
+  const { db } = context;
+  const isHandedOver = await isDefectHandedTo(context, caller, defectId);
+  if (!isHandedOver && !(await findActionWithPhoto(db, caller, defectId, id))) {
     await getDefectRow(db, caller, defectId);
   }
   const bytes = await readPhoto(db, defectId, id, size === "thumb" ? "thumbnail" : "image");

@@ -11,6 +11,7 @@ import { contentHash } from "./hashes.js";
 import { addDayCertification, addDutyEvent, addPriorHours } from "./hours.js";
 import { addInspection } from "./inspections.js";
 import { addShiftPunch } from "./punches.js";
+import { addCountersignature } from "./takeOvers.js";
 
 /**
  * How each kind of record is stored. `add(context, caller, record, contentHash, params)` returns
@@ -19,6 +20,7 @@ import { addShiftPunch } from "./punches.js";
 const RECEIVERS = {
   inspection: { add: addInspection },
   defect: { add: addRoadDefect },
+  countersignature: { add: addCountersignature },
   defectAction: { add: addDefectAction },
   unitEquipment: { add: addUnitEquipment },
   dutyEvent: { add: addDutyEvent },

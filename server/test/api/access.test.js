@@ -86,6 +86,7 @@ const TABLE = [
   ["GET /inspections",                      "401 200 200 200 200 200 403 403  402"],
   ["GET /inspections/{id}",                 "401 200 404 200 404 404 403 403  402"],
   ["GET /inspections/{id}/signature",       "401 200 404 200 404 404 403 403  402"],
+  ["POST /countersignatures",               "401 422 422 422 422 422 403 403  422", ({ inspection }) => ({ id: randomUUID(), inspectionId: inspection.id, signedAt: now, signature: sampleInspection({}).signature })],
   ["POST /defects",                         "401 201 422 422 422 422 403 403  201", ({ fleet, inspection }) => sampleDefect({ vehicleId: fleet.truck.id, inspectionId: inspection.id, foundAt: now })],
   ["GET /defects",                          "401 403 403 200 403 200 403 403  402"],
   ["GET /defects/{id}",                     "401 403 403 200 403 404 403 403  402"],

@@ -65,7 +65,7 @@ export function LeftTheRig() {
   if (!hasNews) return null;
   return (
     <Notice title="Taken out of your rig" text={left.join(" ")}>
-      <Button label="Got it" look="outline" onPress={markSeen} />
+      <Button label="Got it" look="outline" onPress={() => markSeen()} />
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import { defectsOn, isTrailer } from "@tih/rules";
+import { defectsOn, isTrailer, LIMITS } from "@tih/rules";
 import { Fragment, useState } from "react";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useRig } from "../../hooks/useUnits.js";
@@ -7,6 +7,7 @@ import { PickerButton } from "../form/PickerField.js";
 import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { DropButton, HookButton } from "./HookButton.js";
+import { TakeOverButton } from "./TakeOverButton.js";
 import { UnitSheet, useUnitOption } from "./UnitSheet.js";
 
 /** The vehicle of a new inspection and, behind a truck or bus, the trailers that are hooked. */
@@ -16,6 +17,7 @@ export function UnitsFields({ vehicle, onPick }) {
   const openDefects = useOpenDefects();
   const [picking, setPicking] = useState(false);
   const trailerOnly = vehicle && isTrailer(vehicle);
+  const hasRoom = !trailerOnly || trailers.length < LIMITS.trailers;
   const defectLines = (unit) => <OpenDefectLines noted defects={defectsOn(openDefects, [unit])} />;
   return (
     <>
@@ -27,6 +29,7 @@ export function UnitsFields({ vehicle, onPick }) {
       />
       {picking && <UnitSheet title="Vehicle" onPick={onPick} onClose={() => setPicking(false)} />}
       {vehicle && defectLines(vehicle)}
+      {vehicle && hasRoom && <TakeOverButton unit={vehicle} look="outline" />}
       {!trailerOnly &&
         trailers.map((trailer) => {
           const { title, detail, badges } = unitOption(trailer);

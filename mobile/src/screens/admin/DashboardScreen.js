@@ -4,6 +4,7 @@ import { AlertRow } from "../../components/admin/AlertRow.js";
 import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsButton.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { Tile } from "../../components/admin/Tile.js";
+import { TakeOvers } from "../../components/record/TakeOvers.js";
 import { Button } from "../../components/ui/Button.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
@@ -97,6 +98,7 @@ export function DashboardScreen({ navigation }) {
       )}
       <DeletionRequestsButton waiting={pendingDeletionRequests} />
       <UrgentAlerts />
+      <TakeOvers takeOvers={dashboard.data?.takeOvers} />
     </Screen>
   );
 }

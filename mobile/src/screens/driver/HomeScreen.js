@@ -13,6 +13,8 @@ import { RigCard } from "../../components/unit/RigCard.js";
 import { DrivingWarning, LeftTheRig, ValidUntil } from "../../components/unit/RigNotices.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useHoursSummary } from "../../hooks/useHours.js";
+import { useReportPhotos } from "../../hooks/useReportPhotos.js";
+import { useReportsToTakeOver } from "../../hooks/useTakeOver.js";
 import { useRig, useStandings, useVehicles } from "../../hooks/useUnits.js";
 
 /** From the top: what stands against driving, until when the rig is covered, and its units. */
@@ -20,10 +22,13 @@ export function HomeScreen({ navigation }) {
   const hasDraft = useDraft("inspection", () => true);
   const { power, units } = useRig();
   const standings = useStandings(units);
+  useReportPhotos(standings.flatMap(({ report }) => report ?? []));
   const hasUnits = useVehicles().length + units.length > 0;
   const hours = useHoursSummary();
+  const offerFor = useReportsToTakeOver();
   const syncAction = useSyncAction();
   const isPowerCovered = Boolean(power) && standings[0].minutesLeft > 0;
+  const isOffered = power && offerFor(power);
   const isClear =
     isPowerCovered &&
     standings.every(({ minutesLeft, defects }) => minutesLeft > 0 && !hasMajor(defects));
@@ -41,7 +46,7 @@ export function HomeScreen({ navigation }) {
           <Button
             label={hasDraft ? "Resume Inspection" : "Start Inspection"}
             icon="clipboard"
-            look={hasDraft || !isPowerCovered ? "filled" : "outline"}
+            look={hasDraft || !(isPowerCovered || isOffered) ? "filled" : "outline"}
             style={{ minHeight: 64 }}
             onPress={() => navigation.navigate(hasDraft ? "Checklist" : "StartInspection")}
           />

@@ -14,6 +14,7 @@ export function PastInspectionsScreen({ navigation }) {
         renderItem={({ item }) => (
           <InspectionRow
             inspection={item}
+            detail={item.takenOver && `Taken over from ${item.driverName}`}
             onPress={() => navigation.navigate("Record", { id: item.id })}
           />
         )}

@@ -53,7 +53,7 @@ function HookQuestion({ trailer, onAnswer, onClose }) {
   );
 }
 
-/** With `params.trailer` it starts that trailer's own inspection; with `params.amend` it changes the draft's details. */
+/** With `params.unit` it starts from that unit; with `params.amend` it changes the draft's details. */
 export function StartInspectionScreen({ navigation, route: { params } }) {
   const { refresh } = useSync();
   const rig = useRig();
@@ -62,7 +62,7 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
   const { startInspection } = useDraftLifecycle();
   const actions = useDraftActions("inspection");
   const amended = useDraft("inspection", (draft) => (params?.amend ? draft : undefined));
-  const [picked, setPicked] = useState(params?.trailer);
+  const [picked, setPicked] = useState(params?.unit);
   // Details that wait for an answer: to a `doubt` of the odometer, or else to whether it is hooked.
   const [asking, setAsking] = useState(null);
 

@@ -1,9 +1,11 @@
 import { can, fleetChangeSchema } from "@tih/rules";
 import { useState } from "react";
+import { ConfirmSheet } from "../../components/sheet/ConfirmSheet.js";
 import { FormSheet } from "../../components/sheet/FormSheet.js";
 import { FormField } from "../../components/form/FormField.js";
 import { Button } from "../../components/ui/Button.js";
-import { Card, LabelValue } from "../../components/ui/Card.js";
+import { Card, Divider, LabelValue } from "../../components/ui/Card.js";
+import { Text } from "../../components/ui/Text.js";
 import { useFleet } from "../../hooks/admin/useFleet.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -27,6 +29,40 @@ function DispatchSheet({ dispatchPhone, onSave, onClose }) {
   );
 }
 
+const HAND_OVER =
+  "A driver who picks a unit sees its current report, with the inspector's name, signature and photos, and may sign it instead of inspecting again.";
+
+function HandOverSetting({ isOn, onSave }) {
+  const [asking, setAsking] = useState(false);
+  const turn = `Turn ${isOn ? "off" : "on"}`;
+  return (
+    <>
+      <Divider />
+      <LabelValue label="Hand-over of inspected units" value={isOn ? "On" : "Off"} />
+      <Text variant="detail">{HAND_OVER}</Text>
+      <Button
+        label={`${turn} hand-over`}
+        icon="swap-horizontal"
+        look="outline"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={`${turn} hand-over?`}
+          text={
+            isOn
+              ? "Drivers keep the reports that they have already taken over."
+              : "Every driver's phone will hold each unit's current report."
+          }
+          confirmLabel={turn}
+          onConfirm={() => onSave({ handOver: !isOn })}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export function FleetCard() {
   const { user } = useSession();
   const { fleet, save } = useFleet();
@@ -44,6 +80,7 @@ export function FleetCard() {
           onPress={() => setEditing(true)}
         />
       )}
+      {can(user, "changeSettings") && <HandOverSetting isOn={fleet.handOver} onSave={save} />}
       {editing && (
         <DispatchSheet
           dispatchPhone={fleet.dispatchPhone ?? ""}

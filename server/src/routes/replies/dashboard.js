@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { count, date, list, text, time } from "./common.js";
+import { takeOver } from "./inspections.js";
 
 const drivers = (shape) => list(z.object({ id: text, name: text, ...shape }));
 
@@ -12,5 +13,6 @@ export const dashboard = z.object({
     exceeded: list(text),
     drivingRemainingMin: count,
   }),
+  takeOvers: list(takeOver),
   pendingDeletionRequests: count,
 });

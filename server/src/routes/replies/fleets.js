@@ -7,4 +7,5 @@ export const fleet = z.object({
   subscriptionStatus: text,
   timezone: text,
   dispatchPhone: text.nullable(),
+  handOver: z.boolean(),
 });

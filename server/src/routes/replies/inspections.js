@@ -3,6 +3,23 @@ import { count, list, text, time } from "./common.js";
 import { defect } from "./defects.js";
 import { unit } from "./vehicles.js";
 
+const signature = z.object({
+  width: z.number(),
+  height: z.number(),
+  strokes: list(list(list(z.number()))),
+});
+
+const countersignature = z.object({
+  id: text,
+  inspectionId: text,
+  driverId: text,
+  driverName: text,
+  unitIds: list(text),
+  signedAt: time,
+  receivedAt: time,
+  signature,
+});
+
 export const inspectionSummary = z.object({
   id: text,
   fleetId: text,
@@ -27,13 +44,21 @@ export const inspectionSummary = z.object({
   signatureUri: text,
   defects: list(defect),
   laterDefects: list(defect),
+  countersignatures: list(countersignature.omit({ signature: true })),
 });
 
 export const inspection = inspectionSummary.extend({
   results: list(z.object({ itemCode: count, ok: z.boolean(), notFitted: z.boolean().optional() })),
-  signature: z.object({
-    width: z.number(),
-    height: z.number(),
-    strokes: list(list(list(z.number()))),
-  }),
+  signature,
+  countersignatures: list(countersignature),
 });
+
+export const takeOver = countersignature
+  .pick({ id: true, inspectionId: true, driverId: true, driverName: true, signedAt: true })
+  .extend({ inspectorName: text, units: list(unit) });
+
+/** What a download holds for hand-over. */
+export const handOverLists = {
+  currentReports: list(z.object({ vehicleId: text, report: inspection })).optional(),
+  countersignatures: list(countersignature.extend({ report: inspection })),
+};

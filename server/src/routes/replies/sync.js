@@ -4,7 +4,7 @@ import { defectAction, newRepair, openDefect, openHistory } from "./defects.js";
 import { equipmentLists } from "./equipment.js";
 import { fleet } from "./fleets.js";
 import { hours, settingsHistory } from "./hours.js";
-import { inspection } from "./inspections.js";
+import { handOverLists, inspection } from "./inspections.js";
 import { user } from "./users.js";
 import { vehicle } from "./vehicles.js";
 
@@ -22,6 +22,7 @@ export const bootstrap = z.object({
   repairs: list(newRepair),
   defectActions: list(defectAction),
   inspections: list(inspection),
+  ...handOverLists,
   ...equipmentLists,
   ...hours,
   cursor: text,

@@ -1,0 +1,121 @@
+import { useMutation } from "@tanstack/react-query";
+import {
+  expiresAt,
+  formatSoon,
+  looksSigned,
+  TAKE_OVER_STATEMENT,
+  unitName,
+  unitsTakenWith,
+} from "@tih/rules";
+import { useRef, useState } from "react";
+import { Notices } from "../../components/defect/DefectNotices.js";
+import { ReportView } from "../../components/record/ReportView.js";
+import { SignaturePad } from "../../components/record/SignaturePad.js";
+import { Button, ButtonRow, share } from "../../components/ui/Button.js";
+import { Card } from "../../components/ui/Card.js";
+import { EmptyState } from "../../components/ui/EmptyState.js";
+import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
+import { Screen } from "../../components/ui/Screen.js";
+import { Text } from "../../components/ui/Text.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useReportModel } from "../../hooks/useReportModel.js";
+import { useTimezone } from "../../hooks/useSession.js";
+import { useReportsToTakeOver, useTakeOver } from "../../hooks/useTakeOver.js";
+
+const TITLE = "Take over";
+
+/** The pad is below the report, so that the driver passes all that they sign for. */
+function Offer({ report, unit, signing, afresh }) {
+  const timezone = useTimezone();
+  const now = useNow();
+  const model = useReportModel({
+    inspections: [report],
+    unitsInUse: unitsTakenWith(unit, report),
+    openDefects: useOpenDefects(),
+  });
+  const pad = useRef(null);
+  const scroll = useRef(null);
+  const [drawing, setDrawing] = useState(false);
+  const submit = () =>
+    signing.mutate(
+      { report, signature: pad.current.read() },
+      { onError: () => scroll.current?.scrollToEnd() },
+    );
+  return (
+    <Screen
+      title={TITLE}
+      detail={model.units.map(({ name }) => name).join(" + ")}
+      scrollRef={scroll}
+      scrollProps={{ scrollEnabled: !drawing }}
+      footer={
+        <>
+          <ErrorNotice error={signing.error} />
+          <ButtonRow>
+            {afresh}
+            <Button
+              label="Submit"
+              icon="lock-closed"
+              busy={signing.isPending}
+              style={[share, { minHeight: 64 }]}
+              onPress={submit}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Notices notices={model.notices} />
+      <Notice
+        icon="time"
+        title={`Valid until ${formatSoon(expiresAt(report), now, timezone)}`}
+        text="Read the report, then sign at its end. Your signature does not extend it."
+      />
+      <ReportView foldItems model={model} />
+      <Card title="Your signature">
+        <Text>{TAKE_OVER_STATEMENT}</Text>
+        <SignaturePad ref={pad} onDrawing={setDrawing} />
+        <Button
+          label="Clear"
+          aria-label="Clear signature"
+          look="plain"
+          onPress={() => pad.current.clear()}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+/** Someone else's valid report of `params.unit`, to sign instead of inspecting again. */
+export function TakeOverScreen({ navigation, route: { params } }) {
+  const { unit } = params;
+  const report = useReportsToTakeOver()(unit);
+  const takeOver = useTakeOver();
+  const signing = useMutation({
+    async mutationFn(signed) {
+      if (!looksSigned(signed.signature.strokes)) {
+        throw new Error("Sign in the box at the end of the report.");
+      }
+      await takeOver(signed.report, unit, signed.signature);
+      navigation.popTo("Home");
+    },
+  });
+  const afresh = (
+    <Button
+      label="Inspect afresh"
+      look="outline"
+      style={share}
+      onPress={() => navigation.popTo("StartInspection", { unit })}
+    />
+  );
+  // A newer report may arrive while this one is read. It comes with an empty pad.
+  if (report) return <Offer key={report.id} {...{ report, unit, signing, afresh }} />;
+  if (signing.isPending || signing.isSuccess) return null;
+  return (
+    <Screen title={TITLE} footer={afresh}>
+      <EmptyState
+        icon="clipboard-outline"
+        title={`${unitName(unit)} no longer has a report to take over.`}
+      />
+    </Screen>
+  );
+}
