@@ -56,7 +56,7 @@ testAtBothSizes("each tile counts by the fleet's day and leads to its list", asy
   await app.tap("1 Over their hours");
   await seeRows(app, /^Sample/, [/Cy\s+Drove past 13 h of driving in a day/]);
   await app.tap(/^Sample Cy/);
-  await app.see(cy.email);
+  await app.see(/^Drove past 13 h of driving in a day \(/);
 });
 
 testAtBothSizes("inspections are found by unit, driver and date, and open locked", async (size) => {

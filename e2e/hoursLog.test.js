@@ -58,6 +58,7 @@ test("a status shows the second it is changed, and its location starts from the 
 
   await app.setTime("12 06:30:10");
   await app.tap("Driving");
+  await app.see("Inspection required");
   assert.equal(await app.field("Location").inputValue(), "Milton");
   await app.doubleTap("Save");
   await app.see("Since 06:30");

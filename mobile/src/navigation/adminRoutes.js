@@ -11,6 +11,7 @@ import { UserScreen } from "../screens/admin/UserScreen.js";
 import { UsersScreen } from "../screens/admin/UsersScreen.js";
 import { VehicleScreen } from "../screens/admin/VehicleScreen.js";
 import { VehiclesScreen } from "../screens/admin/VehiclesScreen.js";
+import { DriverDaysScreen } from "../screens/hours/DriverDaysScreen.js";
 
 // `verb` is what a user must be allowed to do. For `path` and `under`, see addresses.js.
 
@@ -36,6 +37,7 @@ const ROUTES = [
   page("Defect", "defects/:id", "manageDefects", () => DefectScreen, "DefectAlerts"),
   page("Inspection", "inspections/:id", "readInspections", () => InspectionScreen, "Inspections"),
   page("User", "drivers/:id", "manageUsers", () => UserScreen, "Users"),
+  page("DriverDays", "drivers/:id/hours", "readHours", () => DriverDaysScreen, "Users"),
   page("ImportDrivers", "drivers/import", "manageUsers", () => ImportDriversScreen, "Users"),
   page("Vehicle", "vehicles/:id", "manageVehicles", () => VehicleScreen, "Vehicles"),
   page("ImportVehicles", "vehicles/import", "manageVehicles", () => ImportVehiclesScreen, "Vehicles"),

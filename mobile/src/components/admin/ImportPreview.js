@@ -1,4 +1,4 @@
-import { CYCLE_NAMES, fateLabel, ROSTER_FIELDS, rosterLine } from "@tih/rules";
+import { CYCLE_NAMES, fateLabel, LOG_MODE_LABELS, ROSTER_FIELDS, rosterLine } from "@tih/rules";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { scalable } from "../../device/index.js";
@@ -10,7 +10,7 @@ import { Button } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
 import { Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
-import { LOG_MODE_LABELS } from "./Profile.js";
+
 import { Table } from "./Table.js";
 import { TYPE_LABELS } from "./VehicleSheet.js";
 

@@ -1,4 +1,4 @@
-import { CYCLE_NAMES } from "@tih/rules";
+import { CYCLE_NAMES, LOG_MODE_LABELS } from "@tih/rules";
 import { StyleSheet } from "react-native";
 import { Card, LabelValue } from "../ui/Card.js";
 import { Icon } from "../ui/Icon.js";
@@ -6,7 +6,6 @@ import { Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 
 export const ROLE_LABELS = { driver: "Driver", admin: "Admin" };
-export const LOG_MODE_LABELS = { logbook: "Logbook", exempt160: "160 km exemption" };
 
 const drivingFields = (user) => [
   ["Licence number", user.licenceNumber],

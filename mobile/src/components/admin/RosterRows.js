@@ -1,7 +1,6 @@
-import { CYCLE_NAMES, unitName, unitPlate } from "@tih/rules";
+import { CYCLE_NAMES, LOG_MODE_LABELS, unitName, unitPlate } from "@tih/rules";
 import { Badge, DoNotOperateBadge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
-import { LOG_MODE_LABELS } from "./Profile.js";
 
 function userBadge(user) {
   const standing = user.closedAt

@@ -1,11 +1,18 @@
-import { CYCLE_NAMES, newUserSchema, NOT_AN_ELD, unitName, unitPlate } from "@tih/rules";
+import {
+  CYCLE_NAMES,
+  LOG_MODE_LABELS,
+  newUserSchema,
+  NOT_AN_ELD,
+  unitName,
+  unitPlate,
+} from "@tih/rules";
 import { useAssignableVehicles } from "../../hooks/admin/useFleetVehicles.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { FormField } from "../form/FormField.js";
 import { PickerField } from "../form/PickerField.js";
+import { WhenChangesCount } from "../hours/WhenChangesCount.js";
 import { FormSheet } from "../sheet/FormSheet.js";
-import { LOG_MODE_LABELS } from "./Profile.js";
 
 const NO_VEHICLE = { key: "", title: "None", detail: "The unit that the driver last inspected" };
 
@@ -26,7 +33,7 @@ function AssignedVehicleField({ value, onChange, ...field }) {
   );
 }
 
-const DrivingFields = ({ form }) => (
+const DrivingFields = ({ form, user }) => (
   <>
     <FormField
       form={form}
@@ -45,6 +52,7 @@ const DrivingFields = ({ form }) => (
       choices={LOG_MODE_LABELS}
     />
     <FormField form={form} as={ChoiceField} name="cycle" label="Cycle" choices={CYCLE_NAMES} />
+    {user.id && <WhenChangesCount form={form} user={user} />}
     <FormField form={form} as={AssignedVehicleField} name="assignedVehicleId" />
   </>
 );
@@ -83,7 +91,7 @@ export function UserSheet({ title, user, onSave, onClose }) {
         autoComplete="off"
         autoCorrect={false}
       />
-      {user.role === "driver" && <DrivingFields form={form} />}
+      {user.role === "driver" && <DrivingFields form={form} user={user} />}
     </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useHoursForm } from "../../hooks/useHoursForm.js";
 import { Button, ButtonRow } from "../ui/Button.js";
+import { DrivingWarning } from "../unit/RigNotices.js";
 import { LocationField } from "./EntryFields.js";
 import { useFirstEntry } from "./FirstEntry.js";
 import { HoursFormSheet } from "./HoursFormSheet.js";
@@ -21,7 +22,12 @@ export function StatusSheet({ status, summary, onClose }) {
   );
   return (
     <HoursFormSheet form={form} title={`Change to ${DUTY_STATUS_LABELS[status]}`} onClose={onClose}>
-      {status === "driving" && <HoursNotices notices={summary.notices} />}
+      {status === "driving" && (
+        <>
+          <DrivingWarning />
+          <HoursNotices notices={summary.notices} />
+        </>
+      )}
       <LocationField form={form} onSubmitEditing={form.submit} />
     </HoursFormSheet>
   );

@@ -9,6 +9,7 @@ import { useTimezone } from "../../hooks/useSession.js";
 const LISTS = {
   noInspection: {
     title: "No inspection today",
+    opens: "User",
     empty: "No driver is without an inspection today",
     describe: ({ workedToday, lastInspectionAt }, timezone) => ({
       detail: lastInspectionAt
@@ -19,6 +20,7 @@ const LISTS = {
   },
   overHours: {
     title: "Over their hours",
+    opens: "DriverDays",
     empty: "No driver is over their hours",
     describe: ({ exceeded, violationsToday }) => ({
       detail: [
@@ -40,8 +42,8 @@ const LISTS = {
 /** The drivers behind the dashboard's tile `params.tile`. */
 export function ComplianceScreen({ navigation, route: { params } }) {
   const timezone = useTimezone();
-  const { title, empty, describe } = LISTS[params.tile];
-  const open = ({ id }) => navigation.navigate("User", { id });
+  const { title, opens, empty, describe } = LISTS[params.tile];
+  const open = ({ id }) => navigation.navigate(opens, { id });
   const columns = [
     { title: "Driver", cell: (driver) => driver.name },
     { title: "Detail", share: 2, cell: (driver) => describe(driver, timezone).detail },

@@ -5,6 +5,7 @@ import { LoadState } from "../../components/admin/LoadState.js";
 import { Profile, ROLE_LABELS } from "../../components/admin/Profile.js";
 import { SlipsButton } from "../../components/admin/SlipsButton.js";
 import { UserSheet } from "../../components/admin/UserSheet.js";
+import { DriverHoursButtons } from "../../components/hours/DriverHoursButtons.js";
 import { Button } from "../../components/ui/Button.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
@@ -131,6 +132,7 @@ export function UserScreen({ navigation, route: { params } }) {
           onPress={() => navigation.navigate("Inspections", { driverId: user.id, name: user.name })}
         />
       )}
+      {isDriver && <DriverHoursButtons user={user} />}
       {canChange && <AccessButtons user={user} onNewPassword={showPassword} />}
       {editing && (
         <UserSheet

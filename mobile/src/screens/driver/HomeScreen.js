@@ -1,9 +1,10 @@
 import { hasMajor } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
-import { ForgottenPunch } from "../../components/hours/ForgottenPunch.js";
+
 import { HoursCard } from "../../components/hours/HoursCard.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
+import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
@@ -57,7 +58,7 @@ export function HomeScreen({ navigation }) {
       {hasUnits && <DrivingWarning />}
       <HoursNotices notices={hours.notices} />
       {isClear && <ValidUntil standings={standings} />}
-      <ForgottenPunch punch={hours.forgottenPunch} />
+      <PunchQuestions summary={hours} />
       <LeftTheRig />
       {hasDraft && <DraftCard />}
       {hasUnits ? <RigCard canInspect={!hasDraft} /> : <NoVehicles />}
