@@ -48,10 +48,10 @@ testAtBothSizes("each tile counts by the fleet's day and leads to its list", asy
   await seeRows(app, /^Sample/, [/Abel/]);
   await app.tap("Back");
   await app.tap("1 Open major defects");
-  await seeRows(app, /Truck 10\d · /, [/Air is lost/]);
+  await seeRows(app, /^(Air is lost|An occupant)/, [/Air is lost/]);
   await app.tap("Back");
   await app.tap("2 Open minor defects");
-  await seeRows(app, /Truck 10\d · /, [/Truck 102[^]*Minor/, /Truck 101[^]*Minor/]);
+  await seeRows(app, /^(Air is lost|An occupant)/, [/Truck 102[^]*Minor/, /Truck 101[^]*Minor/]);
   await app.tap("Back");
   await app.tap("1 Over their hours");
   await seeRows(app, /^Sample/, [/Cy\s+Drove past 13 h of driving in a day/]);

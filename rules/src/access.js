@@ -8,6 +8,9 @@ const VERBS = {
   full: [...SHOP, "manageUsers", "readHours", "audit", "changeSettings"],
 };
 
+/** An admin's `access`. One who has none stored has full access. */
+export const ACCESS_LABELS = { full: "Full", shop: "Shop" };
+
 export const isVerb = (verb) => Object.values(VERBS).some((verbs) => verbs.includes(verb));
 
 export const can = ({ role, access }, verb) =>

@@ -48,7 +48,7 @@ export {
   clockNote,
 } from "./report/audit.js";
 export { defectHistoriesHtml, historyPhotos } from "./report/defects.js";
-export { defectActionSchema } from "./schemas/defectAction.js";
+export { actionNoteSchema, defectActionSchema, repairFormSchema } from "./schemas/defectAction.js";
 export { SLIPS_TITLE, slipsHtml } from "./report/slips.js";
 export { ROSTER_FIELDS } from "./roster/columns.js";
 export { driverFates, fateLabel, rosterLine, vehicleFates } from "./roster/fates.js";

@@ -17,9 +17,11 @@ export {
   scalable,
 } from "./host";
 export { keyValue } from "./keyValue";
+export { attention, repeat } from "./notify";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
 export { sharePdf } from "./sharePdf";
+export { composeText } from "./textMessage.js";
 export { Zoomable } from "./Zoomable";
 export { addressBar } from "./address";
 export { pickRosterFile } from "./rosterFile";

@@ -1,6 +1,7 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AlertCount } from "../components/alert/AlertCount.js";
 import { Icon } from "../components/ui/Icon.js";
 import { Text } from "../components/ui/Text.js";
 import { Touch } from "../components/ui/Touch.js";
@@ -46,17 +47,19 @@ export function DrawerMenu({ state, navigation }) {
       {entries.map(({ name, menu }) => {
         const tone = name === current ? "primary" : undefined;
         return (
-          <Touch
-            key={name}
-            aria-current={tone && "page"}
-            onPress={() => open(name)}
-            style={[styles.entry, tone && styles.current]}
-          >
-            <Icon name={menu.icon} tone={tone} />
-            <Text variant="strong" tone={tone}>
-              {menu.label}
-            </Text>
-          </Touch>
+          <View key={name}>
+            <Touch
+              aria-current={tone && "page"}
+              onPress={() => open(name)}
+              style={[styles.entry, tone && styles.current]}
+            >
+              <Icon name={menu.icon} tone={tone} />
+              <Text variant="strong" tone={tone}>
+                {menu.label}
+              </Text>
+            </Touch>
+            {name === "DefectAlerts" && <AlertCount />}
+          </View>
         );
       })}
     </ScrollView>

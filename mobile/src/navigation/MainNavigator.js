@@ -1,6 +1,7 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
+import { NewsWatcher } from "../components/alert/NewsWatcher.js";
 import { addressBar } from "../device/index.js";
 import { useHasSidebar } from "../hooks/useHasSidebar.js";
 import { useSession } from "../hooks/useSession.js";
@@ -16,11 +17,14 @@ function Screens() {
   const { user } = useSession();
   const listeners = useAddressBar();
   return (
-    <Stack.Navigator screenListeners={listeners} screenOptions={{ headerShown: false }}>
-      {routesFor(user).map(({ name, getComponent }) => (
-        <Stack.Screen key={name} name={name} getComponent={getComponent} />
-      ))}
-    </Stack.Navigator>
+    <>
+      <NewsWatcher />
+      <Stack.Navigator screenListeners={listeners} screenOptions={{ headerShown: false }}>
+        {routesFor(user).map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </>
   );
 }
 

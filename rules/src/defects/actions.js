@@ -1,4 +1,5 @@
 import { orderingTime } from "../inspection/validity.js";
+import { LIMITS } from "../limits.js";
 
 /** What can happen to a defect: its name in a timeline, and the verb that its author needs. */
 export const ACTION_KINDS = {
@@ -33,4 +34,19 @@ export const repairFields = (report, closing) => ({
   repairNote: closing?.note ?? null,
   repairedBy: closing?.authorId ?? null,
   repairedByName: closing?.authorName ?? null,
+});
+
+/** The closing with which an admin confirms a driver's fix. */
+export const confirmationOf = (fix) => ({
+  kind: "repaired",
+  note: fix.note,
+  doneBy: fix.authorName,
+  doneAt: doneTime(fix),
+});
+
+/** The closing that extends an earlier one to a report that was made before it. */
+export const extensionOf = (closing) => ({
+  kind: closing.kind,
+  note: `Covered by the earlier record: ${closing.note}`.slice(0, LIMITS.noteChars),
+  doneAt: doneTime(closing),
 });

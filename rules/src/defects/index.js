@@ -1,6 +1,8 @@
 export {
   ACTION_KINDS,
+  confirmationOf,
   doneTime,
+  extensionOf,
   isClosing,
   isDriversFix,
   isReopening,
@@ -12,3 +14,4 @@ export { toSharedDefect, toSharedRepair } from "./shared.js";
 export { defectState } from "./state.js";
 export { secondClosingNote, timelineOf } from "./timeline.js";
 export { adopterOf, customerIdOf, defectsOn, isSameUnit } from "./units.js";
+export { dispatchText, progressLine } from "./wording.js";

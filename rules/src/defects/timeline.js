@@ -16,7 +16,6 @@ const reportEntry = (report, index) => ({
   id: report.id,
   kind: "report",
   at: foundTime(report),
-  receivedAt: report.receivedAt,
   title: reportTitle(report, index),
   by: report.driverName,
   note: report.note,
@@ -33,7 +32,6 @@ const actionEntry = (action, timezone) => ({
   id: action.id,
   kind: action.kind,
   at: doneTime(action),
-  receivedAt: action.receivedAt,
   title: ACTION_KINDS[action.kind].label,
   by: action.authorName,
   note: action.note,
@@ -55,7 +53,11 @@ const actionEntry = (action, timezone) => ({
  */
 export function timelineOf({ reports, actions }, timezone) {
   const found = new Map(reports.map((report) => [report.id, foundTime(report)]));
-  const placed = reports.map((report, index) => [foundTime(report), reportEntry(report, index)]);
+  const isPartlyClosed = reports.some(({ state }) => state === "repaired");
+  const placed = reports.map((report, index) => {
+    const remark = isPartlyClosed && report.state === "open" && "This report is still open.";
+    return [foundTime(report), { ...reportEntry(report, index), remark }];
+  });
   let place = "";
   for (const action of actions) {
     const covered = action.covers.map((id) => found.get(id) ?? "");

@@ -1,5 +1,7 @@
 import * as z from "zod";
 import { ACTION_KINDS } from "../defects/actions.js";
+import { readTime } from "../hours/formTimes.js";
+import { parseOdometer } from "../inspection/odometer.js";
 import { LIMITS } from "../limits.js";
 import * as field from "./fields.js";
 
@@ -36,3 +38,37 @@ export const defectActionSchema = z.object({
     .default(null),
   ...words,
 });
+
+export const actionNoteSchema = z.object({ note: words.note, photoIds: words.photoIds });
+
+/** The typed time and odometer as `{doneAt, odometerKm, errors}`. A time left as offered means now. */
+function readWork({ date, time, odometer }, { timezone, now, odometerUnit, opened }) {
+  const isNow = date === opened.date && time === opened.time;
+  const { at = null, errors = {} } = isNow
+    ? {}
+    : readTime({ date, time }, { timezone, now: now() }, { old: true });
+  const { km = null, problem } = odometer.trim() ? parseOdometer(odometer, odometerUnit) : {};
+  return {
+    doneAt: at,
+    odometerKm: km,
+    errors: { ...errors, ...(problem && { odometer: problem }) },
+  };
+}
+
+/**
+ * What an admin types to close a defect, as the fields of an action and `alsoIds`. `setting` is
+ * `{timezone, now(), odometerUnit, opened}`, the last being the date and time that the form offered.
+ */
+export const repairFormSchema = (setting) =>
+  z
+    .looseObject({ ...words, note: field.requiredText(LIMITS.noteChars, "The repair note") })
+    .transform((form, context) => {
+      const { kind, note, photoIds, alsoIds, doneBy, parts, workOrder } = form;
+      const record = { kind, note, photoIds, alsoIds };
+      if (kind !== "repaired") return record;
+      const { errors, ...work } = readWork(form, setting);
+      for (const [name, message] of Object.entries(errors)) {
+        context.addIssue({ code: "custom", path: [name], message });
+      }
+      return { ...record, ...work, doneBy, parts, workOrder };
+    });

@@ -1,36 +1,158 @@
 import { useNavigation } from "@react-navigation/native";
-import { defectPlace, formatDateTime } from "@tih/rules";
-import { useQueuedRepair } from "../../hooks/admin/useRepairs.js";
+import {
+  ACTION_KINDS,
+  confirmationOf,
+  defectPlace,
+  formatDateTime,
+  isClosing,
+  positionWords,
+  unitName,
+} from "@tih/rules";
+import { View } from "react-native";
+import { fixToConfirm } from "../../hooks/admin/useDefects.js";
+import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { useTimezone } from "../../hooks/useSession.js";
-import { Badge, SeverityBadge } from "../ui/Badge.js";
+import { themed } from "../../styles/theme.js";
+import { CloseButton } from "../alert/CloseButton.js";
+import { MARKS } from "../alert/Timeline.js";
+import { Badge, DoNotOperateBadge, SeverityBadge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
+import { Row, Stack } from "../ui/Row.js";
+import { Text } from "../ui/Text.js";
 
-const REPAIR_BADGES = {
-  waiting: { label: "Repair waiting to send", icon: "time", quiet: true },
-  refused: { label: "Repair refused", icon: "alert-circle", tone: "danger", quiet: true },
-  sent: { label: "Repaired", icon: "build", tone: "good" },
-};
+// An alert in a list. An open one is from `useOpenAlerts` and has its `history`; a closed one is an
+// item of GET /defects.
 
-export function AlertRow({ defect }) {
+export function useOpenAlert() {
   const navigation = useNavigation();
-  const timezone = useTimezone();
-  const queued = useQueuedRepair(defect.id);
-  const repair = REPAIR_BADGES[defect.state === "repaired" ? "sent" : queued?.status];
-  const found = [formatDateTime(defect.foundAt, timezone), defect.driverName].filter(Boolean);
+  return ({ id }) => navigation.navigate("Defect", { id });
+}
+
+const progressOf = (alert) => (alert.history?.alert ?? alert).progress;
+
+function standingOf(alert) {
+  const { unsent = [], beforeRepair } = alert.history ?? {};
+  const closing = unsent.filter(isClosing).pop();
+  if (closing?.send.refused)
+    return { label: "Repair refused", icon: "alert-circle", tone: "danger" };
+  if (closing) return { label: "Repair waiting to send", icon: "time" };
+  const { kind } = progressOf(alert) ?? {};
+  if (kind) return { label: ACTION_KINDS[kind].label, ...MARKS[kind] };
+  return beforeRepair && { label: "Dated before its repair", icon: "time", tone: "caution" };
+}
+
+function Badges({ alert }) {
+  const times = alert.history?.reports.length ?? alert.timesReported;
+  const standing = standingOf(alert);
   return (
-    <ListRow
-      title={defect.text}
-      detail={`${defectPlace(defect)}\n${found.join(" · ")}`}
-      badges={
-        <>
-          <SeverityBadge severity={defect.severity} />
-          {defect.timesReported > 1 && (
-            <Badge quiet label={`Reported ${defect.timesReported} times`} />
-          )}
-          {repair && <Badge {...repair} />}
-        </>
-      }
-      onPress={() => navigation.navigate("Defect", { defect })}
-    />
+    <>
+      <SeverityBadge severity={alert.severity} />
+      {times > 1 && <Badge quiet label={`Reported ${times} times`} />}
+      {standing && <Badge quiet {...standing} />}
+    </>
   );
 }
+
+function useFound(alert) {
+  const { driverName } = alert.history?.reports.find(({ id }) => id === alert.id) ?? alert;
+  return [formatDateTime(alert.foundAt, useTimezone()), driverName].filter(Boolean);
+}
+
+const Found = ({ alert }) => <Text variant="detail">{useFound(alert).join("\n")}</Text>;
+
+/** The last note on an alert, and for a driver's fix the button that confirms it. */
+function LastWord({ alert, style }) {
+  const note = progressOf(alert)?.note;
+  const fix = alert.history && fixToConfirm(alert.history);
+  if (!note) return null;
+  return (
+    <Stack style={style}>
+      <Text variant="detail" numberOfLines={fix ? undefined : 2}>
+        {fix ? `${fix.authorName}: ${note}` : note}
+      </Text>
+      {fix && (
+        <CloseButton
+          key={fix.id}
+          label="Confirm the fix"
+          aria-label={`Confirm the fix on ${unitName(alert.unit)}`}
+          defect={alert}
+          seen={alert.history}
+          closing={confirmationOf(fix)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export const ALERT_COLUMNS = [
+  { title: "Defect", share: 3, cell: (alert) => alert.text },
+  { title: "Unit", share: 1.3, cell: (alert) => unitName(alert.unit) },
+  {
+    title: "Item",
+    share: 2,
+    cell: ({ itemTitle, position }) =>
+      [itemTitle, positionWords(position)].filter(Boolean).join(", "),
+  },
+  { title: "Found", share: 2, cell: (alert) => <Found alert={alert} /> },
+  {
+    title: "Status",
+    share: 3,
+    cell: (alert) => (
+      <>
+        <Badges alert={alert} />
+        <LastWord alert={alert} style={{ width: "100%" }} />
+      </>
+    ),
+  },
+];
+
+/** `flush` leaves out the side padding, for a row inside a card. */
+export function AlertRow({ alert, flush }) {
+  const styles = useStyles();
+  const open = useOpenAlert();
+  return (
+    <View style={[styles.alert, !flush && styles.padded]}>
+      <ListRow
+        title={alert.text}
+        detail={`${defectPlace(alert)}\n${useFound(alert).join(" · ")}`}
+        badges={<Badges alert={alert} />}
+        style={styles.row}
+        onPress={() => open(alert)}
+      />
+      <LastWord alert={alert} style={styles.lastWord} />
+    </View>
+  );
+}
+
+const GROUP_TITLES = { fixes: "Drivers' fixes to confirm", others: "Other open defects" };
+
+/** The heading above the first alert of a run of `groupAlerts`. */
+export function GroupHeading({ group: { kind, unit, isDown } = {} }) {
+  const styles = useStyles();
+  const inTable = useHasSidebar();
+  const title = unit ? unitName(unit) : GROUP_TITLES[kind];
+  if (!title) return null;
+  return (
+    <View role={inTable ? "row" : undefined} style={styles.heading}>
+      <Row wrap role={inTable ? "cell" : undefined}>
+        <Text variant="heading">{title}</Text>
+        {isDown && <DoNotOperateBadge />}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  alert: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border },
+  padded: { paddingHorizontal: 16 },
+  row: { paddingHorizontal: 0, borderBottomWidth: 0 },
+  lastWord: { marginTop: -4, paddingBottom: 12 },
+  heading: {
+    paddingHorizontal: 16,
+    paddingTop: 14,
+    paddingBottom: 8,
+    backgroundColor: colors.background,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -14,8 +14,9 @@ const NO_MATCH = { icon: "search", title: "Nothing matches", text: "Try another 
  * Shows a list of `useServerList`, and fetches its next page as the end comes near. `empty` is an
  * EmptyState's props; `children` are filters, which go before the search box. Given a `table`
  * (`{label, columns, onOpen}`, see Table.js), a desk shows that in place of `renderRow`.
+ * `renderAbove(item)` may give a heading to go above a row.
  */
-export function PagedList({ list, searchLabel, renderRow, table, empty, children }) {
+export function PagedList({ list, searchLabel, renderRow, renderAbove, table, empty, children }) {
   const { query, items, search, setSearch } = list;
   const asTable = useHasSidebar() && Boolean(table);
   const loadMore = () => query.hasNextPage && query.fetchNextPage();
@@ -56,11 +57,18 @@ export function PagedList({ list, searchLabel, renderRow, table, empty, children
     onEndReachedThreshold: 2,
   };
 
+  const under = (item, row) => (
+    <>
+      {renderAbove?.(item)}
+      {row}
+    </>
+  );
+
   if (!asTable) {
     return (
       <FlashList
         {...rows}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item }) => under(item, renderRow(item))}
         ListHeaderComponent={head}
         ListEmptyComponent={nothing || null}
         ListFooterComponent={more || null}
@@ -76,7 +84,9 @@ export function PagedList({ list, searchLabel, renderRow, table, empty, children
         <TableFrame fill label={label} columns={columns}>
           <FlashList
             {...rows}
-            renderItem={({ item }) => <TableRow columns={columns} item={item} onOpen={onOpen} />}
+            renderItem={({ item }) =>
+              under(item, <TableRow columns={columns} item={item} onOpen={onOpen} />)
+            }
           />
         </TableFrame>
       )}

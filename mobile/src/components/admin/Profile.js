@@ -1,4 +1,4 @@
-import { CYCLE_NAMES, LOG_MODE_LABELS } from "@tih/rules";
+import { ACCESS_LABELS, can, CYCLE_NAMES, LOG_MODE_LABELS } from "@tih/rules";
 import { StyleSheet } from "react-native";
 import { Card, LabelValue } from "../ui/Card.js";
 import { Icon } from "../ui/Icon.js";
@@ -18,7 +18,9 @@ const drivingFields = (user) => [
 export function Profile({ user, extraFields = [] }) {
   const fields = [
     ["E-mail", user.email],
-    ...(user.role === "driver" ? drivingFields(user) : []),
+    ...(can(user, "drive")
+      ? drivingFields(user)
+      : [["Access", ACCESS_LABELS[user.access ?? "full"]]]),
     ...extraFields,
   ];
   return (

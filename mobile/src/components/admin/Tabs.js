@@ -36,7 +36,7 @@ const useStyles = themed((colors) => ({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     borderRadius: RADIUS.control,
   },
   chosen: { backgroundColor: colors.primary.fill },

@@ -1,4 +1,5 @@
 import {
+  can,
   CYCLE_NAMES,
   LOG_MODE_LABELS,
   newUserSchema,
@@ -8,6 +9,7 @@ import {
 } from "@tih/rules";
 import { useAssignableVehicles } from "../../hooks/admin/useFleetVehicles.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { AccessField } from "../alert/AccessField.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { FormField } from "../form/FormField.js";
 import { PickerField } from "../form/PickerField.js";
@@ -61,6 +63,7 @@ const BLANK = {
   name: "",
   email: "",
   role: "driver",
+  access: "full",
   licenceNumber: null,
   homeTerminal: "",
   logMode: "logbook",
@@ -91,7 +94,7 @@ export function UserSheet({ title, user, onSave, onClose }) {
         autoComplete="off"
         autoCorrect={false}
       />
-      {user.role === "driver" && <DrivingFields form={form} user={user} />}
+      {can(user, "drive") ? <DrivingFields form={form} user={user} /> : <AccessField form={form} />}
     </FormSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { operatingNotices } from "@tih/rules";
 import { call } from "../../device/index.js";
 import { useSession } from "../../hooks/useSession.js";
+import { TextDispatchButton } from "../alert/TextDispatchButton.js";
 import { Button } from "../ui/Button.js";
 import { Notice } from "../ui/Notice.js";
 import { Text } from "../ui/Text.js";
@@ -14,7 +15,7 @@ export const Notices = ({ notices }) =>
 export const OperatingNotices = ({ defects }) => <Notices notices={operatingNotices(defects)} />;
 
 /** Nobody may be watching the dashboard, and the record may be waiting in the queue. */
-export function ReportNowNotice() {
+export function ReportNowNotice({ defects }) {
   const { dispatchPhone } = useSession().fleet;
   const calling = useMutation({ mutationFn: () => call(dispatchPhone) });
   return (
@@ -32,6 +33,7 @@ export function ReportNowNotice() {
           onPress={() => calling.mutate()}
         />
       ) : null}
+      <TextDispatchButton defects={defects} />
       {calling.isError && (
         <Text tone="caution">This device cannot make calls. Use another phone.</Text>
       )}

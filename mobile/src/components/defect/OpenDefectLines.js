@@ -5,8 +5,8 @@ import { Text } from "../ui/Text.js";
 
 const BESIDE_BADGE = { flexBasis: 180 };
 
-/** One unit's open defects in brief, under its name. `noted` adds their notes. */
-export const OpenDefectLines = ({ defects, large, noted }) =>
+/** One unit's open defects in brief, under its name. `noted` adds their notes, and `Below` a part of its own. */
+export const OpenDefectLines = ({ defects, large, noted, Below }) =>
   defects.map((defect) => (
     <Row key={defect.id} wrap>
       <SeverityBadge severity={defect.severity} />
@@ -14,6 +14,7 @@ export const OpenDefectLines = ({ defects, large, noted }) =>
         <Text variant={large ? "strong" : "body"}>{defect.text}</Text>
         <Text variant="detail">{defectPlace({ ...defect, unit: null })}</Text>
         {noted && defect.note ? <Text variant="detail">Note: {defect.note}</Text> : null}
+        {Below && <Below defect={defect} />}
       </Fill>
     </Row>
   ));

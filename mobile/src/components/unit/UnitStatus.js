@@ -9,6 +9,7 @@ import {
   unitPlate,
 } from "@tih/rules";
 import { useTimezone } from "../../hooks/useSession.js";
+import { DefectProgress, FixedItButton } from "../alert/FixedItButton.js";
 import { OpenDefectLines } from "../defect/OpenDefectLines.js";
 import { Icon } from "../ui/Icon.js";
 import { Fill, Row, Stack } from "../ui/Row.js";
@@ -41,7 +42,8 @@ export function UnitStatus({ standing, actions, children }) {
         </Fill>
         {actions}
       </Row>
-      <OpenDefectLines defects={defects} />
+      <OpenDefectLines defects={defects} Below={DefectProgress} />
+      {defects.length > 0 && <FixedItButton defects={defects} />}
       {minutesLeft > 0 && defects.length === 0 && <NothingOpen unit={unit} report={report} />}
       {report && (
         <Text variant="detail">

@@ -42,19 +42,25 @@ export function useServerList(path, filters) {
     getNextPageParam: (page) => page.next,
     // Rows stay while a search is typed, but never under another filter's name.
     placeholderData: (shown, last) => (last?.queryKey[1] === listKey ? shown : undefined),
-    ...useLive(),
+    ...useLive(Boolean(path)),
   });
   return { query, items: query.data?.pages.flatMap((page) => page.items), search, setSearch };
+}
+
+/** Reads anew what is on screen. */
+export function useInvalidate() {
+  const queryClient = useQueryClient();
+  return useCallback(() => queryClient.invalidateQueries({ queryKey: [SERVER] }), [queryClient]);
 }
 
 /** Reads anew both what is on screen and this device's own copy of the fleet. */
 export function useReload() {
   const { refresh } = useCore();
-  const queryClient = useQueryClient();
+  const invalidate = useInvalidate();
   return useCallback(() => {
     refresh();
-    return queryClient.invalidateQueries({ queryKey: [SERVER] });
-  }, [refresh, queryClient]);
+    return invalidate();
+  }, [refresh, invalidate]);
 }
 
 /** A function that makes a call which cannot wait in the queue. */

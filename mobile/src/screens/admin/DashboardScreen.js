@@ -11,8 +11,7 @@ import { Screen } from "../../components/ui/Screen.js";
 import { SyncBanner } from "../../components/ui/SyncBanner.js";
 import { Text } from "../../components/ui/Text.js";
 import { useDashboard } from "../../hooks/admin/useDashboard.js";
-import { useDefectList } from "../../hooks/admin/useDefects.js";
-import { useReloadAfterRepairs } from "../../hooks/admin/useRepairs.js";
+import { useOpenAlertList } from "../../hooks/admin/useDefects.js";
 import { usePendingCount, useSync } from "../../hooks/useSync.js";
 import { useVehicles } from "../../hooks/useUnits.js";
 import { RADIUS } from "../../styles/theme.js";
@@ -47,14 +46,14 @@ const TILES = {
 };
 
 function UrgentAlerts() {
-  const { items } = useDefectList({ state: "open" });
+  const { items } = useOpenAlertList({});
   if (!items?.length) return null;
   return (
     <>
       <Text variant="heading">Most urgent defects</Text>
       <View style={styles.rows}>
-        {items.slice(0, ALERTS_SHOWN).map((defect) => (
-          <AlertRow key={defect.id} defect={defect} />
+        {items.slice(0, ALERTS_SHOWN).map((alert) => (
+          <AlertRow key={alert.id} alert={alert} />
         ))}
       </View>
     </>
@@ -62,8 +61,6 @@ function UrgentAlerts() {
 }
 
 export function DashboardScreen({ navigation }) {
-  // Here, because this screen stays mounted under every other one of the admin's.
-  useReloadAfterRepairs();
   const dashboard = useDashboard();
   const { downloaded } = useSync();
   const pending = usePendingCount();

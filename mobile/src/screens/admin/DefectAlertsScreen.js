@@ -1,33 +1,57 @@
+import { can } from "@tih/rules";
 import { useState } from "react";
-import { AlertRow } from "../../components/admin/AlertRow.js";
+import {
+  ALERT_COLUMNS,
+  AlertRow,
+  GroupHeading,
+  useOpenAlert,
+} from "../../components/admin/AlertRow.js";
 import { PagedList } from "../../components/admin/PagedList.js";
 import { Tabs } from "../../components/admin/Tabs.js";
+import { SecondClosingNotice } from "../../components/alert/HistoryNotices.js";
 import { Screen } from "../../components/ui/Screen.js";
-import { useDefectList } from "../../hooks/admin/useDefects.js";
-
-const openOf = (severity) => ({ state: "open", severity });
+import { useAskToNotify } from "../../hooks/admin/useAlertNews.js";
+import { useClosedAlertList, useOpenAlertList } from "../../hooks/admin/useDefects.js";
+import { useFilter } from "../../hooks/admin/useFilter.js";
+import { useSession } from "../../hooks/useSession.js";
 
 const TABS = {
-  open: { label: "Open", filters: openOf(), empty: "No open defects" },
-  major: { label: "Major", filters: openOf("major"), empty: "No open major defects" },
-  minor: { label: "Minor", filters: openOf("minor"), empty: "No open minor defects" },
-  repaired: { label: "Repaired", filters: { state: "repaired" }, empty: "No repairs yet" },
+  open: { label: "Open", empty: "No open defects" },
+  units: { label: "By unit", filters: { byUnit: true }, empty: "No open defects" },
+  major: { label: "Major", filters: { severity: "major" }, empty: "No open major defects" },
+  minor: { label: "Minor", filters: { severity: "minor" }, empty: "No open minor defects" },
+  repaired: { label: "Repaired", empty: "No repairs yet" },
 };
 
+const NOTIFY = { text: "Notify me", icon: "notifications-outline" };
+
 /** `params` may give the first `tab`, or a `vehicleId` with its `name`. */
-export function DefectAlertsScreen({ route: { params } }) {
-  const [tab, setTab] = useState(params?.tab ?? "open");
+export function DefectAlertsScreen({ navigation, route: { params } }) {
+  // The shop works through one unit at a time.
+  const usualTab = can(useSession().user, "audit") ? "open" : "units";
+  const [tab, setTab] = useFilter("tab", usualTab, (value) => Object.keys(TABS).includes(value));
+  const [lead] = useState(params && navigation.canGoBack() ? "back" : "menu");
   const { filters, empty } = TABS[tab];
+  const vehicleId = params?.vehicleId;
+  const openList = useOpenAlertList({ ...filters, vehicleId });
+  const closedList = useClosedAlertList(tab === "repaired" && { vehicleId });
+  const open = useOpenAlert();
+  const askToNotify = useAskToNotify();
   return (
     <Screen
       list
+      wide
       title={params?.name ? `Defects: ${params.name}` : "Defect Alerts"}
-      lead={params ? "back" : "menu"}
+      lead={lead}
+      action={askToNotify && { ...NOTIFY, onPress: askToNotify }}
     >
+      <SecondClosingNotice />
       <PagedList
-        list={useDefectList({ ...filters, vehicleId: params?.vehicleId })}
+        list={tab === "repaired" ? closedList : openList}
         searchLabel="Search by unit or defect"
-        renderRow={(defect) => <AlertRow defect={defect} />}
+        renderAbove={({ group }) => <GroupHeading group={group} />}
+        renderRow={(alert) => <AlertRow alert={alert} />}
+        table={{ label: "Defects", columns: ALERT_COLUMNS, onOpen: open }}
         empty={{
           icon: "build-outline",
           title: empty,

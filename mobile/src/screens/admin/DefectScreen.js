@@ -1,104 +1,121 @@
-import { repairSchema, unitName, unitPlate } from "@tih/rules";
+import { defectPlace, repairLine, unitName, unitPlate } from "@tih/rules";
 import { useState } from "react";
-import { FormSheet } from "../../components/sheet/FormSheet.js";
+import { StyleSheet, View } from "react-native";
+import { Actions } from "../../components/admin/Actions.js";
 import { LoadState } from "../../components/admin/LoadState.js";
-import { asArrived, PhotosToCome } from "../../components/admin/PhotosToCome.js";
-import { DefectLine } from "../../components/defect/DefectLine.js";
-import { FormField } from "../../components/form/FormField.js";
-import { Button } from "../../components/ui/Button.js";
-import { Card, LabelValue } from "../../components/ui/Card.js";
-import { Notice } from "../../components/ui/Notice.js";
+import {
+  ArrivedNotice,
+  OneTapNotice,
+  UnsentNotice,
+} from "../../components/alert/HistoryNotices.js";
+import { LargePhoto, usePhotosOf } from "../../components/alert/LargePhotos.js";
+import { NoteSheet } from "../../components/alert/NoteSheet.js";
+import { RepairSheet } from "../../components/alert/RepairSheet.js";
+import { Timeline } from "../../components/alert/Timeline.js";
+import { DefectSpot } from "../../components/defect/DefectSpot.js";
+import { Badge, SeverityBadge } from "../../components/ui/Badge.js";
+import { Card } from "../../components/ui/Card.js";
+import { Row, Stack } from "../../components/ui/Row.js";
 import { Screen } from "../../components/ui/Screen.js";
-import { useDefect } from "../../hooks/admin/useDefects.js";
-import { useMarkRepaired, useQueuedRepair } from "../../hooks/admin/useRepairs.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { Text } from "../../components/ui/Text.js";
+import { answering, useDefectHistory, useSeenHistory } from "../../hooks/admin/useDefects.js";
+import { useHasSidebar } from "../../hooks/useHasSidebar.js";
+import { useTimezone } from "../../hooks/useSession.js";
 
-function RepairSheet({ defect, onClose }) {
-  const markRepaired = useMarkRepaired(defect);
-  const form = useSchemaForm(
-    repairSchema,
-    { state: "repaired", repairNote: "" },
-    async (repair) => {
-      await markRepaired(repair);
-      onClose();
-    },
-  );
+function Summary({ defect, alert }) {
+  const timezone = useTimezone();
+  const isOpen = alert.state === "open";
+  const lastClosed = alert.reports.find(({ repairedAt }) => repairedAt === alert.closedAt);
   return (
-    <FormSheet
-      queued
-      title="Mark repaired"
-      detail={`${unitName(defect.unit)}: ${defect.text}`}
-      saveLabel="Save repair"
-      form={form}
-      error={form.error}
-      onClose={onClose}
-    >
-      <FormField
-        form={form}
-        name="repairNote"
-        label="Repair note"
-        hint="What was done, and by whom. It goes on the record and cannot be changed."
-        multiline
-      />
-    </FormSheet>
+    <Card>
+      <Row wrap>
+        <SeverityBadge severity={defect.severity} />
+        <Badge quiet tone={isOpen ? "neutral" : "good"} label={isOpen ? "Open" : "Closed"} />
+      </Row>
+      <Stack gap={2}>
+        <Text variant="heading">{defect.text}</Text>
+        <Text variant="detail">{defectPlace(defect)}</Text>
+        <Text variant="detail">Plate {unitPlate(defect.unit)}</Text>
+      </Stack>
+      {isOpen && defect.warning ? <Text tone="caution">{defect.warning}</Text> : null}
+      {!isOpen && <Text tone="good">{repairLine(lastClosed, timezone)}</Text>}
+      <DefectSpot defect={defect} />
+    </Card>
   );
 }
 
-function QueuedRepair({ repair: { status, repairNote, lastError, sendAgain } }) {
-  if (status === "sent") return <Notice tone="good" title="Repair sent" text={repairNote} />;
-  if (status === "refused") {
-    return (
-      <Notice tone="danger" title="Repair refused: the defect is still open" text={lastError}>
-        <Button label="Send again" look="outline" tone="danger" onPress={sendAgain} />
-      </Notice>
-    );
-  }
-  return (
-    <Notice
-      icon="time"
-      title="Repair waiting to send"
-      text={`Saved on this device. Drivers see the defect until it is sent. Note: ${repairNote}`}
-    />
-  );
-}
+// By state, the buttons and the sheet that each opens.
+const BUTTONS = {
+  open: {
+    waiting: { label: "Waiting", icon: "hourglass-outline", look: "outline" },
+    closing: { label: "Mark repaired", icon: "build" },
+  },
+  repaired: { reopened: { label: "Reopen", icon: "arrow-undo", look: "outline" } },
+};
 
-/** One alert, with each report of it. `params.defect` is its row, which serves when offline. */
-export function DefectScreen({ navigation, route: { params } }) {
-  const query = useDefect(params.defect.id);
-  const defect = query.data ?? params.defect;
-  const queued = useQueuedRepair(defect.id);
-  const [repairing, setRepairing] = useState(false);
-  const isOpen = defect.state === "open";
+function Alert({ id, query, history, alerts }) {
+  const { seen, news, acknowledge } = useSeenHistory(history, query.isFetchedAfterMount);
+  const photos = usePhotosOf(history);
+  const photosBeside = useHasSidebar() && photos.length > 0;
+  const [sheet, setSheet] = useState(null);
+  const defect = history.reports.find((report) => report.id === id);
+  const hasNews = news.reports.length + news.actions.length > 0;
+  const others = alerts.filter(
+    ({ vehicleId, history: { alert } }) =>
+      vehicleId === defect.vehicleId && alert.state === "open" && alert.fault !== defect.fault,
+  );
+  const buttons = Object.entries(BUTTONS[history.alert.state]).map(([name, button]) => ({
+    ...button,
+    onPress: () => setSheet(name),
+  }));
+  const sheetProps = { defect, onClose: () => setSheet(null) };
   return (
     <Screen
+      wide={photosBeside}
       title={unitName(defect.unit)}
-      footer={
-        isOpen &&
-        !queued && <Button label="Mark repaired" icon="build" onPress={() => setRepairing(true)} />
-      }
+      footer={<Actions buttons={buttons} />}
     >
-      {isOpen && queued && <QueuedRepair repair={queued} />}
-      <LoadState query={query} hasContent />
-      {(defect.reports ?? [defect]).map(asArrived).map((report) => (
-        <Card key={report.id}>
-          <DefectLine timed defect={report}>
-            <PhotosToCome defect={report} />
-          </DefectLine>
-          <LabelValue label="Plate" value={unitPlate(report.unit)} />
-          {report.inspectionId && (
-            <>
-              <LabelValue label="Reported by" value={report.driverName} />
-              <Button
-                label="Open the report"
-                icon="clipboard-outline"
-                look="outline"
-                onPress={() => navigation.navigate("Inspection", { id: report.inspectionId })}
-              />
-            </>
-          )}
-        </Card>
+      {hasNews && <ArrivedNotice news={news} onRead={acknowledge} />}
+      {history.unsent.map((action) => (
+        <UnsentNotice key={action.id} action={action} />
       ))}
-      {repairing && <RepairSheet defect={defect} onClose={() => setRepairing(false)} />}
+      <LoadState query={query} hasContent />
+      <View style={photosBeside && styles.columns}>
+        <Stack gap={12} style={photosBeside && styles.column}>
+          <Summary defect={defect} alert={history.alert} />
+          {!hasNews && <OneTapNotice defect={defect} history={history} />}
+          <Card>
+            <Timeline history={history} />
+          </Card>
+        </Stack>
+        {photosBeside && (
+          <Stack gap={12} style={styles.column}>
+            {photos.map((photo) => (
+              <LargePhoto key={photo.photoId} photo={photo} />
+            ))}
+          </Stack>
+        )}
+      </View>
+      {sheet === "closing" && <RepairSheet {...sheetProps} seen={seen} others={others} />}
+      {sheet && sheet !== "closing" && (
+        <NoteSheet {...sheetProps} kind={sheet} fields={answering([history])} />
+      )}
     </Screen>
   );
 }
+
+/** One alert with its timeline. `params.id` is the id of any of its reports. */
+export function DefectScreen({ route: { params } }) {
+  const { query, history, alerts } = useDefectHistory(params.id);
+  if (history) return <Alert key={params.id} id={params.id} {...{ query, history, alerts }} />;
+  return (
+    <Screen title="Defect">
+      <LoadState query={query} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+  column: { flex: 1, minWidth: 0 },
+});

@@ -1,5 +1,6 @@
 import { hasMajor } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
+import { FlagNews } from "../../components/alert/FlagNews.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
 
 import { HoursCard } from "../../components/hours/HoursCard.js";
@@ -56,6 +57,7 @@ export function HomeScreen({ navigation }) {
     >
       <SyncBanner onlyTrouble />
       {hasUnits && <DrivingWarning />}
+      <FlagNews />
       <HoursNotices notices={hours.notices} />
       {isClear && <ValidUntil standings={standings} />}
       <PunchQuestions summary={hours} />

@@ -1,3 +1,4 @@
+import { FlagNews } from "../../components/alert/FlagNews.js";
 import { Notices, ReportNowNotice } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
 import { ShareButton } from "../../components/record/ShareButton.js";
@@ -27,8 +28,11 @@ function SignedReport({ inspection, just, onDone }) {
       }
     >
       <Notices notices={model.notices} />
+      {just && <FlagNews />}
       {reported && <InspectionRequired unit={reported.unit} />}
-      {(reported || (just && defects.length > 0)) && <ReportNowNotice />}
+      {(reported || (just && defects.length > 0)) && (
+        <ReportNowNotice defects={reported ? [reported] : defects} />
+      )}
       {reported ? (
         <Notice icon="lock-closed" title="Defect recorded" />
       ) : (
