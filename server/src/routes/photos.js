@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import multipart from "@fastify/multipart";
 import { LIMITS } from "@tih/rules";
 import * as fields from "@tih/rules/fields";
@@ -17,20 +18,44 @@ const form = z.object({
   }),
 });
 
-async function readForm(request) {
-  const values = new Map();
+/** The form's parts. A file waits on disk, so that any number can arrive at once. */
+async function receiveForm(request) {
   try {
-    for await (const part of request.parts()) {
-      values.set(part.fieldname, part.file ? await part.toBuffer() : part.value);
-    }
+    const { files, values } = await request.saveRequestFiles();
+    return [
+      ...Object.values(values)
+        .flat()
+        .filter((part) => !part.file),
+      ...files,
+    ];
   } catch (error) {
     if (error.code === "FST_REQ_FILE_TOO_LARGE") throw errors.photoTooLarge();
+    // This server's disk is at fault, and the phone must try again.
+    if (error.syscall) throw error;
     throw errors.malformed(`Send a multipart form with an id and one photo: ${error.message}.`);
   }
-  return parse(form, Object.fromEntries(values));
+}
+
+async function readForm(parts) {
+  const entries = parts.map(async ({ fieldname, filepath, value }) => [
+    fieldname,
+    filepath ? await readFile(filepath) : value,
+  ]);
+  return parse(form, Object.fromEntries(await Promise.all(entries)));
+}
+
+/** Decoding a large photo takes hundreds of megabytes, so photos are taken one at a time. */
+function createTurns() {
+  let last = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = Promise.allSettled([result]);
+    return result;
+  };
 }
 
 export async function photoRoutes(app, { context }) {
+  const inTurn = createTurns();
   await app.register(multipart, {
     limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024, parts: 9 },
   });
@@ -44,9 +69,12 @@ export async function photoRoutes(app, { context }) {
       upload: form,
     }),
     async (request, reply) => {
-      const { id, photo } = await readForm(request);
+      const parts = await receiveForm(request);
       reply.code(201);
-      return addPhoto(context, request.caller, request.params.id, { id, bytes: photo });
+      return inTurn(async () => {
+        const { id, photo } = await readForm(parts);
+        return addPhoto(context, request.caller, request.params.id, { id, bytes: photo });
+      });
     },
   );
 

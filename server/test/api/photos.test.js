@@ -78,6 +78,25 @@ describe("a photo", () => {
     assertReply(await client.uploadPhoto(id, photoIds[0], located), 409);
   });
 
+  it("with a wrong spectral range in its scan header is stored, mended", async () => {
+    const { id, photoIds, uris } = await defectWithPhotos(2);
+    for (const [index, bytes] of [jpeg, await makeJpeg({ withLocation: true })].entries()) {
+      const samsung = Buffer.from(bytes);
+      const scan = samsung.lastIndexOf(Buffer.from([0xff, 0xda]));
+      samsung[scan + samsung.readUInt16BE(scan + 2)] = 0;
+      await assert.rejects(sharp(samsung).toBuffer(), /Invalid SOS parameters/);
+      assertReply(await client.uploadPhoto(id, photoIds[index], samsung), 201);
+    }
+    assert.ok((await client.read(uris[0])).equals(jpeg));
+  });
+
+  it("that is progressive comes back byte for byte", async () => {
+    const progressive = await sharp(small).jpeg({ progressive: true }).toBuffer();
+    const { id, photoIds, uris } = await defectWithPhotos(1);
+    await client.uploadPhoto(id, photoIds[0], progressive);
+    assert.ok((await client.read(uris[0])).equals(progressive));
+  });
+
   it("loses what is kept in a comment or after its end", async () => {
     const place = Buffer.from("43.65N 79.38W");
     const comment = Buffer.concat([Buffer.from([0xff, 0xfe, 0, place.length + 2]), place]);
