@@ -1,6 +1,7 @@
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
+import { hermesRules } from "./mobile/hermesLacks.js";
 
 /** Files that may not import from these folders: imports run one way, down the layers. */
 const layer = (files, ...above) => ({
@@ -36,6 +37,7 @@ export default defineConfig([
   },
   { ignores: ["mobile/src/**", "rules/src/**"], languageOptions: { globals: globals.node } },
   { files: ["mobile/test/native/**"], languageOptions: { globals: globals.jest } },
+  { files: ["rules/src/**", "mobile/src/**", "mobile/index.js"], rules: hermesRules },
   layer(app(...VIEWS), ...CORE, "context"),
   layer(app("hooks"), ...VIEWS),
   layer(app("sync"), ...VIEWS, "hooks", "context", "core"),
