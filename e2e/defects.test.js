@@ -131,6 +131,7 @@ test("photos are upright, at most 1600 px, never enlarged, free of location data
       }),
   );
   await app.tap("Delete");
+  await app.tap("Delete photo");
   await app.see("Photos (4 of 5)");
   await app.tap("Save defect");
 

@@ -14,6 +14,7 @@ export * from "./equipment/fitted.js";
 export * from "./inspection/draft.js";
 export * from "./hours/index.js";
 export * from "./inspection/odometer.js";
+export * from "./inspection/photoMarks.js";
 export * from "./inspection/position.js";
 export * from "./inspection/presets.js";
 export * from "./inspection/seal.js";

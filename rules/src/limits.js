@@ -10,6 +10,8 @@ export const LIMITS = {
   reportsPerAction: 10_000,
   odometerKm: 9_999_999,
   signaturePoints: 4000,
+  markPoints: 500,
+  markPointsPerRecord: 20_000,
   photosPerDefect: 5,
   photoLongSidePx: 1600,
   photoQuality: 0.85,

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { LIMITS } from "@tih/rules";
+import { LIMITS, roomForMarks } from "@tih/rules";
 import { useEffect } from "react";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { blobToDataUri, camera, photoFiles } from "../device/index.js";
@@ -48,7 +48,7 @@ function usePicker(held, add) {
 
 /** The photos of a defect in a draft. */
 export function useDefectPhotos(slot, defect) {
-  const { photos, store } = useCore();
+  const { photos, drafts, store } = useCore();
   const recoveryError = useLocal((state) => state.photoError);
   const picker = usePicker(defect.photoIds.length, (pick) => {
     store.setState({ photoError: null });
@@ -58,6 +58,10 @@ export function useDefectPhotos(slot, defect) {
     ...picker,
     error: picker.error ?? recoveryError,
     remove: (photoId) => photos.remove(slot, defect.id, photoId),
+    markingOf: (photoId) => ({
+      room: roomForMarks(drafts.get(slot)?.defects ?? [], photoId),
+      onChange: (marks) => photos.mark(slot, defect.id, photoId, marks),
+    }),
   };
 }
 

@@ -7,6 +7,7 @@ import { EmptyState } from "../components/ui/EmptyState.js";
 import { Notice } from "../components/ui/Notice.js";
 import { Stack } from "../components/ui/Row.js";
 import { Screen } from "../components/ui/Screen.js";
+import { StorageNotice } from "../components/ui/StorageNotice.js";
 import { Text } from "../components/ui/Text.js";
 import { useTimezone } from "../hooks/useSession.js";
 import { useDamaged, usePendingCount, useQueue, useSync } from "../hooks/useSync.js";
@@ -47,6 +48,7 @@ function Status() {
       {online && refreshError && (
         <Notice tone="caution" title="The last download failed" text={refreshError.message} />
       )}
+      <StorageNotice />
       {launchError && (
         <Notice
           tone="caution"

@@ -1,4 +1,4 @@
-import { LIMITS } from "@tih/rules";
+import { keptMarks, LIMITS } from "@tih/rules";
 import { STORAGE_FAILED } from "./localStore.js";
 
 const SLOTS = ["inspection", "road"];
@@ -11,10 +11,23 @@ export function createDraftPhotos({ store, drafts, camera, photoFiles, clock, ne
   const setPending = (slot, pendingPhoto) =>
     drafts.change(slot, (draft) => ({ ...draft, pendingPhoto }));
 
+  /** `change` gives a defect's new `photoIds` or `photoMarks`. Marks go with their photo. */
+  function changePhotos(slot, defectId, change) {
+    function changed(defect) {
+      const whole = { ...defect, ...change(defect) };
+      const { photoMarks, ...unmarked } = whole;
+      return { ...unmarked, ...keptMarks(whole) };
+    }
+    return drafts.change(slot, (draft) => ({
+      ...draft,
+      defects: draft.defects.map((defect) => (defect.id === defectId ? changed(defect) : defect)),
+    }));
+  }
+
   const attach = (slot, { defectId, id }) =>
-    drafts.changePhotos(slot, defectId, (ids) =>
-      [...new Set([...ids, id])].slice(0, LIMITS.photosPerDefect),
-    );
+    changePhotos(slot, defectId, ({ photoIds }) => ({
+      photoIds: [...new Set([...photoIds, id])].slice(0, LIMITS.photosPerDefect),
+    }));
 
   async function storeAs(id, uri) {
     const compressed = await camera.compress(uri);
@@ -88,7 +101,14 @@ export function createDraftPhotos({ store, drafts, camera, photoFiles, clock, ne
   }
 
   const remove = (slot, defectId, photoId) =>
-    drafts.changePhotos(slot, defectId, (ids) => ids.filter((id) => id !== photoId));
+    changePhotos(slot, defectId, ({ photoIds }) => ({
+      photoIds: photoIds.filter((id) => id !== photoId),
+    }));
 
-  return { add, addToForm, remove, recover };
+  const mark = (slot, defectId, photoId, marks) =>
+    changePhotos(slot, defectId, ({ photoMarks }) => ({
+      photoMarks: { ...photoMarks, [photoId]: marks },
+    }));
+
+  return { add, addToForm, remove, mark, recover };
 }

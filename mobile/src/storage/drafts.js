@@ -1,5 +1,4 @@
 import {
-  changeDefect,
   checklistFor,
   draftToInspection,
   expireMarks,
@@ -117,18 +116,9 @@ export function createDrafts({ store, records, clock, newId }) {
     }
   }
 
-  const changePhotos = (slot, defectId, changeIds) =>
-    change(slot, (draft) => {
-      const defect = draft.defects.find(({ id }) => id === defectId);
-      return defect
-        ? changeDefect(draft, defectId, { photoIds: changeIds(defect.photoIds) })
-        : draft;
-    });
-
   return {
     get,
     change,
-    changePhotos,
     discard: (slot) => put(slot, undefined),
     startInspection,
     sign,

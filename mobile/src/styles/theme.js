@@ -16,7 +16,6 @@ const light = {
   onBar: "#ffffff",
   scrim: "rgba(0,0,0,0.55)",
   paper: "#ffffff",
-  onPaper: "#1b1b33",
   primary: { fill: "#0069d9", onFill: "#ffffff", tint: "#e3f0ff", ink: "#0058b8" },
   good: { fill: "#1e7e34", onFill: "#ffffff", tint: "#e4f5e8", ink: "#17672a" },
   caution: { fill: "#FF9800", onFill: "#1b1b33", tint: "#fff1dc", ink: "#7d4400" },

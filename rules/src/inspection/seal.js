@@ -10,6 +10,7 @@ import {
 import { withEquipment } from "../equipment/fitted.js";
 import { RuleError } from "../RuleError.js";
 import { isPowerUnit } from "../units.js";
+import { keptMarks } from "./photoMarks.js";
 import { positionKey } from "./position.js";
 
 export const NO_BRAKES_MESSAGE =
@@ -107,6 +108,7 @@ export function describeDefect(defect, items, units) {
     warning,
     note: defect.note,
     photoIds: defect.photoIds,
+    ...keptMarks(defect),
     continuesDefectId: defect.continuesDefectId ?? null,
   };
 }

@@ -3,6 +3,7 @@ import { defectPlace, SEVERITY_LABELS } from "../inspection/wording.js";
 import { plural } from "../words.js";
 import { defectSpotHtml } from "./defectSpot.js";
 import { html, trusted } from "./html.js";
+import { photoHtml } from "./photo.js";
 import { reportModel } from "./model.js";
 import { fieldTable, reportPage } from "./page.js";
 
@@ -21,7 +22,7 @@ function defectRow({ defect, place, badges, notes }, photos) {
       <div class="muted">${[place, ...badges.map(({ label }) => label)].join(" · ")}</div>
       ${notes.map((note) => html`<div class="typed">${note.text}</div>`)}
       ${defectSpotHtml(defect)}
-      ${shown.map((id) => html`<img class="photo" alt="Photo of the defect" src="${photos[id]}" />`)}
+      ${shown.map((id) => photoHtml(defect, id, photos[id]))}
       ${missing > 0 && html`<div class="muted">${plural(missing, "photo")} not in this copy</div>`}
     </td>
   </tr>`;

@@ -21,6 +21,9 @@ const STYLE = `
   .alarm { color: #b71c1c; font-weight: bold; }
   .notice { border: 2px solid; padding: 5pt 7pt; font-size: 11pt; }
   .photo { max-height: 1.2in; max-width: 1.6in; margin: 3pt 3pt 0 0; }
+  .marked { position: relative; display: inline-block; margin: 3pt 3pt 0 0; }
+  .marked .photo { display: block; margin: 0; }
+  .marked svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
   .signature svg { height: 0.7in; border-bottom: 1px solid #1b1b33; }
   .results { columns: 3; font-size: 8.5pt; margin: 0; padding: 0; list-style: none; }
   .results li { break-inside: avoid; }

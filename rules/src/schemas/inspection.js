@@ -1,33 +1,15 @@
 import * as z from "zod";
 import { MOST_AXLES } from "../equipment/choices.js";
 import { parseOdometer } from "../inspection/odometer.js";
-import { countPoints } from "../inspection/signature.js";
 import { LIMITS } from "../limits.js";
 import { UNIT_TYPES } from "../units.js";
 import { equipmentSchema, odometerUnit } from "./equipment.js";
 import * as field from "./fields.js";
+import { photoMarks, signature } from "./strokes.js";
 
-const coordinate = z.number().min(-10_000).max(10_000);
-const padSide = z.number().min(1).max(10_000);
 const kind = field.oneOf(["pre", "post"], "The kind");
 const location = field.requiredText(LIMITS.locationChars, "The place");
 const name = field.requiredText(LIMITS.nameChars, "The name");
-
-const signature = z
-  .object(
-    {
-      width: padSide,
-      height: padSide,
-      strokes: z.array(z.array(z.array(coordinate).length(2)).min(1)),
-    },
-    "A signature is required.",
-  )
-  .refine(({ strokes }) => strokes.some((stroke) => stroke.length > 1), {
-    error: "A dot or an empty pad is not a signature.",
-  })
-  .refine(({ strokes }) => countPoints(strokes) <= LIMITS.signaturePoints, {
-    error: `A signature can have at most ${LIMITS.signaturePoints} points.`,
-  });
 
 const AXLE_RANGE = `The axle must be a whole number from 1 to ${MOST_AXLES}.`;
 
@@ -49,6 +31,7 @@ const defect = z.object({
     .array(field.uuid)
     .max(LIMITS.photosPerDefect, `A defect can have at most ${LIMITS.photosPerDefect} photos.`)
     .default([]),
+  photoMarks: photoMarks.optional(),
   continuesDefectId: field.uuid.nullish(),
 });
 

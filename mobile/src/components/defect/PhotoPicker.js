@@ -3,6 +3,7 @@ import { Field } from "../form/Field.js";
 import { Button, ButtonRow, share } from "../ui/Button.js";
 import { ErrorNotice, Notice } from "../ui/Notice.js";
 import { Stack } from "../ui/Row.js";
+import { Text } from "../ui/Text.js";
 import { PhotoStrip } from "./PhotoStrip.js";
 
 /** A labelled strip with its camera and library buttons. `photos` is from a hook in usePhotos.js. */
@@ -12,7 +13,15 @@ export function PhotoPicker({ defect, photos }) {
     <Field label={`Photos (${defect.photoIds.length} of ${LIMITS.photosPerDefect})`}>
       <Stack>
         {defect.photoIds.length > 0 && (
-          <PhotoStrip localOnly defect={defect} onRemove={photos.remove} />
+          <PhotoStrip
+            localOnly
+            defect={defect}
+            onRemove={photos.remove}
+            markingOf={photos.markingOf}
+          />
+        )}
+        {defect.photoIds.length > 0 && photos.markingOf && (
+          <Text variant="detail">Tap a photo to mark the fault on it.</Text>
         )}
         {photos.room > 0 && (
           <ButtonRow>

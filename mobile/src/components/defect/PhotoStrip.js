@@ -1,33 +1,40 @@
-import { Image } from "expo-image";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { usePhoto } from "../../hooks/usePhotos.js";
 import { RADIUS, themed } from "../../styles/theme.js";
 import { Icon } from "../ui/Icon.js";
 import { Row } from "../ui/Row.js";
 import { Touch } from "../ui/Touch.js";
+import { MarkedPhoto } from "./MarkedPhoto.js";
 import { PhotoViewer } from "./PhotoViewer.js";
 
-function Thumbnail({ defectId, photoId, label, localOnly, onPress }) {
+function Thumbnail({ defectId, photoId, label, marks, localOnly, onPress }) {
   const styles = useStyles();
   const photo = usePhoto(defectId, photoId, { size: "thumb", localOnly });
   return (
     <Touch aria-label={label} onPress={onPress} style={styles.thumbnail}>
-      {photo.data && (
-        <Image source={photo.data} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
-      )}
+      {photo.data && <MarkedPhoto small source={photo.data} marks={marks} label={label} />}
       {photo.isPending && <ActivityIndicator aria-label="Loading" />}
       {!photo.isPending && !photo.data && <Icon name="cloud-offline" />}
     </Touch>
   );
 }
 
-/** A defect's thumbnails, each opening the viewer. With `onRemove`, the viewer can delete. */
-export function PhotoStrip({ defect, localOnly, onRemove }) {
+/**
+ * A defect's thumbnails, each opening the viewer. There, `onRemove(photoId)` deletes one, and
+ * `markingOf(photoId)` lets it be drawn on.
+ */
+export function PhotoStrip({ defect, localOnly, onRemove, markingOf }) {
   const [viewing, setViewing] = useState(null);
   const { photoIds } = defect;
   const labelOf = (id) => `Photo ${photoIds.indexOf(id) + 1} of ${photoIds.length}`;
-  const photoProps = (id) => ({ defectId: defect.id, photoId: id, label: labelOf(id), localOnly });
+  const photoProps = (id) => ({
+    defectId: defect.id,
+    photoId: id,
+    label: labelOf(id),
+    marks: defect.photoMarks?.[id],
+    localOnly,
+  });
   return (
     <Row wrap>
       {photoIds.map((id) => (
@@ -36,6 +43,7 @@ export function PhotoStrip({ defect, localOnly, onRemove }) {
       {photoIds.includes(viewing) && (
         <PhotoViewer
           {...photoProps(viewing)}
+          marking={markingOf?.(viewing)}
           onRemove={onRemove && (() => onRemove(viewing))}
           onClose={() => setViewing(null)}
         />

@@ -1,76 +1,54 @@
-import { countPoints, LIMITS } from "@tih/rules";
-import { useImperativeHandle, useMemo, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { countPoints, LIMITS, SIGNATURE_PENS } from "@tih/rules";
+import { useEffect, useImperativeHandle, useState } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg from "react-native-svg";
 import { RADIUS, themed } from "../../styles/theme.js";
-import { Ink } from "./SignatureImage.js";
+import { StrokePad } from "./StrokePad.js";
 
 const HEIGHT = 170;
 const LEAST_STEP_PX = 2;
 
-const within = (value, most) => Math.round(Math.min(most, Math.max(0, value)));
-
-function extend(strokes, point, isNewStroke) {
-  if (countPoints(strokes) >= LIMITS.signaturePoints) return strokes;
-  const stroke = strokes[strokes.length - 1];
-  if (isNewStroke || !stroke) return [...strokes, [point]];
-  const [x, y] = stroke[stroke.length - 1];
-  if (Math.hypot(point[0] - x, point[1] - y) < LEAST_STEP_PX) return strokes;
-  return [...strokes.slice(0, -1), [...stroke, point]];
+/** iOS goes back on a swipe to the right, which since iOS 26 may begin anywhere on the screen. */
+function useNoSwipeBack() {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 }
 
-/**
- * The strokes live here, so that drawing redraws nothing else. `ref` has `read()` and `clear()`.
- * `onDrawing` says when a finger is down, for the page to hold still.
- */
+/** `ref` has `read()` and `clear()`. `onDrawing` says when a finger is down, for the page to hold still. */
 export function SignaturePad({ ref, onDrawing }) {
   const styles = useStyles();
   const [strokes, setStrokes] = useState([]);
   const [width, setWidth] = useState(1);
-
-  useImperativeHandle(ref, () => ({
-    read: () => ({ width, height: HEIGHT, strokes }),
-    clear: () => setStrokes([]),
-  }));
-
-  const pan = useMemo(() => {
-    const draw = ({ x, y }, isNewStroke) =>
-      setStrokes((drawn) => extend(drawn, [within(x, width), within(y, HEIGHT)], isNewStroke));
-    return Gesture.Pan()
-      .runOnJS(true)
-      .minDistance(0)
-      .onBegin((touch) => {
-        onDrawing(true);
-        draw(touch, true);
-      })
-      .onUpdate((touch) => draw(touch, false))
-      .onFinalize(() => onDrawing(false));
-  }, [width, onDrawing]);
-
+  const signature = { width, height: HEIGHT, strokes };
+  useNoSwipeBack();
+  useImperativeHandle(ref, () => ({ read: () => signature, clear: () => setStrokes([]) }));
   return (
-    <GestureDetector gesture={pan}>
-      <View
-        accessible
-        role="img"
+    <View style={styles.frame}>
+      <StrokePad
         aria-label="Signature pad"
-        style={styles.pad}
+        drawing={signature}
+        pens={SIGNATURE_PENS}
+        room={LIMITS.signaturePoints - countPoints(strokes)}
+        step={LEAST_STEP_PX}
+        style={{ height: HEIGHT }}
+        onDrawing={onDrawing}
+        onStroke={(stroke) => setStrokes((drawn) => [...drawn, stroke])}
         // A screen that is covered measures 0 in a browser.
         onLayout={({ nativeEvent }) =>
           setWidth((last) => Math.round(nativeEvent.layout.width) || last)
         }
       >
         <View style={styles.line} />
-        <Svg width="100%" height={HEIGHT} style={{ pointerEvents: "none" }}>
-          <Ink strokes={strokes} />
-        </Svg>
-      </View>
-    </GestureDetector>
+      </StrokePad>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  pad: {
+  frame: {
     overflow: "hidden",
     borderWidth: 1,
     borderColor: colors.outline,

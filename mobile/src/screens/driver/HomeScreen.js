@@ -9,6 +9,7 @@ import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
+import { StorageNotice } from "../../components/ui/StorageNotice.js";
 import { SyncBanner, useSyncAction } from "../../components/ui/SyncBanner.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
@@ -65,6 +66,7 @@ export function HomeScreen({ navigation }) {
       {hasDraft && <DraftCard />}
       {hasUnits ? <RigCard canInspect={!hasDraft} /> : <NoVehicles />}
       <HoursCard summary={hours} />
+      <StorageNotice />
     </Screen>
   );
 }

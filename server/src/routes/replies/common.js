@@ -12,6 +12,13 @@ export const count = z.int().min(0);
 
 export const list = z.array;
 
+/** A signature, or the marks on a photo. */
+export const drawing = z.object({
+  width: z.number(),
+  height: z.number(),
+  strokes: list(list(list(z.number()))),
+});
+
 export const page = (item) => z.object({ items: list(item), next: text.nullable() });
 
 export const nothing = { type: "null", description: "Done" };

@@ -1,6 +1,6 @@
 import { ACTION_KINDS } from "@tih/rules";
 import * as z from "zod";
-import { count, list, text, time } from "./common.js";
+import { count, drawing, list, text, time } from "./common.js";
 import { unit } from "./vehicles.js";
 
 const kind = z.enum(Object.keys(ACTION_KINDS));
@@ -44,6 +44,7 @@ const report = z.object({
 
 export const defect = found.extend(report.shape).extend({
   photoIds: list(text),
+  photoMarks: z.record(text, drawing).optional(),
   photoUris: list(text),
   offReport: z.boolean().optional(),
   driverId: text,
