@@ -1,6 +1,6 @@
 import { join, resolve } from "node:path";
 import { exportWeb } from "./export-web.js";
-import { ROOT, unlessFresh } from "./run.js";
+import { announce, ROOT, unlessFresh } from "./run.js";
 
 // Builds the browser app if its sources have changed, into mobile/dist or else TIH_WEB_ROOT.
 
@@ -18,4 +18,7 @@ const SOURCES = [
   "scripts/export-web.js",
 ];
 
-await unlessFresh(join(folder, ".built"), SOURCES, () => exportWeb(join(ROOT, "mobile"), folder));
+await unlessFresh(join(folder, ".built"), SOURCES, () => {
+  announce("Building the browser app");
+  return exportWeb(join(ROOT, "mobile"), folder);
+});

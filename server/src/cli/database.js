@@ -10,6 +10,14 @@ function createPrivateFile(file) {
   if (!existsSync(file)) closeSync(openSync(file, "a", 0o600));
 }
 
+function causeOf({ message, code }) {
+  if (/^corrupted migrations/.test(message)) return "a newer release of tih has upgraded it";
+  if (/^Could not locate the bindings file/.test(message)) {
+    return "SQLite was not built. Install tih again, and allow the install script of better-sqlite3 as docs/server.md shows";
+  }
+  return message || code;
+}
+
 /** Opens the database of the settings. Without `create`, a SQLite file must be there already. */
 export async function openFromSettings({ database }, { create = false } = {}) {
   const isFile = isSqliteFile(database);
@@ -22,10 +30,7 @@ export async function openFromSettings({ database }, { create = false } = {}) {
     return await openContext({ database, onLostConnection });
   } catch (error) {
     const which = isFile ? `${database} (TIH_DATA)` : "the database at DATABASE_URL";
-    const cause = /^corrupted migrations/.test(error.message)
-      ? "a newer release of tih has upgraded it"
-      : error.message || error.code;
-    throw new SetupError(`Cannot open ${which}: ${cause}`);
+    throw new SetupError(`Cannot open ${which}: ${causeOf(error)}`);
   }
 }
 

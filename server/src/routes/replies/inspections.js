@@ -1,13 +1,7 @@
 import * as z from "zod";
-import { count, list, text, time } from "./common.js";
+import { count, drawing as signature, list, text, time } from "./common.js";
 import { defect } from "./defects.js";
 import { unit } from "./vehicles.js";
-
-const signature = z.object({
-  width: z.number(),
-  height: z.number(),
-  strokes: list(list(list(z.number()))),
-});
 
 const countersignature = z.object({
   id: text,
