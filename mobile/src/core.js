@@ -5,16 +5,21 @@ import { createDrafts } from "./storage/drafts.js";
 import { createLocalStore } from "./storage/localStore.js";
 import { createPhotoTidy } from "./storage/photoTidy.js";
 import { createRecords } from "./storage/records.js";
-import { currentSession } from "./storage/tables.js";
-import { createAccount, isSignedIn } from "./sync/account.js";
+import { currentSession, fleetOf } from "./storage/tables.js";
+import { createAbsentUsers } from "./sync/absentUsers.js";
+import { createAccount } from "./sync/account.js";
+import { createKeyring } from "./sync/keyring.js";
+import { createOfflinePasswords } from "./sync/offlinePasswords.js";
 import { createQueue } from "./sync/queue.js";
 import { createRefresh } from "./sync/refresh.js";
+import { createSignIn } from "./sync/signIn.js";
 
 /** How long `start` is put off, so that the first screen and the first tap come before the network. */
 export const START_DELAY_MS = 500;
 
 const HEARTBEAT_MS = MINUTE_MS;
 const REFRESH_EVERY_BEATS = 10;
+const CHECK_ABSENT_EVERY_BEATS = 60;
 
 const systemClock = {
   now: () => Date.now(),
@@ -26,13 +31,19 @@ const systemClock = {
  * Everything under the screens: storage, drafts, the account and the queue. It has no React and
  * reaches the device only through `device`, so tests run it as it is against a real server.
  */
-export function createCore(device, { clock = systemClock, makeGate = serverGate } = {}) {
+export function createCore(device, options = {}) {
+  const { clock = systemClock, makeGate = serverGate, passwordCost } = options;
   const { keyValue, photoFiles, secrets, camera, newId } = device;
   const store = createLocalStore(keyValue);
   const records = createRecords(store, { onQueued: () => queue.flush() });
-  const account = createAccount({ store, secrets, clock, makeGate });
-  const queue = createQueue({ store, records, account, photoFiles, clock });
+  const keyring = createKeyring(secrets);
+  const passwords = createOfflinePasswords({ keyring, newId, passwordCost });
+  const onEnded = () => queue.flush();
+  const account = createAccount({ store, secrets, keyring, passwords, clock, makeGate, onEnded });
+  const enter = createSignIn({ store, account, keyring, passwords, clock });
   const tidyPhotos = createPhotoTidy({ store, photoFiles, clock });
+  const absentUsers = createAbsentUsers({ store, account, keyring, tidyPhotos, clock });
+  const queue = createQueue({ store, records, account, absentUsers, photoFiles, clock });
   const refresh = createRefresh({ store, records, account, queue, photoFiles, tidyPhotos, clock });
   const drafts = createDrafts({ store, records, clock, newId });
   const photos = createDraftPhotos({ store, drafts, camera, photoFiles, clock, newId });
@@ -40,20 +51,19 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
 
   let heartbeat = null;
 
-  const countOfflineTime = () => isSignedIn(store.getState()) && account.countOfflineTime();
-
   /** Sends and downloads. It never rejects: what fails is in the store, for the screens. */
   function sync(options) {
-    countOfflineTime();
+    account.countOfflineTime();
     return Promise.all([queue.flush(options), refresh()]);
   }
 
   function beat(count) {
     heartbeat = clock.setTimeout(() => {
-      countOfflineTime();
+      account.countOfflineTime();
       if (count % REFRESH_EVERY_BEATS === 0 || store.getState().refreshError) {
         refresh({ routine: true });
       }
+      if (count % CHECK_ABSENT_EVERY_BEATS === 0) absentUsers.checkAll();
       beat(count + 1);
     }, HEARTBEAT_MS);
   }
@@ -65,7 +75,7 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
     await Promise.all([store.load(), Promise.allSettled([tokens])]);
     await account.resume(() => tokens);
     drafts.dropSigned();
-    countOfflineTime();
+    account.countOfflineTime();
     account.followOtherTabs();
   }
 
@@ -78,7 +88,7 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
   function start() {
     beat(1);
     const recovered = recoverPhotos().catch((photoError) => store.setState({ photoError }));
-    return Promise.all([recovered, sync()]);
+    return Promise.all([recovered, sync(), absentUsers.checkAll()]);
   }
 
   function stop() {
@@ -88,7 +98,8 @@ export function createCore(device, { clock = systemClock, makeGate = serverGate 
 
   /** Resolves once signed in; `synced` follows. */
   async function signIn(form) {
-    await account.signIn(form);
+    await enter(form);
+    records.retryRefused(fleetOf(currentSession(store.getState())));
     return { synced: Promise.all([queue.flush({ evenIfAskedToWait: true }), refresh()]) };
   }
 

@@ -22,6 +22,8 @@ const refusal = (statusCode, code, message) => () => new ApiError(statusCode, co
 export const errors = {
   malformed: (message, statusCode = 400) => new ApiError(statusCode, "bad_request", message),
   unauthorized: refusal(401, "unauthorized", "Sign in again."),
+  accountClosed: () =>
+    new ApiError(401, "unauthorized", "This account has been closed.", { accountClosed: true }),
   invalidCredentials: refusal(401, "invalid_credentials", "The e-mail or password is wrong."),
   subscriptionInactive: refusal(
     402,

@@ -1,24 +1,31 @@
 import { ApiError } from "./ApiError.js";
 import { request } from "./request.js";
 
-/** Signs in or refreshes. Resolves to `{accessToken, refreshToken, user, fleet}`. */
-export const requestTokens = (server, url, data) =>
-  request(server, { method: "post", url, data, isAnswer: (reply) => reply.refreshToken });
+/** Signs in or refreshes. Resolves to the tokens, with `user`, `fleet` and `originId`. */
+export const requestTokens = (server, url, data, options) =>
+  request(server, {
+    method: "post",
+    url,
+    data,
+    isAnswer: (reply) => reply.refreshToken,
+    ...options,
+  });
+
+export const logOut = (server, refreshToken, options) =>
+  request(server, { method: "post", url: "/auth/logout", data: { refreshToken }, ...options });
 
 /**
  * Calls as one signed-in user. A client keeps its own tokens, so a request that is under way when
  * another driver signs in never goes out in the new driver's name.
  */
-export function createClient({ server, tokens: firstTokens, onTokens, onOutcome }) {
+export function createClient({ server, tokens: firstTokens, onTokens, onOutcome, clock }) {
   let tokens = firstTokens;
   let refreshing = null;
 
   async function refresh() {
+    const { refreshToken } = tokens;
     try {
-      const { accessToken, refreshToken } = await requestTokens(server, "/auth/refresh", {
-        refreshToken: tokens.refreshToken,
-      });
-      tokens = { accessToken, refreshToken };
+      tokens = await requestTokens(server, "/auth/refresh", { refreshToken }, { clock });
     } catch (error) {
       // The request that is waiting for the token is not the one that was refused.
       throw error.kind === "refused" ? new ApiError("retry", error.message) : error;
@@ -29,7 +36,7 @@ export function createClient({ server, tokens: firstTokens, onTokens, onOutcome 
   async function requestWithRefresh(options) {
     const token = tokens.accessToken;
     try {
-      return await request(server, { ...options, token });
+      return await request(server, { ...options, clock, token });
     } catch (error) {
       if (error.status !== 401) throw error;
     }
@@ -37,7 +44,7 @@ export function createClient({ server, tokens: firstTokens, onTokens, onOutcome 
       refreshing ??= refresh().finally(() => (refreshing = null));
       await refreshing;
     }
-    return request(server, { ...options, token: tokens.accessToken });
+    return request(server, { ...options, clock, token: tokens.accessToken });
   }
 
   async function call(options) {
@@ -56,12 +63,6 @@ export function createClient({ server, tokens: firstTokens, onTokens, onOutcome 
     get: (url, params) => call({ url, params }),
     post: (url, data = {}) => call({ method: "post", url, data }),
     patch: (url, data) => call({ method: "patch", url, data }),
-    logOut: () =>
-      request(server, {
-        method: "post",
-        url: "/auth/logout",
-        token: tokens.accessToken,
-        data: { refreshToken: tokens.refreshToken },
-      }),
+    logOut: () => logOut(server, tokens.refreshToken, { clock }),
   };
 }

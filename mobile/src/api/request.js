@@ -1,7 +1,7 @@
-import axios from "axios";
+import axios, { isAxiosError } from "axios";
 import { ApiError } from "./ApiError.js";
 
-const TIMEOUT_MS = 20_000;
+const SILENCE_MS = 20_000;
 const ACCOUNT_CODES = ["deactivated", "password_change_required"];
 
 function retryAfterMs(header) {
@@ -10,8 +10,19 @@ function retryAfterMs(header) {
 }
 
 function errorFor({ status, data, headers }, isOurs) {
-  const { code, field, message = `The server answered ${status}.` } = isOurs ? data : {};
-  const details = { status, code, field, retryAfterMs: retryAfterMs(headers["retry-after"]) };
+  const {
+    code,
+    field,
+    accountClosed,
+    message = `The server answered ${status}.`,
+  } = isOurs ? data : {};
+  const details = {
+    status,
+    code,
+    field,
+    accountClosed,
+    retryAfterMs: retryAfterMs(headers["retry-after"]),
+  };
   if (status >= 500 || [402, 408, 429].includes(status)) {
     return new ApiError("retry", message, details);
   }
@@ -23,6 +34,35 @@ function errorFor({ status, data, headers }, isOurs) {
   return new ApiError(kind, message, details);
 }
 
+/** Gives up after `timeout` ms in which nothing moved, however long the whole takes. */
+async function exchange({ timeout = SILENCE_MS, clock = globalThis, ...config }) {
+  const aborter = new AbortController();
+  let timer;
+  let isOver = false;
+  function waitAgain() {
+    clock.clearTimeout(timer);
+    if (!isOver) timer = clock.setTimeout(() => aborter.abort(), timeout);
+  }
+  waitAgain();
+  try {
+    return await axios.request({
+      maxRedirects: 0,
+      validateStatus: null,
+      signal: aborter.signal,
+      // A record and its receipt are a few packets, and watching them costs more than sending.
+      ...(!config.data && { onDownloadProgress: waitAgain }),
+      ...(config.data instanceof FormData && { onUploadProgress: waitAgain }),
+      ...config,
+    });
+  } catch (cause) {
+    if (!isAxiosError(cause)) throw cause;
+    throw new ApiError("unreachable", "No connection to the server.", { cause });
+  } finally {
+    isOver = true;
+    clock.clearTimeout(timer);
+  }
+}
+
 /**
  * One call to the server. Resolves to the reply's body or rejects with an ApiError.
  * With `acceptStored`, 409 "already stored" is a success. `isAnswer(body)` tells the server's reply
@@ -30,19 +70,11 @@ function errorFor({ status, data, headers }, isOurs) {
  */
 export async function request(server, call) {
   const { token, acceptStored, isAnswer = () => true, headers, ...options } = call;
-  let response;
-  try {
-    response = await axios.request({
-      baseURL: server,
-      timeout: TIMEOUT_MS,
-      maxRedirects: 0,
-      validateStatus: null,
-      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
-      ...options,
-    });
-  } catch (cause) {
-    throw new ApiError("unreachable", "No connection to the server.", { cause });
-  }
+  const response = await exchange({
+    baseURL: server,
+    headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+    ...options,
+  });
   const { status, data } = response;
   const type = response.headers["content-type"] ?? "";
   const isJson = type.startsWith("application/json") && typeof data === "object" && data !== null;

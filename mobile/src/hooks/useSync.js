@@ -1,4 +1,4 @@
-import { labelOf, timeOf } from "@tih/rules";
+import { isClockWrong, labelOf, timeOf } from "@tih/rules";
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useCore, useLocal } from "../context/CoreContext.js";
@@ -13,9 +13,15 @@ export function usePendingCount() {
   return useMemo(() => countPending(rowsOf(records, session)), [records, session]);
 }
 
-/** Everyone's unsent records on this device, for Sign-in. */
+/** Everyone's unsent records on this device, of which others may see only the number. */
 export const useDevicePendingCount = () =>
   useLocal((state) => countPending(Object.values(state.records)));
+
+export const useOthersPendingCount = () => useDevicePendingCount() - usePendingCount();
+
+/** How many minutes this device's clock was ahead at the last download, or 0 if about right. */
+export const useClockError = () =>
+  useLocal(({ clockAheadMin = 0 }) => (isClockWrong(clockAheadMin) ? clockAheadMin : 0));
 
 export function useQueue() {
   const { queue } = useCore();

@@ -1,6 +1,8 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
+import { can } from "@tih/rules";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SwitchDriverButton } from "../components/account/SwitchDriverButton.js";
 import { AlertCount } from "../components/alert/AlertCount.js";
 import { Icon } from "../components/ui/Icon.js";
 import { Text } from "../components/ui/Text.js";
@@ -62,6 +64,7 @@ export function DrawerMenu({ state, navigation }) {
           </View>
         );
       })}
+      {can(user, "drive") && <SwitchDriverButton style={{ margin: 16 }} />}
     </ScrollView>
   );
 }

@@ -1,39 +1,26 @@
 import { FlashList } from "@shopify/flash-list";
-import { formatDateTime, plural } from "@tih/rules";
-import { Badge } from "../components/ui/Badge.js";
+import { plural } from "@tih/rules";
+import { ClockNotice } from "../components/sending/ClockNotice.js";
+import { QueueCard } from "../components/sending/QueueCard.js";
 import { Button } from "../components/ui/Button.js";
-import { Card } from "../components/ui/Card.js";
 import { EmptyState } from "../components/ui/EmptyState.js";
 import { Notice } from "../components/ui/Notice.js";
 import { Stack } from "../components/ui/Row.js";
 import { Screen } from "../components/ui/Screen.js";
 import { StorageNotice } from "../components/ui/StorageNotice.js";
 import { Text } from "../components/ui/Text.js";
-import { useTimezone } from "../hooks/useSession.js";
-import { useDamaged, usePendingCount, useQueue, useSync } from "../hooks/useSync.js";
-
-function QueueCard({ item, onSendAgain }) {
-  const timezone = useTimezone();
-  const { label, time, photoOf, attempts, lastError, refused, blocked } = item;
-  return (
-    <Card style={{ marginHorizontal: 12, marginBottom: 12, gap: 4 }}>
-      {refused && (
-        <Badge tone="danger" icon="alert-circle" label="Refused, and kept on this device" />
-      )}
-      <Text variant="strong">{photoOf ? `Photo: ${label}` : label}</Text>
-      <Text variant="detail">
-        {formatDateTime(time, timezone)} ·{" "}
-        {blocked ? "follows its record" : plural(attempts, "try", "tries")}
-      </Text>
-      {lastError && <Text tone={refused ? "danger" : "caution"}>{lastError}</Text>}
-      {refused && <Button label="Send again" look="outline" onPress={() => onSendAgain(item)} />}
-    </Card>
-  );
-}
+import {
+  useDamaged,
+  useOthersPendingCount,
+  usePendingCount,
+  useQueue,
+  useSync,
+} from "../hooks/useSync.js";
 
 function Status() {
   const { online, refreshError, launchError } = useSync();
   const pending = usePendingCount();
+  const others = useOthersPendingCount();
   const damaged = useDamaged();
   return (
     <Stack gap={12} style={{ padding: 12 }}>
@@ -67,6 +54,14 @@ function Status() {
           )}
         </Notice>
       )}
+      <ClockNotice />
+      {others > 0 && (
+        <Notice
+          icon="people"
+          title={`${plural(others, "record")} of other drivers waiting`}
+          text="Each is sent in its author's name when there is a connection, or else when they sign in."
+        />
+      )}
       {pending > 0 && <Text variant="heading">{`${pending} pending`}</Text>}
     </Stack>
   );
@@ -75,6 +70,8 @@ function Status() {
 export function SyncScreen() {
   const { items, sendAgain } = useQueue();
   const { busy, sendNow } = useSync();
+  const emptyTitle =
+    useOthersPendingCount() > 0 ? "Nothing of yours is waiting." : "Nothing is waiting to be sent.";
   return (
     <Screen
       list
@@ -88,7 +85,7 @@ export function SyncScreen() {
         keyExtractor={(item) => `${item.key} ${item.id}`}
         renderItem={({ item }) => <QueueCard item={item} onSendAgain={sendAgain} />}
         ListHeaderComponent={Status}
-        ListEmptyComponent={<EmptyState icon="cloud-done" title="Nothing is waiting to be sent." />}
+        ListEmptyComponent={<EmptyState icon="cloud-done" title={emptyTitle} />}
       />
     </Screen>
   );

@@ -7,8 +7,12 @@ const KEPT_MS = (LIMITS.phoneHistoryDays + 1) * DAY_MS;
 
 const rowTime = (row) => toMs(timeOf(row));
 
-/** By the server's time, so that a wrong clock deletes nothing. */
-export const isOld = (row, serverTime) => rowTime(row) < toMs(serverTime) - KEPT_MS;
+/**
+ * By the server's time, so that a wrong clock deletes nothing. A record that was sent late is kept
+ * as long as any other, since the backups have only just got it.
+ */
+export const isOld = (row, serverTime) =>
+  Math.max(rowTime(row), toMs(row.heldAt ?? 0)) < toMs(serverTime) - KEPT_MS;
 
 function othersLatestReports(rows, session) {
   const latest = new Map();

@@ -89,25 +89,26 @@ export function createRecords(store, { onQueued }) {
   }
 
   /** The server has these rows, as they stood when it was asked, but for the `lost` sends. */
-  function noteChecked(rows, lost) {
+  function noteChecked(rows, lost, heldAt) {
     const { records } = store.getState();
     const confirmed = rows.filter((row) => row.toCheck && records[row.key] === row);
     if (confirmed.length > 0) {
-      store.stage(confirmed.map(({ toCheck, ...row }) => ["records", row.key, row]));
+      store.stage(confirmed.map(({ toCheck, ...row }) => ["records", row.key, { ...row, heldAt }]));
     }
     queueAgain(lost);
   }
 
-  /** Gives a fleet's refused sends another try, now that the server may know what they name. */
-  function retryRefused(fleet) {
+  /**
+   * Gives a fleet's refused sends another try, now that the server may know what they name: all of
+   * them, or those that were refused with this `code`.
+   */
+  function retryRefused(fleet, code) {
+    const isDue = (send) => send.refused && (!code || send.code === code);
+    const retried = (send) => (isDue(send) ? { ...send, refused: false } : send);
     const rows = Object.values(store.getState().records).filter(
-      (row) => row.fleet === fleet && row.outbox.some((send) => send.refused),
+      (row) => row.fleet === fleet && row.outbox.some(isDue),
     );
-    for (const { key } of rows) {
-      changeRow(key, (row) => ({
-        outbox: row.outbox.map((send) => ({ ...send, refused: false })),
-      }));
-    }
+    for (const { key } of rows) changeRow(key, (row) => ({ outbox: row.outbox.map(retried) }));
     if (rows.length > 0) onQueued();
   }
 

@@ -5,10 +5,14 @@ const hasArrays = (value, ...keys) => keys.every((key) => Array.isArray(value?.[
 const isInspection = (payload) =>
   hasArrays(payload, "units", "results", "defects") && hasArrays(payload.signature, "strokes");
 
+const isAccount = (row) => row.user?.id && row.fleet?.id && row.access;
+
 /** Each table, with what a row must have for the screens to open it. */
 const ROW_CHECKS = {
   // One row, "current": who is or was last signed in, and their cached access.
-  session: (row) => row.user?.id && row.fleet?.id && row.access,
+  session: isAccount,
+  // Per user: the session row of each person who used this device before the present one.
+  accounts: isAccount,
   // One row per signed record, holding its own place in the queue.
   records: (row) =>
     row.entity in RECORD_KINDS &&
@@ -37,6 +41,7 @@ export const isReadable = (table, row) => Boolean(ROW_CHECKS[table](row));
 
 export const currentSession = (state) => state.session.current;
 
-/** Local records are keyed by server and user; what every driver may see, by server and fleet. */
-export const ownerOf = (session) => `${session.server}|${session.user.id}`;
-export const fleetOf = (session) => `${session.server}|${session.fleet.id}`;
+// Local records are keyed by server and user; what every driver may see, by server and fleet. A
+// session that has come to a new address or a new id names the keys that it had before.
+export const ownerOf = (session) => session.owner ?? `${session.server}|${session.user.id}`;
+export const fleetOf = (session) => session.fleetKey ?? `${session.server}|${session.fleet.id}`;

@@ -1,32 +1,57 @@
 import { MINUTE_MS, toMs } from "@tih/rules";
 import { ApiError } from "../api/ApiError.js";
-import { createClient, requestTokens } from "../api/client.js";
+import { createClient } from "../api/client.js";
 import { agedAccess, checkedAccess } from "../storage/access.js";
+import { accountChange, accountsOf, isPresent } from "../storage/accounts.js";
 import { currentSession, ownerOf } from "../storage/tables.js";
 
 /**
- * Who is signed in. The session row outlives its tokens: its `ended` says why ("signedOut",
- * "deactivated" or "expired"), and `tokensUnreadable` in the store is a fault of this start only.
+ * Who is signed in. The session row outlives its tokens: its `ended` says why, and
+ * `tokensUnreadable` in the store is a fault of this start only.
  */
 export const isSignedIn = (state) =>
   Boolean(currentSession(state)) && !currentSession(state).ended && !state.tokensUnreadable;
 
-export function createAccount({ store, secrets, clock, makeGate }) {
+/** How an account has ended, given an error of the kind "account". */
+export function endOf({ code, accountClosed }) {
+  if (accountClosed) return "closed";
+  return code === "deactivated" ? "deactivated" : "expired";
+}
+
+/** The signed-in user's session. `onEnded` is called when it ends with records perhaps unsent. */
+export function createAccount({ store, secrets, keyring, passwords, clock, makeGate, onEnded }) {
   let client = null;
   let clientOwner = null;
   const session = () => currentSession(store.getState());
-  const change = (fields) => store.stage([["session", "current", { ...session(), ...fields }]]);
+  const changeAccount = (account, fields) =>
+    store.stage([accountChange(store.getState(), account, fields)]);
+  const change = (fields) => changeAccount(session(), fields);
 
   const hasClient = () => client !== null && clientOwner === ownerOf(session());
   const isCurrent = (asking) => asking === client && hasClient();
 
   // A broken secure store must not keep records from being sent. The tokens then last until the app
   // closes, and the next start says that the sign-in could not be read.
-  const keepTokens = (tokens) => secrets.write(tokens).catch(console.warn);
+  function keepTokens(account, { accessToken, refreshToken, uploadToken }) {
+    return Promise.all([
+      secrets.write({ owner: ownerOf(account), accessToken, refreshToken }).catch(console.warn),
+      keyring.add(account.user.id, { refreshToken, uploadToken }),
+    ]);
+  }
 
-  function end(reason) {
+  function disconnect() {
     client = null;
-    return Promise.all([change({ ended: reason }), secrets.clear().catch(console.warn)]);
+    return secrets.clear().catch(console.warn);
+  }
+
+  /** Ends anyone's account on this device. Only the token that sends their records is kept. */
+  async function end(account, ended) {
+    await Promise.all([
+      isPresent(store.getState(), account) && disconnect(),
+      keyring.update(account.user.id, ({ uploadToken }) => ({ uploadToken })),
+      changeAccount(account, { ended, knowsPassword: false }),
+    ]);
+    onEnded();
   }
 
   function noteOutcome(error) {
@@ -36,19 +61,26 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     if (error.code === "password_change_required") {
       change({ user: { ...session().user, mustChangePassword: true } });
     } else {
-      end(error.code === "deactivated" ? "deactivated" : "expired");
+      end(session(), endOf(error));
     }
   }
 
-  function connect(server, { owner, ...tokens }) {
+  function connect(account, tokens) {
     const own = createClient({
-      server,
+      server: account.server,
       tokens,
-      onTokens: (fresh) => isCurrent(own) && keepTokens({ owner, ...fresh }),
+      clock,
+      // A session that 0.1.0 began gets its upload token and its origin here.
+      onTokens: (fresh) =>
+        isCurrent(own) &&
+        Promise.all([
+          keepTokens(account, fresh),
+          change({ originId: fresh.originId, holdsKeys: true }),
+        ]),
       onOutcome: (error) => isCurrent(own) && noteOutcome(error),
     });
     client = own;
-    clientOwner = owner;
+    clientOwner = ownerOf(account);
   }
 
   const isConnected = () => isSignedIn(store.getState()) && hasClient();
@@ -63,7 +95,7 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     try {
       const tokens = await readTokens();
       if (tokens?.owner !== ownerOf(session())) throw new Error("The saved sign-in is missing.");
-      connect(session().server, tokens);
+      connect(session(), tokens);
       store.setState({ tokensUnreadable: null });
     } catch (error) {
       store.setState({ tokensUnreadable: error });
@@ -78,39 +110,47 @@ export function createAccount({ store, secrets, clock, makeGate }) {
       else if (!hasClient()) resume();
     });
 
-  async function signIn({ server, email, password }) {
-    const { accessToken, refreshToken, user, fleet } = await requestTokens(server, "/auth/login", {
-      email,
-      password,
-    });
-    const access = checkedAccess({ status: fleet.subscriptionStatus, checkedAt: clock.now() });
-    const signedIn = { server, user, fleet, access, ended: null };
-    const tokens = { owner: ownerOf(signedIn), accessToken, refreshToken };
+  /** Makes this account the signed-in one, and sets aside whoever was there. */
+  async function enter(account, tokens, otherChanges = []) {
     client = null;
-    await keepTokens(tokens);
-    connect(server, tokens);
+    await keepTokens(account, tokens);
+    const last = session();
+    const setAside =
+      last && ownerOf(last) !== ownerOf(account)
+        ? [["accounts", ownerOf(last), { ...last, ended: last.ended ?? "switched" }]]
+        : [];
+    connect(account, tokens);
     // Staged, so that a phone with no room left can still sign in and send what it holds.
-    const saved = store.stage([["session", "current", signedIn]]);
-    store.setState({ tokensUnreadable: null, online: true });
+    const current = { ...account, ended: null, holdsKeys: true };
+    const saved = store.stage([...setAside, ...otherChanges, ["session", "current", current]]);
+    store.setState({ tokensUnreadable: null });
     await saved;
   }
 
+  /** Hands the device over. The user's sign-in stays on it, behind their password. */
+  const switchDriver = () => Promise.all([disconnect(), change({ ended: "switched" })]);
+
   async function signOut() {
     const leaving = client;
-    await end("signedOut");
+    await end(session(), "signedOut");
     // With no signal the tokens are still gone from here, and lapse on the server.
     await leaving?.logOut().catch(console.warn);
   }
 
-  async function changePassword(passwords) {
+  async function changePassword(typed) {
     const asking = api();
     const { user } = await asking.request({
       method: "post",
       url: "/auth/password",
-      data: passwords,
+      data: typed,
       isAnswer: (reply) => reply.user,
     });
-    if (isCurrent(asking)) await change({ user });
+    const keys = await passwords.keysFor(typed.newPassword);
+    if (!isCurrent(asking)) return;
+    await Promise.all([
+      keyring.add(user.id, keys),
+      change({ user: { ...session().user, ...user }, knowsPassword: true }),
+    ]);
   }
 
   const gate = makeGate({ api, clock });
@@ -121,25 +161,37 @@ export function createAccount({ store, secrets, clock, makeGate }) {
     if (isCurrent(asking)) change({ access: checkedAccess(result) });
   }
 
+  /** Ages the cached access of everyone who could still get in with it. */
+  function countOfflineTime() {
+    const state = store.getState();
+    const changes = accountsOf(state)
+      .filter(({ ended }) => !ended || ended === "switched")
+      .map((it) => accountChange(state, it, { access: agedAccess(it.access, clock.now()) }));
+    return changes.length > 0 && store.stage(changes);
+  }
+
   /** The server read its clock at some moment between the asking and now. */
   function compareClock(askedAt, serverTime) {
     const [least, most] = [askedAt, clock.now()].map((time) => time - toMs(serverTime));
     const clockAheadMin = Math.round((Math.max(least, 0) + Math.min(most, 0)) / MINUTE_MS);
-    if (clockAheadMin !== store.getState().clockAheadMin) store.setState({ clockAheadMin });
+    store.setState({ clockAheadMin });
   }
 
   return {
     api,
     change,
-    compareClock,
+    changeAccount,
     resume,
     followOtherTabs,
-    signIn,
+    enter,
+    end,
+    switchDriver,
     signOut,
     changePassword,
     checkSubscription,
+    countOfflineTime,
+    compareClock,
     isConnected,
     canSend: () => isConnected() && !session().user.mustChangePassword,
-    countOfflineTime: () => change({ access: agedAccess(session().access, clock.now()) }),
   };
 }

@@ -72,12 +72,11 @@ function editionChanges({ checklistVersion, checklist, busChecklist }, { server 
   return [["editions", `${server}|${checklistVersion}`, edition]];
 }
 
-/** Whether the fleet has gained a unit, a plate or an alert, which a refused record may name. */
-function bringsNewNames({ vehicles = [], openDefects = [] }, held) {
-  if (vehicles.length + openDefects.length === 0) return false;
-  const nameOf = ({ id, plate }) => `${id} ${plate}`;
-  const known = new Set([...held.vehicles, ...held.openDefects].map(nameOf));
-  return [...vehicles, ...openDefects].some((row) => !known.has(nameOf(row)));
+/** Whether the fleet has gained a unit or a plate, which a refused record may name. */
+function bringsNewUnit({ vehicles = [] }, held) {
+  return vehicles.some(
+    ({ id, plate }) => !held.vehicles.some((it) => it.id === id && it.plate === plate),
+  );
 }
 
 /** Stages a reply. `checked` are the rows that the server has just been asked about. */
@@ -86,7 +85,7 @@ function apply({ store, records, account }, { reply, isWhole, seq }, checked) {
   const session = currentSession(state);
   const { serverTime, user, fleet } = reply;
   const listed = downloadedRows(reply, session);
-  const isNew = isWhole || bringsNewNames(reply, state.fleets[fleetOf(session)]);
+  const isNew = isWhole || bringsNewUnit(reply, state.fleets[fleetOf(session)]);
   const changes = [
     ...editionChanges(reply, session),
     ...recordChanges(listed, state.records),
@@ -97,6 +96,8 @@ function apply({ store, records, account }, { reply, isWhole, seq }, checked) {
   if (user) account.change({ user, ...(isWhole && { downloaded: true }) });
   if (fleet) account.change({ fleet });
   if (isNew) records.retryRefused(fleetOf(session));
+  else if (reply.cursor !== session.sync.cursor)
+    records.retryRefused(fleetOf(session), "not_found");
   return saving;
 }
 
@@ -125,7 +126,7 @@ export async function download(parts) {
   });
   if (!isStillWanted()) return;
   // First, so that a defect which the server has lost goes on flagging its unit.
-  records.noteChecked(checked, lost);
+  records.noteChecked(checked, lost, serverTime);
   await apply(parts, answer, checked);
 
   // The cursor moves on only once all that it covers is on disk.

@@ -1,40 +1,42 @@
-import { parentsOf } from "@tih/rules";
+import { defectsOf, parentsOf } from "@tih/rules";
 import { isUnsent, recordKey, rowsOf } from "../storage/records.js";
 
-const waitsForParent = (row, records) =>
+/** What goes first: a major defect and what it needs, then other records, then photos. */
+export const RANKS = { urgent: 0, record: 1, photo: 2 };
+
+const unsentParents = (row, records) =>
   parentsOf(row)
     .map((parent) => records[recordKey(row.owner, ...parent)])
-    .some((parentRow) => parentRow && isUnsent(parentRow));
+    .filter((parentRow) => parentRow && isUnsent(parentRow));
 
-/**
- * The user's SyncQueue, in sending order. Records go before any photo, so that on a weak signal a
- * slow upload never holds back the report of a defect.
- */
-function* inSendingOrder(records, session) {
-  const rows = rowsOf(records, session)
-    .filter((row) => row.outbox.length > 0)
-    .sort((a, b) => a.seq - b.seq);
-  for (const photos of [false, true]) {
+function urgentRows(rows, records) {
+  const urgent = new Set(
+    rows.filter((row) => defectsOf(row).some((defect) => defect.severity === "major")),
+  );
+  for (const row of urgent) for (const parent of unsentParents(row, records)) urgent.add(parent);
+  return urgent;
+}
+
+/** One user's SyncQueue, by rank and then in the order made. It is built only as far as it is read. */
+export function* inSendingOrder(ownRows, records) {
+  const rows = ownRows.filter((row) => row.outbox.length > 0).sort((a, b) => a.seq - b.seq);
+  const urgent = urgentRows(rows.filter(isUnsent), records);
+  for (const rank of Object.values(RANKS)) {
     for (const row of rows) {
       const { key, entity, payload } = row;
+      const ownRank = urgent.has(row) ? RANKS.urgent : RANKS.record;
       for (const send of row.outbox) {
-        if (Boolean(send.photoOf) !== photos) continue;
-        const blocked = photos ? isUnsent(row) : waitsForParent(row, records);
-        yield { ...send, key, entity, payload, blocked };
+        if ((send.photoOf ? RANKS.photo : ownRank) !== rank) continue;
+        const blocked = send.photoOf ? isUnsent(row) : unsentParents(row, records).length > 0;
+        yield { ...send, key, entity, payload, blocked, rank };
       }
     }
   }
 }
 
-export const queueItems = (records, session) => [...inSendingOrder(records, session)];
-
-/** Asked before every send, so it does not build the rest of a long backlog. */
-export function nextToSend(records, session) {
-  for (const item of inSendingOrder(records, session)) {
-    if (!item.refused && !item.blocked) return item;
-  }
-  return undefined;
-}
+export const queueItems = (records, session) => [
+  ...inSendingOrder(rowsOf(records, session), records),
+];
 
 /** A record counts once, however many of its photos are still to go. */
 export const countPending = (rows) => rows.filter((row) => row.outbox.length > 0).length;

@@ -107,7 +107,11 @@ test("pruning takes only what is sent and old, with its photos, and never the la
   const inForce = await logHours(phone, "dutyEvent", { status: "off" });
 
   faults.fail({ path: /photos$|^\/inspections/, status: 422 });
+  await phone.sendNow();
   jumpServer(7 * DAY_MS);
+  await phone.sendNow();
+  assert.equal(phone.inspections().length, 4, "the server has had them for only a week");
+  jumpServer(25 * DAY_MS);
   await phone.sendNow();
   await phone.restart();
   assert.deepEqual(idsOf(phone.inspections()), idsOf([latest, photoUnsent, refused]));
@@ -117,13 +121,15 @@ test("pruning takes only what is sent and old, with its photos, and never the la
 });
 
 test("pruning keeps another driver's latest report and whatever they have not sent", async (t) => {
-  const { phone, truck, drivers, faults } = await scene(t, daysAgo(50));
+  const { phone, truck, drivers, faults, jumpServer } = await scene(t, daysAgo(50));
   await inspect(phone, truck);
   phone.clock.jump(DAY_MS);
   const latest = await inspect(phone, truck);
-  faults.fail({ path: "/duty-events" });
+  faults.dropRequest({ path: "/duty-events" });
   const unsent = await logHours(phone, "dutyEvent");
+  await phone.sendNow();
   await phone.core.account.signOut();
+  jumpServer(32 * DAY_MS);
   await phone.signIn(drivers[1]);
   const held = Object.values(phone.state().records).map((row) => row.payload);
   assert.deepEqual(idsOf(held), [latest.id, unsent.id]);

@@ -29,10 +29,12 @@ async function restorable(t) {
     ...fleet,
     faults: () => server.faults,
     backUp: () => tih("backup", file),
+    /** A restore ends every session, so the admin signs in again, and phones must too. */
     async restore() {
       await server.close();
       await tih("restore", file, "--force");
       server = await startServer({ database, port: Number(new URL(server.url).port) });
+      await fleet.admin.client.signIn(fleet.admin);
     },
     async phoneOf(person) {
       const phone = createPhone(server);
@@ -53,9 +55,9 @@ async function restorable(t) {
   };
 }
 
-test("a restored server gets back every record and photo that it had acknowledged", async (t) => {
+test("a restored server gets back every record, photo and repair that it had acknowledged", async (t) => {
   const { driver, admin, truck, backUp, restore, phoneOf, audit } = await restorable(t);
-  const phone = await phoneOf(driver);
+  const [phone, desk] = [await phoneOf(driver), await phoneOf(admin)];
   const punch = await logHours(phone, "shiftPunch");
   await backUp();
 
@@ -66,16 +68,27 @@ test("a restored server gets back every record and photo that it had acknowledge
   await logHours(phone, "dutyEvent", { editedFrom: event.id, status: "sleeper" });
   await logHours(phone, "dayCertification");
   await logHours(phone, "priorHours");
+  const [{ id: defectId, unit }] = report.defects;
+  const repair = { id: desk.core.newId(), defectId, unit, kind: "repaired", note: "New valve" };
+  const rest = { at: report.signedAt, covers: [defectId], seenReopenings: [], photoIds: [] };
+  await desk.core.records.add("defectAction", { ...repair, ...rest });
+  await desk.settle();
   // The phone now holds the server's copies in place of what it sent.
   await phone.sendNow();
   const whole = await audit();
+  assert.equal(whole.inspections[0].defects[0].repairNote, "New valve");
 
   await restore();
   assert.deepEqual((await audit()).inspections, []);
   await phone.sendNow();
+  assert.equal(phone.session().ended, "expired");
+  // The repair comes first, and must wait for its defect.
+  await desk.signIn(admin);
+  await phone.signIn(driver);
+  await desk.sendNow();
   assert.deepEqual(await audit(), whole);
   assert.deepEqual(await admin.client.read(whole.inspections[0].defects[0].photoUris[0]), photo);
-  assert.equal(phone.pending(), 0);
+  assert.deepEqual([phone.pending(), desk.pending()], [0, 0]);
 });
 
 test("a photo is sent again though its record was in the backup, but only by the phone that has it", async (t) => {
@@ -89,9 +102,9 @@ test("a photo is sent again though its record was in the backup, but only by the
   await other.sendNow();
 
   await restore();
-  await other.sendNow();
+  await other.signIn(driver);
   assert.deepEqual(other.queue(), []);
-  await phone.sendNow();
+  await phone.signIn(driver);
   assert.equal((await audit()).inspections[0].defects[0].photoUris.length, 1);
 });
 
@@ -104,11 +117,79 @@ test("two phones that both give a record back store it once, and neither is refu
 
   await restore();
   faults().fail({ path: "/inspections", times: 1 });
-  await other.sendNow();
+  await other.signIn(driver);
   assert.equal(other.pending(), 1);
-  await phone.sendNow();
+  await phone.signIn(driver);
   await other.sendNow();
   assert.deepEqual([(await audit()).inspections.length, other.pending()], [1, 0]);
+});
+
+test("records of a truck and a driver that the backup lacked are stored once both are added again", async (t) => {
+  const { admin, backUp, restore, phoneOf } = await restorable(t);
+  const { client } = admin;
+  const addTruck = () =>
+    client.must("POST", "/vehicles", {
+      unitNumber: "7",
+      plate: "ZZ7",
+      vin: "7".repeat(17),
+      type: "truck",
+    });
+  const password = "my-own-password";
+  async function hire(phone) {
+    const user = await client.must("POST", "/users", {
+      name: "Sample Hire",
+      email: "hire@example.com",
+    });
+    const person = { ...user, password: user.temporaryPassword };
+    phone ??= await phoneOf(person);
+    await phone.signIn(person);
+    await phone.core.account.changePassword({
+      currentPassword: person.password,
+      newPassword: password,
+    });
+    await phone.sendNow();
+    return { phone, id: user.id };
+  }
+  await backUp();
+  const lostTruck = await addTruck();
+  const { phone } = await hire();
+  const report = await inspect(phone, lostTruck, withPhoto);
+  await reportRoadDefect(phone, report, { itemCode: 1, defectId: "2-minor-a" });
+  const event = await logHours(phone, "dutyEvent");
+
+  await restore();
+  const { id: driverId } = await hire(phone);
+  assert.equal((await client.read("/refusals")).items[0].reason, "This unit is not in your fleet.");
+  const truck = await addTruck();
+  await phone.sendNow();
+  const stored = await client.read(`/inspections/${report.id}`);
+  assert.deepEqual(
+    [
+      stored.driverId,
+      stored.vehicleId,
+      stored.laterDefects.length,
+      stored.defects[0].photoUris.length,
+    ],
+    [driverId, truck.id, 1, 1],
+  );
+  assert.equal((await client.read(`/vehicles/${truck.id}`)).openMajorCount, 1);
+  await phone.sendNow();
+  assert.deepEqual(
+    phone.hours().dutyEvents.map((it) => [it.id, it.driverId]),
+    [[event.id, driverId]],
+  );
+  assert.deepEqual([phone.pendingOnDevice(), (await client.read("/refusals")).items], [0, []]);
+});
+
+test("someone who is given another driver's old e-mail does not get their records", async (t) => {
+  const { phone, truck, drivers, admin, faults } = await scene(t);
+  faults.dropRequest({ method: "POST", path: "/inspections" });
+  await inspect(phone, truck);
+  await phone.core.account.signOut();
+  await admin.must("PATCH", `/users/${drivers[0].id}`, { email: "moved@example.com" });
+  await admin.must("PATCH", `/users/${drivers[1].id}`, { email: drivers[0].email });
+  await phone.signIn(drivers[0]);
+  assert.deepEqual([phone.session().user.id, phone.inspections()], [drivers[1].id, []]);
 });
 
 test("what is only too old for a download is not sent again", async (t) => {

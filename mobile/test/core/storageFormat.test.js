@@ -42,6 +42,7 @@ test("a phone's storage in format 1 opens whole, and what it holds is sent", asy
   const rowCounts = TABLES.map((table) => [table, Object.keys(phone.state()[table]).length]);
   assert.deepEqual(Object.fromEntries(rowCounts), {
     session: 1,
+    accounts: 0,
     records: 9,
     drafts: 1,
     heldPhotos: 0,

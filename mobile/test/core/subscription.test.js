@@ -91,6 +91,52 @@ test("A6: setting the clock back does not stretch the 7 days", async (t) => {
   assert.equal(phone.block(), "unchecked");
 });
 
+for (const years of [3, -50]) {
+  test(`A6: work goes on when a clock that leapt ${years} years comes back, within the same 7 days`, async (t) => {
+    const { phone, goOffline } = await scene(t);
+    goOffline();
+    phone.clock.jump(6 * DAY_MS);
+    await phone.wait(MINUTE_MS);
+    for (const leapMs of [years * 365 * DAY_MS, -years * 365 * DAY_MS]) {
+      phone.clock.jump(leapMs);
+      await phone.wait(MINUTE_MS);
+      await phone.restart();
+    }
+    assert.deepEqual(
+      [phone.block(), phone.session().access.ageMs],
+      [null, 6 * DAY_MS + 3 * MINUTE_MS],
+    );
+    phone.clock.jump(DAY_MS);
+    await phone.restart();
+    assert.equal(phone.block(), "unchecked");
+  });
+}
+
+test("A6: a leap gives back neither the days before it nor the days spent away", async (t) => {
+  const YEAR_MS = 365 * DAY_MS;
+  for (const steps of [
+    [6 * DAY_MS, YEAR_MS, -YEAR_MS - 6 * DAY_MS],
+    [YEAR_MS, 8 * DAY_MS, -YEAR_MS - 8 * DAY_MS],
+    [30 * DAY_MS, -30 * DAY_MS],
+  ]) {
+    const { phone, goOffline } = await scene(t);
+    goOffline();
+    for (const ms of steps) {
+      phone.clock.jump(ms);
+      await phone.restart();
+    }
+    assert.equal(phone.block(), "unchecked");
+  }
+});
+
+test("A6: a phone that is online knows how far its clock is off", async (t) => {
+  const { phone } = await scene(t);
+  assert.equal(Math.abs(phone.state().clockAheadMin), 0);
+  phone.clock.jump(-180 * MINUTE_MS);
+  await phone.sendNow();
+  assert.equal(phone.state().clockAheadMin, -180);
+});
+
 test("A6: a clock that is far ahead loses nothing, and the server shows the difference", async (t) => {
   const { phone, truck, admin } = await scene(t, { startsAt: Date.now() - DAY_MS });
   const earlier = await inspect(phone, truck);

@@ -41,7 +41,7 @@ export function createPhone(server, options = {}) {
         ...clock,
         setTimeout: (...timer) => app.isDead || clock.setTimeout(...timer),
       };
-      const core = alterCore(createCore(device, { clock: ownClock, makeGate }));
+      const core = alterCore(createCore(device, { clock: ownClock, makeGate, passwordCost: 16 }));
       // A request under way may still reach the server, but a dead app starts no other.
       app.died.then(() => core.store.setState({ tokensUnreadable: new Error("Killed") }));
       Object.assign(phone, { app, device, core });
@@ -79,8 +79,8 @@ export function createPhone(server, options = {}) {
 
     wait: (ms) => clock.advance(ms, phone.settle),
 
-    async signIn({ email, password }) {
-      const { synced } = await phone.core.signIn({ server: server.url, email, password });
+    async signIn({ email, password }, { url } = server) {
+      const { synced } = await phone.core.signIn({ server: url, email, password });
       await synced;
       await phone.settle();
     },

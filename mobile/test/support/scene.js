@@ -1,6 +1,9 @@
 import { startServer } from "../../../server/test/support/index.js";
 import { createPhone } from "./phone.js";
 
+// What a phone posts about its records.
+const ASIDES = ["/sync/missing", "/refusals"];
+
 /** A server of its own for one test, a fleet, and a phone on which its first driver is signed in. */
 export async function scene(t, phoneOptions) {
   let serverAheadMs = 0;
@@ -29,7 +32,7 @@ export async function scene(t, phoneOptions) {
     /** The paths of the writes that reached the server's door, in order. */
     posted: () =>
       faults.requests
-        .filter(({ method, url }) => method !== "GET" && url !== "/sync/missing")
+        .filter(({ method, url }) => method !== "GET" && !ASIDES.includes(url))
         .map(({ url }) => url),
     storedIds: async () => (await admin.readAll("/inspections")).map(({ id }) => id),
     repair: (id) =>

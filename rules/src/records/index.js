@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from "./kinds.js";
 
+export { arrivalWords, clockErrorWords, isClockWrong } from "./arrival.js";
 export { FLEET_LISTS, replaceRows } from "./fleetLists.js";
 export { RECORD_KINDS };
 

@@ -54,3 +54,7 @@ export async function eraseExpiredRecords(db, userId, now) {
       .execute();
   }
 }
+
+/** A closed account whose erasure was finished has gained a record, which must go in its turn. */
+export const resumeErasure = (db, userId) =>
+  db.updateTable("deletionRequests").set({ erasedAt: null }).where("userId", "=", userId).execute();

@@ -17,20 +17,45 @@ export const extendSession = (db, id, now, expiresAt) =>
     .returningAll()
     .executeTakeFirst();
 
-const callerRows = precompiled((db, { id, now }) =>
-  db
-    .selectFrom("accessTokens")
-    .innerJoin("sessions", "sessions.id", "accessTokens.sessionId")
-    .innerJoin("users", "users.id", "sessions.userId")
+/** What every request needs to know of its caller and their fleet. `userId` names a column. */
+const withCaller = (query, userId) =>
+  query
+    .innerJoin("users", "users.id", userId)
     .innerJoin("fleets", "fleets.id", "users.fleetId")
     .select(["users.id", "users.name", "fleetId", "role", "access", "active", "mustChangePassword"])
-    .select(["sessionId", "fleets.name as fleetName", "timezone", "subscriptionStatus"])
+    .select([
+      "closedAt",
+      "sessionId",
+      "fleets.name as fleetName",
+      "timezone",
+      "subscriptionStatus",
+    ]);
+
+const callerRows = precompiled((db, { id, now }) =>
+  withCaller(
+    db.selectFrom("accessTokens").innerJoin("sessions", "sessions.id", "accessTokens.sessionId"),
+    "sessions.userId",
+  )
     .where("accessTokens.id", "=", id)
     .where("accessTokens.expiresAt", ">", now),
 );
 
-/** Who holds this access token, with what every request needs to know of them and their fleet. */
+/** Who holds this access token. */
 export const findCaller = async (db, id, now) => (await callerRows(db, { id, now }))[0];
+
+/** Who holds this upload token, with its `endsAt`, if that is later than `endedAfter`. */
+export const findUploader = (db, id, endedAfter) =>
+  withCaller(db.selectFrom("uploadTokens"), "uploadTokens.userId")
+    .select("endsAt")
+    .where("uploadTokens.id", "=", id)
+    .where("endsAt", ">", endedAfter)
+    .executeTakeFirst();
+
+export const findSession = (db, id) =>
+  db.selectFrom("sessions").selectAll().where("id", "=", id).executeTakeFirst();
+
+export const notePasswordChange = (db, id, changedPasswordAt) =>
+  db.updateTable("sessions").set({ changedPasswordAt }).where("id", "=", id).execute();
 
 export const deleteSession = (db, id) => db.deleteFrom("sessions").where("id", "=", id).execute();
 

@@ -4,7 +4,8 @@ import { identify } from "../services/auth.js";
 
 /**
  * Guards every route of a scope. A route's `config` says who may call it: `access` is "public",
- * "user" or a verb of `can`; `whileUnpaid` and `withTemporaryPassword` lift those two blocks.
+ * "user" or a verb of `can`; `whileUnpaid` and `withTemporaryPassword` lift those two blocks;
+ * `withUploadToken` lets an upload token stand for an access token.
  */
 export function guardRoutes(app, context) {
   app.decorateRequest("caller", null);
@@ -18,7 +19,7 @@ export function guardRoutes(app, context) {
 
     route.onRequest = async (request) => {
       const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
-      const caller = await identify(context, token);
+      const caller = await identify(context, token, route.config);
       if (caller.mustChangePassword && !withTemporaryPassword)
         throw errors.passwordChangeRequired();
       if (caller.subscriptionStatus !== "active" && !whileUnpaid)

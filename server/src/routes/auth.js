@@ -1,10 +1,14 @@
 import { loginSchema, passwordChangeSchema } from "@tih/rules";
+import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { limitPasswordAttempts } from "../http/passwordAttempts.js";
 import { changePassword, refresh, signIn, signOut } from "../services/auth.js";
 import { session } from "./replies/auth.js";
 import { nothing } from "./replies/common.js";
 import { user } from "./replies/users.js";
+
+// A device gives the ids that it has known this e-mail by, to learn if a restore has lost them.
+const loginBody = loginSchema.extend({ knownAs: z.array(fields.uuid).max(20).optional() });
 
 const tokenBody = z.object({ refreshToken: z.string("The refresh token is required.") });
 
@@ -14,7 +18,7 @@ export async function authRoutes(app, { context, signInLimit }) {
 
   app.post(
     "/auth/login",
-    { config, schema: { summary: "Sign in", body: loginSchema, replies: { 200: session } } },
+    { config, schema: { summary: "Sign in", body: loginBody, replies: { 200: session } } },
     (request) => limited(request, () => signIn(context, request.body)),
   );
 

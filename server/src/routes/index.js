@@ -5,6 +5,7 @@ import { deletionRequestRoutes } from "./deletionRequests.js";
 import { fleetRoutes } from "./fleets.js";
 import { inspectionRoutes } from "./inspections.js";
 import { photoRoutes } from "./photos.js";
+import { refusalRoutes } from "./refusals.js";
 import { reportRoutes } from "./reports.js";
 import { rosterImportRoutes } from "./rosterImport.js";
 import { statusRoutes } from "./status.js";
@@ -19,6 +20,7 @@ export const routes = [
   fleetRoutes,
   syncRoutes,
   uploadRoutes,
+  refusalRoutes,
   inspectionRoutes,
   defectRoutes,
   photoRoutes,

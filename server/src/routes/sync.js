@@ -6,14 +6,16 @@ import { readChanges } from "../services/changes.js";
 import { findMissing } from "../services/missing.js";
 import { bootstrap, changes } from "./replies/sync.js";
 
-const kind = fields.oneOf(
+export const recordKind = fields.oneOf(
   kindsWith("table").map(([name]) => name),
   "The kind",
 );
 
 const sends = z.object({
   items: z
-    .array(z.object({ kind, id: fields.reference, photoOf: fields.reference.optional() }))
+    .array(
+      z.object({ kind: recordKind, id: fields.reference, photoOf: fields.reference.optional() }),
+    )
     .max(IDS_PER_QUESTION, `Ask about at most ${IDS_PER_QUESTION} ids at a time.`),
 });
 

@@ -1,7 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { DAY_MS, HOUR_MS } from "@tih/rules";
 import { findFleet, withFleetLock } from "../data/fleets.js";
+import { findFounderId, listUnknownUserIds } from "../data/identities.js";
 import * as sessions from "../data/sessions.js";
+import * as uploadTokens from "../data/uploadTokens.js";
 import { findCredentials, setPassword } from "../data/users.js";
 import { transact } from "../database/queries.js";
 import { errors } from "../errors.js";
@@ -10,21 +12,39 @@ import { randomPassword } from "./passwords.js";
 
 const ACCESS_TOKEN_MS = HOUR_MS;
 const IDLE_SESSION_MS = 90 * DAY_MS;
+const UPLOAD_GRACE_MS = 30 * DAY_MS;
+const PASSWORD_RETRY_MS = DAY_MS;
 
 const newToken = () => randomBytes(32).toString("base64url");
 
+function checkActive({ active, closedAt }) {
+  if (closedAt) throw errors.accountClosed();
+  if (!active) throw errors.deactivated();
+}
+
 async function grantAccess(trx, now, user, refreshToken) {
-  if (!user.active) throw errors.deactivated();
+  checkActive(user);
+  const sessionId = sha256(refreshToken);
   const accessToken = newToken();
   await sessions.insertAccessToken(trx, {
     id: sha256(accessToken),
-    sessionId: sha256(refreshToken),
+    sessionId,
     expiresAt: now(ACCESS_TOKEN_MS),
   });
-  return { accessToken, refreshToken, user, fleet: await findFleet(trx, user.fleetId) };
+  // Derived, so that each refresh gives the same one though only its hash is stored.
+  const uploadToken = sha256(`upload ${refreshToken}`);
+  await uploadTokens.keepUploadToken(trx, {
+    id: sha256(uploadToken),
+    sessionId,
+    userId: user.id,
+    endsAt: now(IDLE_SESSION_MS),
+  });
+  const fleet = await findFleet(trx, user.fleetId);
+  const originId = sha256(`origin ${await findFounderId(trx, user.fleetId)}`);
+  return { accessToken, refreshToken, uploadToken, user, fleet, originId };
 }
 
-export async function signIn({ db, now, passwords }, { email, password }) {
+export async function signIn({ db, now, passwords }, { email, password, knownAs = [] }) {
   const checked = await findCredentials(db, { email });
   if (!(await passwords.matches(checked?.passwordHash, password))) {
     throw errors.invalidCredentials();
@@ -36,39 +56,84 @@ export async function signIn({ db, now, passwords }, { email, password }) {
     const refreshToken = newToken();
     const id = sha256(refreshToken);
     await sessions.insertSession(trx, { id, userId: user.id, expiresAt: now(IDLE_SESSION_MS) });
-    return grantAccess(trx, now, user, refreshToken);
+    const granted = await grantAccess(trx, now, user, refreshToken);
+    return { ...granted, unknownIds: await listUnknownUserIds(trx, knownAs) };
   });
 }
 
 /** The refresh token stays the same, so that a lost reply or a race signs nobody out. */
-export const refresh = ({ db, now }, refreshToken) =>
-  transact(db, async (trx) => {
-    const id = sha256(refreshToken);
-    const session = await sessions.extendSession(trx, id, now(), now(IDLE_SESSION_MS));
-    if (!session) throw errors.unauthorized();
+export async function refresh({ db, now }, refreshToken) {
+  const id = sha256(refreshToken);
+  const session = await sessions.findSession(db, id);
+  if (!session) throw errors.unauthorized();
+  const { fleetId } = (await findCredentials(db, { id: session.userId })).user;
+  // Under the lock, or it could extend an upload token that a deactivation has just ended.
+  return withFleetLock(db, fleetId, async (trx) => {
+    if (!(await sessions.extendSession(trx, id, now(), now(IDLE_SESSION_MS)))) {
+      throw errors.unauthorized();
+    }
     const { user } = await findCredentials(trx, { id: session.userId });
     return grantAccess(trx, now, user, refreshToken);
   });
-
-export const signOut = ({ db }, refreshToken) => sessions.deleteSession(db, sha256(refreshToken));
-
-/** Read anew for each request, so that a deactivation on any server holds at once. */
-export async function identify({ db, now }, accessToken) {
-  const caller = accessToken && (await sessions.findCaller(db, sha256(accessToken), now()));
-  if (!caller) throw errors.unauthorized();
-  if (!caller.active) throw errors.deactivated();
-  return caller;
 }
 
-export async function changePassword({ db, passwords }, caller, { currentPassword, newPassword }) {
-  const wrong = () => errors.invalid("currentPassword", "This is not your current password.");
+export const signOut = ({ db, now }, refreshToken) =>
+  transact(db, async (trx) => {
+    const sessionId = sha256(refreshToken);
+    await sessions.deleteSession(trx, sessionId);
+    await uploadTokens.endUploadTokens(trx, { sessionId }, now());
+  });
+
+/**
+ * Read anew for each request, so that a deactivation on any server holds at once. The holder of an
+ * upload token whose session has ended may add only what is `datedBefore` that end.
+ */
+export async function identify({ db, now }, token, { withUploadToken }) {
+  if (!token) throw errors.unauthorized();
+  const id = sha256(token);
+  const caller = await sessions.findCaller(db, id, now());
+  if (caller) {
+    checkActive(caller);
+    return caller;
+  }
+  const uploader = withUploadToken && (await sessions.findUploader(db, id, now(-UPLOAD_GRACE_MS)));
+  if (!uploader) throw errors.unauthorized();
+  return { ...uploader, datedBefore: uploader.endsAt <= now() ? uploader.endsAt : undefined };
+}
+
+export async function deleteExpiredTokens({ db, now }) {
+  await sessions.deleteExpiredSessions(db, now());
+  await uploadTokens.deleteUploadTokensEndedBy(db, now(-UPLOAD_GRACE_MS));
+}
+
+const wrongPassword = (message = "This is not your current password.") =>
+  errors.invalid("currentPassword", message);
+
+/** Passes if this session has just made this very change, and the reply was lost. */
+async function checkIsRepeat({ db, now, passwords }, caller, passwordHash, newPassword) {
+  const session = await sessions.findSession(db, caller.sessionId);
+  if (!(session?.changedPasswordAt > now(-PASSWORD_RETRY_MS))) throw wrongPassword();
+  if (await passwords.matches(passwordHash, newPassword)) return;
+  throw wrongPassword(
+    "Your password was changed on this device a short while ago. Enter the new one here.",
+  );
+}
+
+export async function changePassword(context, caller, { currentPassword, newPassword }) {
+  const { db, now, passwords } = context;
   const { user, passwordHash: replacing } = await findCredentials(db, { id: caller.id });
-  if (!(await passwords.matches(replacing, currentPassword))) throw wrong();
+  if (!(await passwords.matches(replacing, currentPassword))) {
+    await checkIsRepeat(context, caller, replacing, newPassword);
+    return user;
+  }
   const passwordHash = await passwords.hash(newPassword);
   await withFleetLock(db, user.fleetId, async (trx) => {
     const change = { passwordHash, temporary: false, replacing };
-    if (!(await setPassword(trx, user.id, change))) throw wrong();
-    await sessions.deleteSessionsOf(trx, user.id, { except: caller.sessionId });
+    if (!(await setPassword(trx, user.id, change))) throw wrongPassword();
+    const except = caller.sessionId;
+    await sessions.notePasswordChange(trx, except, now());
+    await sessions.deleteSessionsOf(trx, user.id, { except });
+    await uploadTokens.endUploadTokens(trx, { userId: user.id }, now(), { except });
   });
   return { ...user, mustChangePassword: false };
 }
@@ -82,6 +147,7 @@ export async function resetPassword({ db, passwords }, { id, fleetId }) {
     if (user.closedAt) throw errors.invalid("id", "This account is closed.");
     await setPassword(trx, id, { passwordHash, temporary: true });
     await sessions.deleteSessionsOf(trx, id);
+    await uploadTokens.deleteUploadTokensOf(trx, id);
     return { ...user, mustChangePassword: true, temporaryPassword };
   });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import * as requests from "../data/deletionRequests.js";
 import { withFleetLock } from "../data/fleets.js";
-import { deleteSessionsOf } from "../data/sessions.js";
+import { endUploadTokens } from "../data/uploadTokens.js";
 import { setPassword } from "../data/users.js";
 import { errors } from "../errors.js";
 import { scopeOf } from "./scope.js";
@@ -37,7 +37,8 @@ async function closeAccount(trx, user, closedAt) {
   const closed = { ...user, ...erased, active: false, closedAt };
   await saveUserChange(trx, user, closed, { madeAt: closedAt });
   await setPassword(trx, user.id, { passwordHash: null, temporary: false });
-  await deleteSessionsOf(trx, user.id);
+  // The sessions stay only to tell the user's devices, which then erase what they hold.
+  await endUploadTokens(trx, { userId: user.id }, closedAt);
 }
 
 export async function completeDeletion(context, admin, id) {

@@ -1,13 +1,15 @@
 import { DAY_MS, dateOf, keptUntil, toMs } from "@tih/rules";
+import { deleteArrivalNotesOf } from "../data/arrivalNotes.js";
 import { trimLogs } from "../data/changes.js";
 import { listUnfinishedErasures, updateDeletionRequest } from "../data/deletionRequests.js";
 import { withFleetLock } from "../data/fleets.js";
 import * as retention from "../data/retention.js";
-import { deleteExpiredSessions } from "../data/sessions.js";
 import { eraseSettingChanges } from "../data/settingChanges.js";
+import { deleteRefusalsOf } from "../data/refusals.js";
 import { findUser, saveUser } from "../data/users.js";
 import { inChunks } from "../database/queries.js";
 import { erasingDefects } from "./alerts.js";
+import { deleteExpiredTokens } from "./auth.js";
 
 export const SWEEP_INTERVAL_MS = DAY_MS;
 
@@ -53,6 +55,8 @@ async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
 
   const left = await retention.listRetentionEnds(trx, userId);
   if (due.length < reports.length || left.length > 0) return;
+  await deleteArrivalNotesOf(trx, userId);
+  await deleteRefusalsOf(trx, userId);
   const user = await findUser(trx, fleetId, userId);
   await saveUser(trx, { ...user, name: "Deleted user", homeTerminal: "" });
   await eraseSettingChanges(trx, userId);
@@ -61,7 +65,7 @@ async function eraseWhatIsDue(trx, { id, fleetId, userId }, now) {
 
 /** Erases what closed accounts need no longer keep, expired tokens and old changes. */
 export async function sweep({ db, now }) {
-  await deleteExpiredSessions(db, now());
+  await deleteExpiredTokens({ db, now });
   await trimLogs(db, CHANGES_KEPT);
   for (const request of await listUnfinishedErasures(db)) {
     await withFleetLock(db, request.fleetId, (trx) => eraseWhatIsDue(trx, request, now()));

@@ -4,6 +4,7 @@ import * as z from "zod";
 import { findReceipt } from "../data/records.js";
 import { errors } from "../errors.js";
 import { parse } from "../validation.js";
+import { checkDatedInTime, noteArrival } from "./arrivals.js";
 import { addDefectAction } from "./defectActions.js";
 import { addRoadDefect } from "./defects.js";
 import { addUnitEquipment } from "./equipment.js";
@@ -12,6 +13,7 @@ import { addDayCertification, addDutyEvent, addPriorHours } from "./hours.js";
 import { addInspection } from "./inspections.js";
 import { addShiftPunch } from "./punches.js";
 import { addCountersignature } from "./takeOvers.js";
+import { withPresentUnits } from "./lostUnits.js";
 
 /**
  * How each kind of record is stored. `add(context, caller, record, contentHash, params)` returns
@@ -52,21 +54,35 @@ async function checkNotResent(db, kind, caller, body, hash) {
   throw receipt.contentHash === hash ? errors.alreadyStored(id) : errors.idConflict();
 }
 
+const isRefusal = (error) => error instanceof RuleError || error.statusCode < 500;
+
 /** Checks an upload and stores it once, however often it is sent. */
 export async function receiveRecord(context, kind, caller, json, params) {
   const { add, knowsItsRetries } = RECEIVERS[kind];
   const body = parseJson(json);
   const hash = contentHash(params ? [params, body] : body);
-  try {
-    const record = parse(SCHEMAS[kind], body);
+
+  async function store(given) {
+    const record = parse(SCHEMAS[kind], given);
     if ((record.driverId ?? caller.id) !== caller.id) {
       throw errors.invalid("driverId", "This is another driver's record.");
     }
+    checkDatedInTime(caller, RECORD_KINDS[kind].time(record));
     const reply = await add(context, caller, record, hash, params);
     if (!reply) throw errors.idConflict();
+    await noteArrival(context.db, caller, record.id);
     return reply;
+  }
+
+  // Looking for lost units and for an earlier copy only after a refusal spares each new record
+  // those queries.
+  try {
+    return await store(body).catch(async (error) => {
+      const mended = isRefusal(error) && (await withPresentUnits(context.db, caller.fleetId, body));
+      if (!mended) throw error;
+      return store(mended);
+    });
   } catch (error) {
-    // Looking for an earlier copy only now spares each new record a query.
     if (!knowsItsRetries) await checkNotResent(context.db, kind, caller, body, hash);
     throw error instanceof RuleError ? errors.invalid(error.field, error.message) : error;
   }

@@ -3,6 +3,7 @@ import { can, dateOf } from "@tih/rules";
 import { withFleetLock } from "../data/fleets.js";
 import { deleteSessionsOf } from "../data/sessions.js";
 import { insertSettingChanges } from "../data/settingChanges.js";
+import { endUploadTokens } from "../data/uploadTokens.js";
 import { findUser, insertUser, listUsers, saveUser } from "../data/users.js";
 import { findVehicles } from "../data/vehicles.js";
 import { isUniqueViolation } from "../database/queries.js";
@@ -79,6 +80,7 @@ export const changeUser = ({ db, now }, { fleetId, id: madeBy }, id, changes) =>
     }
     await checkAssignment(trx, user);
     await saveUserChange(trx, before, user, { madeAt: now(), madeBy }).catch(explainTakenEmail);
+    if (!user.active) await endUploadTokens(trx, { userId: id }, now());
     // Old tokens are kept while deactivated only to say so. A lost phone must not get back in.
     if (user.active && !before.active) await deleteSessionsOf(trx, id);
     return user;

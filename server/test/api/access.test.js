@@ -13,6 +13,8 @@ const jpeg = await makeJpeg();
 const now = toIso(Date.now());
 const today = now.slice(0, 10);
 
+const REFUSAL = { kind: "dutyEvent", label: "Duty status change", at: now, reason: "Sample" };
+
 /** Two fleets, and one of every record, all the first driver's. */
 async function newWorld() {
   const fleet = await server.createFleet({ drivers: 4 });
@@ -25,6 +27,7 @@ async function newWorld() {
   await upload(driver, "/duty-events", { status: "driving", at: now });
   await upload(driver, "/shift-punches", { inAt: now });
   const deletion = await driver.client.must("POST", "/deletion-requests");
+  await driver.client.must("POST", "/refusals", { ...REFUSAL, id: deletion.id });
   await fleet.admin.client.must("PATCH", `/users/${deactivated.id}`, { active: false });
   const reset = await fleet.admin.client.must("POST", `/users/${newcomer.id}/password-reset`);
   newcomer.password = reset.temporaryPassword;
@@ -80,6 +83,9 @@ const TABLE = [
   ["GET /fleet",                            "401 200 200 200 200 200 403 200  200"],
   ["PATCH /fleet",                          "401 403 403 200 403 200 403 403  402", () => ({ dispatchPhone: "905 555 0100" })],
   ["GET /sync/bootstrap",                   "401 200 200 200 200 200 403 403  402"],
+  ["POST /refusals",                        "401 201 201 201 201 201 403 403  201", own(REFUSAL)],
+  ["GET /refusals",                         "401 403 403 200 403 200 403 403  402"],
+  ["POST /refusals/{id}/dismiss",           "401 403 403 204 403 404 403 403  402"],
   ["GET /sync/changes",                     "401 200 200 200 410 410 403 403  402"],
   ["POST /sync/missing",                    "401 200 200 200 200 200 403 403  402", () => ({ items: [] })],
   ["POST /inspections",                     "401 201 422 422 422 422 403 403  201", ({ fleet, driver }) => sampleInspection({ vehicleId: fleet.truck.id, driverId: driver.id })],

@@ -22,7 +22,7 @@ export function SignOutButton() {
       {asking && (
         <ConfirmSheet
           title="Sign out?"
-          text="You need a connection to sign in again, and your records cannot be shown until you do."
+          text="You need a connection to sign in again, and your records cannot be shown until you do. To hand the device over, use Switch driver."
           confirmLabel={pending > 0 ? "Sign out anyway" : "Yes, sign out"}
           onConfirm={signOut}
           onClose={() => setAsking(false)}
@@ -31,7 +31,7 @@ export function SignOutButton() {
             <Notice
               tone="caution"
               title={`${plural(pending, "record")} not sent yet`}
-              text="Nothing is deleted. Sending goes on when you sign in on this device again."
+              text="Nothing is deleted. This device sends them in your name when it has a connection."
             />
           )}
         </ConfirmSheet>

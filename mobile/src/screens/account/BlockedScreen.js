@@ -2,6 +2,7 @@ import { LIMITS, plural } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { SignOutButton } from "../../components/account/SignOutButton.js";
 import { EndShift } from "../../components/hours/EndShift.js";
+import { SwitchDriverButton } from "../../components/account/SwitchDriverButton.js";
 import { Button } from "../../components/ui/Button.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
 import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
@@ -37,6 +38,7 @@ export function BlockedScreen() {
       {refreshError?.status !== 402 && <ErrorNotice error={refreshError} />}
       <Button label="Check again" busy={busy} onPress={sendNow} />
       <RoadsideButton />
+      <SwitchDriverButton />
       <SignOutButton />
       {gate === "inactive" && <DeletionCard />}
     </Screen>

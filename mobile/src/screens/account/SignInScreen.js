@@ -1,18 +1,16 @@
-import { plural, signInFormSchema } from "@tih/rules";
+import { plural } from "@tih/rules";
 import { Image } from "expo-image";
+import { useState } from "react";
 import logo from "../../../assets/logo.png";
+import { KnownUsers } from "../../components/account/KnownUsers.js";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
-import { FormField } from "../../components/form/FormField.js";
-import { PasswordField } from "../../components/form/PasswordField.js";
-import { Button } from "../../components/ui/Button.js";
-import { Card } from "../../components/ui/Card.js";
-import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
+import { SignInForm } from "../../components/account/SignInForm.js";
+import { Notice } from "../../components/ui/Notice.js";
 import { Stack } from "../../components/ui/Row.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
-import { canChangeServer, defaultServer } from "../../device/index.js";
-import { useAccount, useEndReason } from "../../hooks/useAccount.js";
-import { useSchemaForm } from "../../hooks/useSchemaForm.js";
+import { defaultServer } from "../../device/index.js";
+import { useEndReason, useKnownUsers } from "../../hooks/useAccount.js";
 import { useSession } from "../../hooks/useSession.js";
 import { useDevicePendingCount } from "../../hooks/useSync.js";
 
@@ -20,17 +18,21 @@ const END_MESSAGES = {
   expired: "Your sign-in has ended. Sign in again; your records are still here.",
   unreadable: "Your saved sign-in could not be read. Sign in again; your records are still here.",
   deactivated: "This account has been deactivated. Contact your admin.",
+  closed:
+    "This account has been closed. What it had not sent goes to the fleet, and its data is erased from this device.",
 };
 
-const exact = { autoCapitalize: "none", autoCorrect: false };
-
 export function SignInScreen() {
-  const { signIn } = useAccount();
   const { server = defaultServer, user } = useSession();
   const reason = useEndReason();
+  const knownUsers = useKnownUsers();
   const waiting = useDevicePendingCount();
-  const email = reason === "signedOut" ? "" : (user?.email ?? "");
-  const form = useSchemaForm(signInFormSchema, { email, password: "", server }, signIn);
+  const mustReturn = ["expired", "unreadable"].includes(reason);
+  // A known user, null for someone else, or undefined until the choice is made.
+  const [picked, setPicked] = useState(mustReturn ? null : undefined);
+  const hasChoice = knownUsers.length > 0;
+  const notice = END_MESSAGES[reason] && <Notice tone="caution" text={END_MESSAGES[reason]} />;
+  const lastEmail = mustReturn || (reason === "deactivated" && !hasChoice) ? user.email : "";
   return (
     <Screen title="Truck Inspection Hours" lead="none">
       <Stack gap={12} style={{ width: "100%", maxWidth: 440, alignSelf: "center" }}>
@@ -44,46 +46,28 @@ export function SignInScreen() {
             Daily inspections and hours for Ontario fleets
           </Text>
         </Stack>
-        {END_MESSAGES[reason] && !form.error && (
-          <Notice tone="caution" text={END_MESSAGES[reason]} />
-        )}
         {waiting > 0 && (
           <Notice
             icon="cloud-upload"
             title={`${plural(waiting, "record")} waiting on this device`}
-            text="Each is sent when the person who made it signs in."
+            text="Each is sent in its author's name when there is a connection, or else when they sign in."
           />
         )}
-        <Card>
-          <FormField
-            form={form}
-            name="email"
-            label="E-mail"
-            inputMode="email"
-            autoComplete="username"
-            {...exact}
+        {hasChoice && picked === undefined ? (
+          <>
+            {notice}
+            <KnownUsers users={knownUsers} onPick={setPicked} />
+          </>
+        ) : (
+          <SignInForm
+            key={picked?.id}
+            name={picked?.name}
+            email={picked?.email ?? lastEmail}
+            server={picked?.server ?? server}
+            notice={!picked && notice}
+            onBack={hasChoice || picked ? () => setPicked(undefined) : undefined}
           />
-          <FormField
-            form={form}
-            as={PasswordField}
-            name="password"
-            label="Password"
-            autoComplete="current-password"
-            onSubmitEditing={form.submit}
-          />
-          {canChangeServer && (
-            <FormField
-              form={form}
-              name="server"
-              label="Server"
-              hint="Your admin has this address."
-              inputMode="url"
-              {...exact}
-            />
-          )}
-          <ErrorNotice error={form.error} />
-          <Button label="Sign in" busy={form.busy} onPress={form.submit} />
-        </Card>
+        )}
         <RoadsideButton />
       </Stack>
     </Screen>

@@ -5,6 +5,7 @@ import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsB
 import { LoadState } from "../../components/admin/LoadState.js";
 import { Tile } from "../../components/admin/Tile.js";
 import { TakeOvers } from "../../components/record/TakeOvers.js";
+import { RefusedRecords } from "../../components/sending/RefusedRecords.js";
 import { Button } from "../../components/ui/Button.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
@@ -93,6 +94,7 @@ export function DashboardScreen({ navigation }) {
           <Button label="Go to Vehicles" onPress={() => navigation.navigate("Vehicles")} />
         </Notice>
       )}
+      <RefusedRecords />
       <DeletionRequestsButton waiting={pendingDeletionRequests} />
       <UrgentAlerts />
       <TakeOvers takeOvers={dashboard.data?.takeOvers} />

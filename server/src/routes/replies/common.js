@@ -34,6 +34,7 @@ export const errorReply = z.object({
   field: text.optional(),
   id: text.optional(),
   retryAfterSeconds: count.optional(),
+  accountClosed: z.literal(true).optional(),
 });
 
 export const stored = z.looseObject({ id: text });
