@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS } from "@tih/rules";
+import { DAY_MS, HOUR_MS } from "@tih/rules";
 import { makeJpeg } from "../server/test/support/index.js";
 import { eventually } from "./support/app.js";
 import { addDefect, beginWalkAround, inspect, signAndGoHome } from "./support/driver.js";
@@ -134,6 +134,17 @@ test("a refused record is shared as a PDF, and the admin is told of it", async (
   await desk.tap("Dismiss");
   await desk.tap("Yes, dismiss");
   await desk.gone("holds a refused record");
+});
+
+test("A6: a driver is told of a wrong clock before signing, and the admin sees it on the report", async () => {
+  const { fleet, app } = await driverAtHome({ time: Date.now() - 3 * HOUR_MS });
+  await app.see(/This device's clock is (3 h|2 h 59 min|3 h 1 min) slow/);
+  await inspect(app);
+  await app.settled();
+  const desk = await stage.open(fleet.admin);
+  await desk.menu("Inspections");
+  await desk.tap(/Truck 101/);
+  await desk.see(/The device's clock was .* slow when it sent this/);
 });
 
 test("A4: with the saved sign-in lost, Sign-in still offers Roadside View", async () => {

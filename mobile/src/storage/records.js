@@ -98,12 +98,9 @@ export function createRecords(store, { onQueued }) {
     queueAgain(lost);
   }
 
-  /**
-   * Gives a fleet's refused sends another try, now that the server may know what they name: all of
-   * them, or those that were refused with this `code`.
-   */
-  function retryRefused(fleet, code) {
-    const isDue = (send) => send.refused && (!code || send.code === code);
+  /** Gives a fleet's refused sends another try: all of them, or those that `mayPass` now. */
+  function retryRefused(fleet, mayPass = () => true) {
+    const isDue = (send) => send.refused && mayPass(send);
     const retried = (send) => (isDue(send) ? { ...send, refused: false } : send);
     const rows = Object.values(store.getState().records).filter(
       (row) => row.fleet === fleet && row.outbox.some(isDue),

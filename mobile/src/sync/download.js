@@ -9,6 +9,10 @@ const BOOTSTRAP_EVERY_MS = 7 * DAY_MS;
 
 const isAnswer = (reply) => reply.serverTime;
 
+/** Refused for naming a unit or a record that the server lacks, and may gain after a restore. */
+const isEarly = ({ code, field = "" }) =>
+  code === "not_found" || /(Ids?|From)(\.\d+)?$/.test(field);
+
 const countDamaged = (state) => Object.keys(state.damaged).length;
 
 /** The changes since the session's cursor, or else a bootstrap. */
@@ -72,20 +76,12 @@ function editionChanges({ checklistVersion, checklist, busChecklist }, { server 
   return [["editions", `${server}|${checklistVersion}`, edition]];
 }
 
-/** Whether the fleet has gained a unit or a plate, which a refused record may name. */
-function bringsNewUnit({ vehicles = [] }, held) {
-  return vehicles.some(
-    ({ id, plate }) => !held.vehicles.some((it) => it.id === id && it.plate === plate),
-  );
-}
-
 /** Stages a reply. `checked` are the rows that the server has just been asked about. */
 function apply({ store, records, account }, { reply, isWhole, seq }, checked) {
   const state = store.getState();
   const session = currentSession(state);
   const { serverTime, user, fleet } = reply;
   const listed = downloadedRows(reply, session);
-  const isNew = isWhole || bringsNewUnit(reply, state.fleets[fleetOf(session)]);
   const changes = [
     ...editionChanges(reply, session),
     ...recordChanges(listed, state.records),
@@ -95,9 +91,8 @@ function apply({ store, records, account }, { reply, isWhole, seq }, checked) {
   const saving = changes.length > 0 && store.stage(changes);
   if (user) account.change({ user, ...(isWhole && { downloaded: true }) });
   if (fleet) account.change({ fleet });
-  if (isNew) records.retryRefused(fleetOf(session));
-  else if (reply.cursor !== session.sync.cursor)
-    records.retryRefused(fleetOf(session), "not_found");
+  if (isWhole) records.retryRefused(fleetOf(session));
+  else if (reply.cursor !== session.sync.cursor) records.retryRefused(fleetOf(session), isEarly);
   return saving;
 }
 

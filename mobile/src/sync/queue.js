@@ -62,8 +62,9 @@ export function createQueue({ store, records, account, absentUsers, photoFiles, 
       // The driver's other phone has given a restored server its own copy of the record.
       return records.markSent(item);
     } else {
+      const { message: lastError, code, field } = error;
       const refused = error.kind === "refused";
-      records.changeSend(item, { attempts, lastError: error.message, code: error.code, refused });
+      records.changeSend(item, { attempts, lastError, code, field, refused });
       if (refused) return undefined;
     }
     // A request can hang on a network that has since been replaced by a good one.

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE_MS } from "@tih/rules";
+import { clockNote, MINUTE_MS } from "@tih/rules";
 import { makeJpeg } from "../../../server/test/support/index.js";
 import { inspect, logHours, sign, walkAround } from "../support/driver.js";
 import { answerWith, hit, scene } from "../support/scene.js";
@@ -184,6 +184,9 @@ test("a deactivated driver is signed out and reads nothing, but their defect arr
   await assert.rejects(phone.signIn(driver), { code: "deactivated" });
   const stored = await admin.read(`/inspections/${report.id}`);
   assert.deepEqual([stored.defects[0].photoUris.length, phone.pending()], [1, 0]);
+  const { arrival } = await admin.read(`/defects/${report.defects[0].id}`);
+  assert.deepEqual([stored.arrival.afterDeactivation, arrival], [true, stored.arrival]);
+  assert.equal(clockNote(stored), "Received after its author was deactivated.");
 });
 
 test("what is signed after a deactivation is refused and reported, and goes after a reactivation", async (t) => {

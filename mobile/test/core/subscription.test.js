@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, MINUTE_MS } from "@tih/rules";
+import { clockNote, dateOf, DAY_MS, MINUTE_MS } from "@tih/rules";
 import { localGate, serverGate } from "../../src/api/subscriptionGate.js";
-import { inspect } from "../support/driver.js";
+import { inspect, logHours } from "../support/driver.js";
 import { answerWith, scene } from "../support/scene.js";
 
 test("the real SubscriptionGate reads the fleet's status from the server", async (t) => {
@@ -129,12 +129,27 @@ test("A6: a leap gives back neither the days before it nor the days spent away",
   }
 });
 
-test("A6: a phone that is online knows how far its clock is off", async (t) => {
-  const { phone } = await scene(t);
+test("A6: a phone that is online knows how far its clock is off, and so does the admin", async (t) => {
+  const { phone, truck, driver, admin, faults } = await scene(t);
   assert.equal(Math.abs(phone.state().clockAheadMin), 0);
   phone.clock.jump(-180 * MINUTE_MS);
   await phone.sendNow();
   assert.equal(phone.state().clockAheadMin, -180);
+
+  const { id } = await inspect(phone, truck);
+  assert.match(clockNote(await admin.read(`/inspections/${id}`)), /clock was 3 h slow/);
+  const { at } = await logHours(phone, "dutyEvent");
+  const date = dateOf(at, phone.session().fleet.timezone);
+  const logs = await admin.read(`/users/${driver.id}/logs?from=${date}&to=${date}`);
+  assert.match(JSON.stringify(logs), /"clockAheadMin":-180/);
+
+  // A retry says nothing of the clock under which the record first came.
+  phone.clock.jump(180 * MINUTE_MS);
+  faults.dropReply({ path: "/inspections", times: 1 });
+  const onTime = await inspect(phone, truck);
+  phone.clock.jump(DAY_MS);
+  await phone.sendNow();
+  assert.equal((await admin.read(`/inspections/${onTime.id}`)).arrival, undefined);
 });
 
 test("A6: a clock that is far ahead loses nothing, and the server shows the difference", async (t) => {

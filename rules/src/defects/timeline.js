@@ -1,4 +1,5 @@
 import { formatKm } from "../inspection/odometer.js";
+import { arrivalWords } from "../records/arrival.js";
 import { formatDateTime } from "../time.js";
 import { ACTION_KINDS, doneTime, foundTime, later } from "./actions.js";
 
@@ -19,7 +20,7 @@ const reportEntry = (report, index) => ({
   title: reportTitle(report, index),
   by: report.driverName,
   note: report.note,
-  fields: [],
+  fields: report.arrival ? [["Arrival", arrivalWords(report)]] : [],
   inspectionId: report.inspectionId,
   ...photosOf(report.id, report),
 });
@@ -41,6 +42,7 @@ const actionEntry = (action, timezone) => ({
     ["Parts", action.parts],
     ["Work order or invoice", action.workOrder],
     ["Recorded", action.doneAt && formatDateTime(action.at, timezone)],
+    ["Arrival", arrivalWords(action)],
   ].filter(([, value]) => value),
   remark: action.closedBefore && secondClosingNote(action, timezone),
   ...photosOf(action.defectId, action),

@@ -1,4 +1,5 @@
 import { formatOdometer } from "../inspection/odometer.js";
+import { arrivalWords } from "../records/arrival.js";
 import { dateOf, formatDate, formatDateTime, formatMinutes, formatTime, toMs } from "../time.js";
 import { unitName, unitPlate } from "../units.js";
 import { minuteOf } from "./calendar.js";
@@ -31,9 +32,11 @@ export function entryMark({ event, late, moved }, day) {
 export const entryTitle = ({ at, status, withdrawn }, day) =>
   `${timeOnDay(at, day)} ${DUTY_STATUS_LABELS[status]}${withdrawn ? " (withdrawn)" : ""}`;
 
-/** The note of an entry or a punch. On a correction, it is the reason. */
-export const noteLine = ({ note, editedFrom }) =>
-  note ? `${editedFrom ? "Reason" : "Note"}: ${note}` : null;
+/** The note of an entry or a punch, and how it arrived. On a correction, the note is the reason. */
+export const noteLine = ({ note, editedFrom, arrival }) =>
+  [note && `${editedFrom ? "Reason" : "Note"}: ${note}`, arrivalWords({ arrival })]
+    .filter(Boolean)
+    .join("\n") || null;
 
 const wasLine = ({ withdrawn, note }, ...parts) =>
   `Was: ${[...(withdrawn ? ["withdrawn"] : parts), note].filter(Boolean).join(", ")}`;

@@ -9,13 +9,12 @@ const DAY_MIN = DAY_MS / MINUTE_MS;
 /** `aheadMin` is a device's clock less the server's. */
 export const isClockWrong = (aheadMin) => Math.abs(aheadMin) > CLOCK_TOLERANCE_MIN;
 
-/** "3 h 5 min slow" or "40 days fast". */
-export function clockErrorWords(aheadMin) {
-  const minutes = Math.abs(aheadMin);
-  const size =
-    minutes < 2 * DAY_MIN ? formatMinutes(minutes) : plural(Math.round(minutes / DAY_MIN), "day");
-  return `${size} ${aheadMin > 0 ? "fast" : "slow"}`;
-}
+/** "3 h 5 min", or "40 days". */
+export const formatGap = (minutes) =>
+  minutes < 2 * DAY_MIN ? formatMinutes(minutes) : plural(Math.round(minutes / DAY_MIN), "day");
+
+export const clockErrorWords = (aheadMin) =>
+  `${formatGap(Math.abs(aheadMin))} ${aheadMin > 0 ? "fast" : "slow"}`;
 
 /** What an admin is told of a record's `arrival`, or "" if it came as records usually do. */
 export function arrivalWords({ arrival }) {

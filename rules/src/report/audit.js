@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { defectSummary, KIND_LABELS, walkAroundTime } from "../inspection/wording.js";
+import { arrivalWords } from "../records/arrival.js";
 import * as field from "../schemas/fields.js";
 import {
   formatDate,
@@ -54,7 +55,8 @@ const formatGap = (minutes) =>
   minutes < 2 * DAY_MIN ? formatMinutes(minutes) : plural(Math.round(minutes / DAY_MIN), "day");
 
 /** Words for a large gap between the phone's time of signing and the server's of receipt. */
-export function clockNote({ signedAt, receivedAt }) {
+export function clockNote({ signedAt, receivedAt, arrival }) {
+  if (arrival) return arrivalWords({ arrival });
   const aheadMin = Math.round((toMs(signedAt) - toMs(receivedAt)) / MINUTE_MS);
   if (aheadMin >= CLOCK_AHEAD_MIN) {
     return `The phone's clock was ahead: this report is dated ${formatGap(aheadMin)} after the server received it.`;

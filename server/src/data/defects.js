@@ -1,6 +1,7 @@
 import { orderingTime, positionWords, unitName } from "@tih/rules";
 import { inChunks } from "../database/queries.js";
 import { searchText } from "../database/search.js";
+import { withArrivals } from "./arrivalNotes.js";
 import { inOrderTaken, listPhotoIds } from "./photos.js";
 
 /**
@@ -40,9 +41,14 @@ export async function toDefects(db, rows, read = toReport) {
     db,
     rows.map((row) => row.id),
   );
-  return rows.map((row) => {
+  // A defect that has no hash of its own was sent with its report.
+  const noted = await withArrivals(db, rows, (row) =>
+    row.contentHash ? row.id : row.inspectionId,
+  );
+  return noted.map((row) => {
     const defect = read(row);
     return Object.assign(defect, {
+      ...(row.arrival && { arrival: row.arrival }),
       alertId: row.alertId,
       state: row.state,
       closedAs: row.closedAs,

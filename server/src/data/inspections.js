@@ -2,6 +2,7 @@ import { MINUTE_MS, orderingTime, toMs, unitName } from "@tih/rules";
 import { readPage } from "../database/paging.js";
 import { inChunks, precompiled, whereGiven } from "../database/queries.js";
 import { replatedVehicles, searchText, whereWords } from "../database/search.js";
+import { withArrivals } from "./arrivalNotes.js";
 import { lastTookOverAt, listCountersignaturesOf } from "./countersignatures.js";
 import { listDefectsOf, toDefectRow } from "./defects.js";
 import { formerIdsOf } from "./formerUnitIds.js";
@@ -51,11 +52,12 @@ async function toInspections(db, rows) {
   const ids = rows.map((row) => row.id);
   const defectsOf = await listDefectsOf(db, ids);
   const countersignaturesOf = await listCountersignaturesOf(db, ids);
-  return rows.map(({ id, content, results, signature }) => {
+  return (await withArrivals(db, rows)).map(({ id, content, results, signature, arrival }) => {
     const record = JSON.parse(content);
     const aheadMs = Math.max(0, toMs(record.signedAt) - toMs(record.receivedAt));
     return Object.assign(record, {
       ...(results && { results: JSON.parse(results), signature: JSON.parse(signature) }),
+      ...(arrival && { arrival }),
       status: "synced",
       signatureUri: `/inspections/${id}/signature`,
       clockAheadMin: Math.round(aheadMs / MINUTE_MS),

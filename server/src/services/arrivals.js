@@ -1,7 +1,7 @@
-import { isClockWrong, MINUTE_MS, toMs } from "@tih/rules";
+import { isClockWrong, localIdOf, MINUTE_MS, toMs } from "@tih/rules";
 import { insertArrivalNote } from "../data/arrivalNotes.js";
-import { resumeErasure } from "../data/retention.js";
 import { errors } from "../errors.js";
+import { findMissing } from "./missing.js";
 
 /** Refuses a record that was made after its sender's session ended. A fast clock is allowed for. */
 export function checkDatedInTime({ datedBefore, active, clockAheadMs = 0 }, time) {
@@ -10,14 +10,16 @@ export function checkDatedInTime({ datedBefore, active, clockAheadMs = 0 }, time
   throw errors.forbidden(`This record is dated after its author ${end}.`);
 }
 
-/** Keeps what the admin should know of how a record came, if anything. */
-export async function noteArrival(
-  db,
-  { id: userId, active, closedAt, clockAheadMs = 0 },
-  recordId,
-) {
+/**
+ * Keeps what the admin should know of how a record came, if anything. It is written before the
+ * record, so that no crash and no download can fall between the two.
+ */
+export async function noteArrival(db, caller, entity, payload) {
+  const { id: userId, fleetId, active, clockAheadMs = 0 } = caller;
   const clockAheadMin = Math.round(clockAheadMs / MINUTE_MS);
   if (active && !isClockWrong(clockAheadMin)) return;
-  await insertArrivalNote(db, { recordId, userId, clockAheadMin, afterDeactivation: !active });
-  if (closedAt) await resumeErasure(db, userId);
+  const sent = { kind: entity, id: localIdOf({ entity, payload }) };
+  if ((await findMissing({ db }, { fleetId }, [sent])).length === 0) return;
+  const note = { recordId: payload.id, userId, clockAheadMin, afterDeactivation: !active };
+  await insertArrivalNote(db, note);
 }

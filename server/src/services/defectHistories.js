@@ -1,5 +1,6 @@
 import { defectState, historyOf } from "@tih/rules";
 import { listAlertIdsIn, listNeighbourIds, listOpenLeads } from "../data/alerts.js";
+import { withArrivals } from "../data/arrivalNotes.js";
 import { listActionsOn, withPhotoUris } from "../data/defectActions.js";
 import { listDefectRows, toDefects } from "../data/defects.js";
 import { getDefectRow } from "./defects.js";
@@ -11,7 +12,8 @@ async function readHistories(db, fleetId, wanted) {
   const rows = await listDefectRows(db, "alertId", [...around]);
   const reports = (await toDefects(db, rows)).map((it, at) => ({ ...it, fault: rows[at].fault }));
   const ids = rows.map((row) => row.id);
-  const actions = await withPhotoUris(db, await listActionsOn(db, fleetId, ids));
+  const stored = await withPhotoUris(db, await listActionsOn(db, fleetId, ids));
+  const actions = await withArrivals(db, stored);
   const alerts = defectState(reports, actions);
   const byFault = new Map(alerts.map(({ fault }) => [fault, []]));
   for (const alert of alerts) byFault.get(alert.fault).push(alert);
@@ -41,9 +43,9 @@ export async function listDefectHistories(db, filter) {
 
 /** What sets one report apart from the others of its alert. */
 function inBrief({ id, alertId, inspectionId, continuesDefectId, onRoad, foundAt, ...rest }) {
-  const { receivedAt, driverName, note } = rest;
+  const { receivedAt, driverName, note, arrival } = rest;
   const links = { id, alertId, inspectionId, continuesDefectId };
-  return { ...links, onRoad, foundAt, receivedAt, driverName, note };
+  return { ...links, onRoad, foundAt, receivedAt, driverName, note, arrival };
 }
 
 /** For an admin's device: the history of each open alert, or of those with these ids. */

@@ -1,4 +1,5 @@
 import { addDays, can, dailyLogs, dateOf, JUDGED_DAYS, JUDGED_DAYS_AHEAD } from "@tih/rules";
+import { withArrivals } from "../data/arrivalNotes.js";
 import { listUnitsUsed } from "../data/unitsUsed.js";
 import { errors } from "../errors.js";
 import { hoursWindow, readHoursRecords } from "./hours.js";
@@ -8,10 +9,13 @@ import { readSettingsHistory } from "./userSettings.js";
 /** All that bears on a driver's days from `from` to `to`, as dailyLogs takes it. */
 export async function readDriverRecords(db, user, { timezone, from, to }) {
   const window = hoursWindow(timezone, addDays(from, -JUDGED_DAYS), addDays(to, JUDGED_DAYS_AHEAD));
+  const records = await readHoursRecords(db, user.id, window);
   return {
     user,
     settingsHistory: await readSettingsHistory(db, user, window),
-    ...(await readHoursRecords(db, user.id, window)),
+    ...records,
+    dutyEvents: await withArrivals(db, records.dutyEvents),
+    shiftPunches: await withArrivals(db, records.shiftPunches),
     unitsUsed: await listUnitsUsed(db, user.id, hoursWindow(timezone, from, to)),
   };
 }

@@ -2,6 +2,7 @@ import { kindsWith, RECORD_KINDS, RuleError } from "@tih/rules";
 import * as fields from "@tih/rules/fields";
 import * as z from "zod";
 import { findReceipt } from "../data/records.js";
+import { resumeErasure } from "../data/retention.js";
 import { errors } from "../errors.js";
 import { parse } from "../validation.js";
 import { checkDatedInTime, noteArrival } from "./arrivals.js";
@@ -68,9 +69,10 @@ export async function receiveRecord(context, kind, caller, json, params) {
       throw errors.invalid("driverId", "This is another driver's record.");
     }
     checkDatedInTime(caller, RECORD_KINDS[kind].time(record));
+    await noteArrival(context.db, caller, kind, record);
     const reply = await add(context, caller, record, hash, params);
     if (!reply) throw errors.idConflict();
-    await noteArrival(context.db, caller, record.id);
+    if (caller.closedAt) await resumeErasure(context.db, caller.id);
     return reply;
   }
 

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { ClockNotice } from "../sending/ClockNotice.js";
 import { Notice } from "../ui/Notice.js";
 
 const LOOKS = {
@@ -9,9 +10,13 @@ const LOOKS = {
 };
 
 /** They come with no tap, so a screen reader announces the warning as it does a danger. */
-export const HoursNotices = ({ notices }) =>
-  notices.map(({ level, title, detail }) => (
-    <View key={level} role={level === "warning" ? "alert" : undefined}>
-      <Notice {...LOOKS[level]} title={title} text={detail} />
-    </View>
-  ));
+export const HoursNotices = ({ notices }) => (
+  <>
+    {notices.map(({ level, title, detail }) => (
+      <View key={level} role={level === "warning" ? "alert" : undefined}>
+        <Notice {...LOOKS[level]} title={title} text={detail} />
+      </View>
+    ))}
+    <ClockNotice />
+  </>
+);

@@ -8,6 +8,7 @@ import { DescriptionList } from "../../components/defect/DescriptionList.js";
 import { NoDraft } from "../../components/inspection/NoDraft.js";
 import { Sheet } from "../../components/sheet/Sheet.js";
 import { Card } from "../../components/ui/Card.js";
+import { ClockNotice } from "../../components/sending/ClockNotice.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { InspectionRequired } from "../../components/unit/RigNotices.js";
@@ -90,6 +91,7 @@ function RoadDefect({ draft, recording, onLeave }) {
       }
     >
       <InspectionRequired unit={unit} />
+      <ClockNotice />
       <Card title={item.title}>
         <DefectForm
           slot={SLOT}

@@ -19,6 +19,7 @@ import { DraftSummary } from "../../components/inspection/DraftSummary.js";
 import { NoDraft } from "../../components/inspection/NoDraft.js";
 import { StaleNotice } from "../../components/inspection/StaleNotice.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
+import { ClockNotice } from "../../components/sending/ClockNotice.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
@@ -110,6 +111,7 @@ function SignForm({ draft, signing, onBack }) {
     >
       <StaleNotice />
       <OperatingNotices defects={[...defects, ...openDefects]} />
+      <ClockNotice />
       <DraftSummary draft={draft} defects={defects} />
       <DefectList localOnly title="Defects on this report" defects={defects} />
       <DefectList

@@ -11,6 +11,7 @@ import { useRef, useState } from "react";
 import { Notices } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
+import { ClockNotice } from "../../components/sending/ClockNotice.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
@@ -65,6 +66,7 @@ function Offer({ report, unit, signing, afresh }) {
       }
     >
       <Notices notices={model.notices} />
+      <ClockNotice />
       <Notice
         icon="time"
         title={`Valid until ${formatSoon(expiresAt(report), now, timezone)}`}

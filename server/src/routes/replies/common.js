@@ -37,4 +37,9 @@ export const errorReply = z.object({
   accountClosed: z.literal(true).optional(),
 });
 
+/** On a record that came from a wrong clock, or after its author was deactivated. */
+export const arrival = z
+  .object({ clockAheadMin: z.int(), afterDeactivation: z.boolean() })
+  .optional();
+
 export const stored = z.looseObject({ id: text });

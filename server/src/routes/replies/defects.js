@@ -1,6 +1,6 @@
 import { ACTION_KINDS } from "@tih/rules";
 import * as z from "zod";
-import { count, drawing, list, text, time } from "./common.js";
+import { arrival, count, drawing, list, text, time } from "./common.js";
 import { unit } from "./vehicles.js";
 
 const kind = z.enum(Object.keys(ACTION_KINDS));
@@ -31,6 +31,7 @@ export const openDefect = found.extend({ fault: text, progress });
 export const newRepair = place.extend({ progress });
 
 const report = z.object({
+  arrival,
   id: text,
   alertId: text,
   inspectionId: text,
@@ -58,6 +59,7 @@ export const defect = found.extend(report.shape).extend({
 export const alert = defect.extend({ timesReported: count, progress });
 
 export const defectAction = z.object({
+  arrival,
   id: text,
   defectId: text,
   unit,

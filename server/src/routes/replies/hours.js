@@ -1,10 +1,10 @@
 import * as z from "zod";
-import { count, date, list, text, time } from "./common.js";
+import { arrival, count, date, list, text, time } from "./common.js";
 import { user } from "./users.js";
 
 const hoursRecord = (shape) => z.object({ id: text, driverId: text, ...shape, receivedAt: time });
 
-const correctable = { editedFrom: text.nullable(), withdrawn: z.boolean(), note: text };
+const correctable = { editedFrom: text.nullable(), withdrawn: z.boolean(), note: text, arrival };
 
 const dutyEvent = hoursRecord({
   status: text,

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { count, drawing as signature, list, text, time } from "./common.js";
+import { arrival, count, drawing as signature, list, text, time } from "./common.js";
 import { defect } from "./defects.js";
 import { unit } from "./vehicles.js";
 
@@ -32,6 +32,7 @@ export const inspectionSummary = z.object({
   signedAt: time,
   receivedAt: time,
   clockAheadMin: count,
+  arrival,
   remarks: text,
   hasMajor: z.boolean(),
   status: z.literal("synced"),
