@@ -9,15 +9,17 @@ import { getDefectRow } from "./defects.js";
 async function readHistories(db, fleetId, wanted) {
   const alertIds = wanted.map((row) => row.alertId);
   const around = new Set([...alertIds, ...(await listNeighbourIds(db, alertIds))]);
-  const rows = await listDefectRows(db, "alertId", [...around]);
+  // A write since `wanted` was read may have moved one of them to another alert.
+  const rows = [...(await listDefectRows(db, "alertId", [...around])), ...wanted];
   const reports = (await toDefects(db, rows)).map((it, at) => ({ ...it, fault: rows[at].fault }));
-  const ids = rows.map((row) => row.id);
+  const ids = [...new Set(rows.map((row) => row.id))];
   const stored = await withPhotoUris(db, await listActionsOn(db, fleetId, ids));
   const actions = await withArrivals(db, stored);
   const alerts = defectState(reports, actions);
   const byFault = new Map(alerts.map(({ fault }) => [fault, []]));
   for (const alert of alerts) byFault.get(alert.fault).push(alert);
-  return wanted.map(({ id, fault }) => historyOf(byFault.get(fault), id));
+  const faults = new Map(alerts.flatMap((it) => it.reports).map(({ id, fault }) => [id, fault]));
+  return wanted.map(({ id }) => historyOf(byFault.get(faults.get(id)), id));
 }
 
 const toReply = ({ reports, actions }, id) => ({

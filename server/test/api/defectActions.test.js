@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
 import { HOUR_MS, toIso } from "@tih/rules";
 import { listDefectHistories } from "../../src/services/defectHistories.js";
+import { sweep } from "../../src/services/retention.js";
 import { makeJpeg } from "../support/index.js";
 import {
   assertFields,
@@ -214,5 +215,34 @@ describe("a period's histories", () => {
       idsOf(await listDefectHistories(server.db, { ...period, ...filter }));
     assert.deepEqual(await list({ vehicleIds: [fleet.truck.id] }), [repaired, onRoad.id]);
     assert.deepEqual(await list({ driverIds: [fleet.drivers[1].id] }), []);
+  });
+});
+
+describe("erasing a closed account", () => {
+  it("takes its old fixes, and a closing only with the last report that it covers", async () => {
+    const fleet = await server.createFleet();
+    const [signedAt, at] = [hoursAgo(800 * 24), hoursAgo(799 * 24)];
+    const ids = [];
+    for (const driver of fleet.drivers) ids.push(await report(fleet, {}, { signedAt, driver }));
+    const photoId = randomUUID();
+    await act(fleet.driver, ids[1], "fixed_by_driver", { at, photoIds: [photoId] });
+    await fleet.driver.client.uploadPhoto(ids[1], photoId, await makeJpeg());
+    await act(fleet.admin, ids[0], "repaired", { at, covers: ids });
+    async function erase({ client }) {
+      const { id } = await client.must("POST", "/deletion-requests");
+      await fleet.admin.client.must("POST", `/deletion-requests/${id}/complete`);
+      await sweep({ db: server.db, now: () => hoursAgo(0) });
+    }
+
+    await erase(fleet.driver);
+    const left = await read(fleet, ids[1]);
+    assert.deepEqual(
+      [left.state, idsOf(left.reports), left.actions.map((it) => it.kind)],
+      ["repaired", [ids[1]], ["repaired"]],
+    );
+    assertReply(await fleet.admin.client.get(`/defects/${ids[1]}/photos/${photoId}`), 404);
+    await erase(fleet.drivers[1]);
+    const actions = server.db.selectFrom("defectActions").where("fleetId", "=", fleet.id);
+    assert.deepEqual(await actions.select("id").execute(), []);
   });
 });

@@ -54,7 +54,7 @@ const BUTTONS = {
 };
 
 function Alert({ id, query, history, alerts }) {
-  const { seen, news, acknowledge } = useSeenHistory(history, query.isFetchedAfterMount);
+  const { seen, news, acknowledge } = useSeenHistory(history, !query.isFetching);
   const photos = usePhotosOf(history);
   const photosBeside = useHasSidebar() && photos.length > 0;
   const [sheet, setSheet] = useState(null);
