@@ -52,16 +52,15 @@ function historyWith(id, reports, actions) {
  * closed here stays until the closing is sent, since drivers see it until then.
  */
 export function openAlerts(records, fleets, session) {
-  const { alerts = [], vehicles } = fleetData(fleets, session);
+  const { alerts = [] } = fleetData(fleets, session);
   const details = new Map(alerts.map((alert) => [alert.id, alert]));
-  const roster = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
   const local = actionsIn(rowsSinceDownload(records, fleets, session));
   return openDefects(records, fleets, session).flatMap((defect) => {
     const { reports = [defect], actions = [] } = details.get(defect.id) ?? {};
     const whole = reports.map((report) => ({ ...defect, ...report }));
     const history = historyWith(defect.id, whole, [...actions, ...local]);
     if (history.alert.state !== "open" && history.unsent.length === 0) return [];
-    return { ...defect, unit: toUnit(roster.get(defect.vehicleId) ?? defect.unit), history };
+    return { ...defect, history };
   });
 }
 

@@ -1,10 +1,10 @@
 import {
-  adopterOf,
   defectsOf,
   defectState,
   isClosing,
   isDriversFix,
   majorFirst,
+  onRosterUnit,
   toSharedDefect,
 } from "@tih/rules";
 import { isUnsent } from "./records.js";
@@ -25,12 +25,10 @@ export function rowsSinceDownload(records, fleets, session) {
  * since. Of another driver's defect, only what every driver may see. Only the server clears a flag.
  */
 export function openDefects(records, fleets, session) {
-  const { openDefects: downloaded, vehicles } = fleetData(fleets, session);
+  const { openDefects: listed, vehicles } = fleetData(fleets, session);
+  const downloaded = listed.map((defect) => onRosterUnit(defect, vehicles));
   const rows = rowsSinceDownload(records, fleets, session);
-  const reports = rows.flatMap(defectsOf).map((report) => ({
-    ...report,
-    vehicleId: adopterOf(report.vehicleId, vehicles)?.id ?? report.vehicleId,
-  }));
+  const reports = rows.flatMap(defectsOf).map((report) => onRosterUnit(report, vehicles));
   const actions = rows
     .filter(({ entity, payload }) => entity === "defectAction" && !isClosing(payload))
     .map((row) => row.payload);

@@ -3,8 +3,8 @@ import { positionKey } from "../inspection/position.js";
 const SOMETHING_ELSE = "other";
 
 /** Equal for two reports of the same unit, item, description and position. */
-export const faultKey = ({ vehicleId, itemCode, defectId, position }) =>
-  [vehicleId, itemCode, defectId, positionKey(position)].join("|");
+export const faultKey = ({ vehicleId, itemCode, defectId: descriptionId, position }) =>
+  [vehicleId, itemCode, descriptionId, positionKey(position)].join("|");
 
 /** "Still there" may leave out the earlier report's position, or give the one that it lacked. */
 const saysTheSame = (report, earlier) =>

@@ -3,7 +3,7 @@ import { toUnit } from "../units.js";
 // What any driver may know of an alert: nothing of who reported it or worked on it.
 
 export function toSharedRepair(lead, progress) {
-  const { id, vehicleId, unit, itemCode, itemTitle, defectId, position, text, severity } = lead;
+  const { id, vehicleId, unit, itemCode, itemTitle, position, text, severity } = lead;
   const place = {
     vehicleId,
     unit: toUnit(unit),
@@ -11,7 +11,7 @@ export function toSharedRepair(lead, progress) {
     itemTitle,
     ...(position && { position }),
   };
-  return { id, ...place, defectId, text, severity, progress };
+  return { id, ...place, defectId: lead.defectId, text, severity, progress };
 }
 
 export function toSharedDefect(lead, progress) {

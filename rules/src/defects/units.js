@@ -1,4 +1,4 @@
-import { customerTrailer, customerTrailerFromId, isTrailer } from "../units.js";
+import { customerTrailer, customerTrailerFromId, isTrailer, toUnit } from "../units.js";
 
 /** The id that drivers give this trailer while it is not on the roster. */
 export const customerIdOf = (unit) => (isTrailer(unit) ? customerTrailer(unit).id : undefined);
@@ -7,9 +7,14 @@ export const customerIdOf = (unit) => (isTrailer(unit) ? customerTrailer(unit).i
 export const isSameUnit = (a, b) =>
   a.id === b.id || a.id === customerIdOf(b) || b.id === customerIdOf(a);
 
-/** The roster's own entry for a customer's trailer, if it has one by now. */
-export const adopterOf = (unitId, vehicles) =>
-  customerTrailerFromId(unitId) && vehicles.find((vehicle) => customerIdOf(vehicle) === unitId);
+/** A defect on a customer's trailer, moved to the roster's entry for that trailer if it has one. */
+export function onRosterUnit(defect, vehicles) {
+  const signedId = defect.unit.id;
+  const entry =
+    customerTrailerFromId(signedId) && vehicles.find((it) => customerIdOf(it) === signedId);
+  if (!entry || ![signedId, entry.id].includes(defect.vehicleId)) return defect;
+  return { ...defect, vehicleId: entry.id, unit: { ...defect.unit, ...toUnit(entry) } };
+}
 
 const isOn = (defect, unit) =>
   defect.vehicleId === unit.id || Boolean(defect.unit && isSameUnit(defect.unit, unit));

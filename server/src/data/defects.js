@@ -117,8 +117,10 @@ export async function findAwaited(db, ids) {
 }
 
 /** Every report of one description on one unit: all that could share an alert. */
-export const listAlike = (db, { fleetId, unitId, defectId }) =>
-  inOrderOfArrival(defects(db).where((eb) => eb.and({ fleetId, unitId, defectId }))).execute();
+export const listAlike = (db, { fleetId, unitId, descriptionId }) =>
+  inOrderOfArrival(
+    defects(db).where((eb) => eb.and({ fleetId, unitId, defectId: descriptionId })),
+  ).execute();
 
 export async function updateDefects(db, ids, values) {
   for (const chunk of inChunks(ids)) {

@@ -39,7 +39,7 @@ function columnsOf({ id: alertId, reports, progress, closedAt }, rowOf) {
   ]);
 }
 
-/** Works out anew the alerts of one description on one unit: `{fleetId, unitId, defectId}`. */
+/** Works out anew the alerts of one description on one unit: `{fleetId, unitId, descriptionId}`. */
 export async function regroup(trx, alike) {
   const rows = await listAlike(trx, alike);
   const actions = await listActionsOn(trx, alike.fleetId, idsOf(rows));
@@ -59,8 +59,11 @@ export async function regroup(trx, alike) {
 
 /** The same for each description and unit among these rows. */
 export async function regroupAll(trx, rows) {
-  const keyOf = ({ fleetId, unitId, defectId }) => [fleetId, unitId, defectId].join();
-  for (const row of new Map(rows.map((it) => [keyOf(it), it])).values()) await regroup(trx, row);
+  const distinct = new Map();
+  for (const { fleetId, unitId, defectId: descriptionId } of rows) {
+    distinct.set([fleetId, unitId, descriptionId].join(), { fleetId, unitId, descriptionId });
+  }
+  for (const alike of distinct.values()) await regroup(trx, alike);
 }
 
 const presentIdOf = async (db, fleetId, unitId) =>

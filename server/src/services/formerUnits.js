@@ -12,7 +12,7 @@ export async function adoptCustomerTrailer(trx, vehicle) {
   const formerId = customerIdOf(vehicle);
   if (!formerId || !active) return;
   await saveFormerId(trx, { fleetId, formerId, vehicleId: id });
-  for (const defectId of await moveDefects(trx, fleetId, formerId, id)) {
-    await regroup(trx, { fleetId, unitId: id, defectId });
+  for (const descriptionId of await moveDefects(trx, fleetId, formerId, id)) {
+    await regroup(trx, { fleetId, unitId: id, descriptionId });
   }
 }

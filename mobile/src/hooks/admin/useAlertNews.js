@@ -16,17 +16,17 @@ export const useOpenMajors = () => useOpenDefects().filter(({ severity }) => sev
 
 const countUnsent = ({ records }) => Object.values(records).filter(isUnsent).length;
 
-const alertsIn = (state) =>
-  currentSession(state) && fleetData(state.fleets, currentSession(state)).alerts;
+const defectsIn = (state) =>
+  currentSession(state) && fleetData(state.fleets, currentSession(state)).openDefects;
 
-/** Downloads as soon as a record is sent, and reads the screen anew when an alert has changed. */
+/** Downloads as soon as a record is sent, and reads the screen anew when an alert opens or closes. */
 function useFollowAlerts() {
   const { store, refresh } = useCore();
   const invalidate = useInvalidate();
   useEffect(
     () =>
       store.subscribe((state, before) => {
-        if (alertsIn(state) !== alertsIn(before)) invalidate();
+        if (defectsIn(state) !== defectsIn(before)) invalidate();
         if (state.records !== before.records && countUnsent(state) < countUnsent(before)) {
           refresh({ routine: true });
         }

@@ -1,6 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { defectPlace, matchesWords, unitKeywords } from "@tih/rules";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useCore, useLocal } from "../../context/CoreContext.js";
+import { repeat } from "../../device/index.js";
 import { fullHistory, groupAlerts, openAlerts } from "../../storage/alerts.js";
 import { rowsOf } from "../../storage/records.js";
 import { useSession } from "../useSession.js";
@@ -8,6 +10,8 @@ import { useSync } from "../useSync.js";
 import { useServerList, useServerQuery } from "./useServer.js";
 
 export { answering, fixToConfirm } from "../../storage/alerts.js";
+
+const PHOTOS_EVERY_MS = 5000;
 
 /** The fleet's open alerts. They come from this device's copy, so they are there offline too. */
 export function useOpenAlerts() {
@@ -56,6 +60,19 @@ export function useDefectHistory(id) {
   const history = useMemo(
     () => fullHistory(id, query.data, alerts, records, session),
     [id, query.data, alerts, records, session],
+  );
+  // A report that came by a download has no photos yet, and its photos come after it.
+  const awaitsPhotos =
+    useIsFocused() &&
+    query.isSuccess &&
+    [...history.reports, ...query.data.actions].some(
+      ({ photoIds, photoUris }) => !photoUris || photoUris.length < photoIds.length,
+    );
+  const { refetch } = query;
+  useEffect(
+    () =>
+      awaitsPhotos ? repeat(PHOTOS_EVERY_MS, () => refetch({ cancelRefetch: false })) : undefined,
+    [awaitsPhotos, refetch],
   );
   return { query, history, alerts };
 }

@@ -1,4 +1,4 @@
-import { defectPlace, repairLine, unitName, unitPlate } from "@tih/rules";
+import { defectPlace, onRosterUnit, repairLine, unitName, unitPlate } from "@tih/rules";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Actions } from "../../components/admin/Actions.js";
@@ -21,6 +21,7 @@ import { Text } from "../../components/ui/Text.js";
 import { answering, useDefectHistory, useSeenHistory } from "../../hooks/admin/useDefects.js";
 import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { useTimezone } from "../../hooks/useSession.js";
+import { useVehicles } from "../../hooks/useUnits.js";
 
 function Summary({ defect, alert }) {
   const timezone = useTimezone();
@@ -58,7 +59,8 @@ function Alert({ id, query, history, alerts }) {
   const photos = usePhotosOf(history);
   const photosBeside = useHasSidebar() && photos.length > 0;
   const [sheet, setSheet] = useState(null);
-  const defect = history.reports.find((report) => report.id === id);
+  const asked = history.reports.find((report) => report.id === id);
+  const defect = onRosterUnit(asked, useVehicles());
   const hasNews = news.reports.length + news.actions.length > 0;
   const others = alerts.filter(
     ({ vehicleId, history: { alert } }) =>
