@@ -166,7 +166,7 @@ test('an open major defect shows "Do not operate" on Home, in the picker and on 
   await app.fill("Odometer (km)", "412400");
   await app.tap("Begin walk-around");
   await finishWalkAround(app);
-  await app.see("37 OK");
+  await app.see("32 OK");
   await app.see("Do not operate");
   await app.see("Open, and not on this report");
   await signAndSubmit(app);

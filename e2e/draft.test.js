@@ -10,6 +10,7 @@ import {
   goToStop,
   inspect,
   signAndGoHome,
+  tapOnward,
 } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
 
@@ -32,7 +33,7 @@ const setStorageFull = (app, full) =>
 test("D1: killed after any tap, the app reopens on the same section with every mark, note and photo", async () => {
   const { app } = await driverAtHome();
   await beginWalkAround(app);
-  await app.tap(/^Mark 9 OK/);
+  await tapOnward(app);
   await app.tap("Headlamps: OK");
   await app.restart();
   await app.see("Stop 2 of 7");
@@ -162,6 +163,7 @@ test("D8 and D9: the odometer is read as typed, and an odd reading is confirmed,
   await inspect(app, "412,330 km");
   const type = async (odometer) => {
     await app.fill("Odometer (km)", odometer);
+    await app.fill("Place", "Milton");
     await app.tap("Begin walk-around");
   };
   await app.tap("Start Inspection");

@@ -11,6 +11,8 @@ import {
   inspect,
   signAndGoHome,
   signAndSubmit,
+  startInspection,
+  tapOnward,
 } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
 
@@ -21,7 +23,8 @@ const { driverAtHome } = stage;
 
 test("Check 1: Sign is disabled at 36 of 37 items and enabled at the 37th", async () => {
   const { app } = await driverAtHome();
-  await beginWalkAround(app);
+  await startInspection(app);
+  await app.tap("Close");
   const items = LATEST_EDITION.checklist;
   for (const [index, item] of items.slice(0, 36).entries()) {
     if (index > 0 && item.section !== items[index - 1].section) await app.tap(/^Next: /);
@@ -49,7 +52,7 @@ async function offlineAtSign() {
 
 test("Check 2, the driver's half: a major brake defect brings the do-not-operate notice", async () => {
   const { app } = await offlineAtSign();
-  for (const text of ["Vehicle must not be operated", "36 OK", "1 major defect", AIR_LOSS[1]])
+  for (const text of ["Vehicle must not be operated", "31 OK", "1 major defect", AIR_LOSS[1]])
     await app.see(text);
   await signAndSubmit(app);
   await app.see("Vehicle must not be operated");
@@ -133,7 +136,7 @@ test("Check 11: with the camera denied a notice links to settings, and the defec
   });
 });
 
-test("a repeat inspection takes at most 12 taps, and a defect with a photo at most 5 more", async (t) => {
+test("a repeat inspection takes at most 11 taps, and a defect with a photo at most 5 more", async (t) => {
   const fleet = await stage.createFleet({ vehicles: [{}, {}, { type: "trailer" }] });
   const app = await stage.open(fleet.driver);
   await app.see("No vehicle yet");
@@ -150,9 +153,12 @@ test("a repeat inspection takes at most 12 taps, and a defect with a photo at mo
 
   async function tapsToSigned(odometer, extra) {
     app.taps = 0;
-    await beginWalkAround(app, odometer);
-    for (let stop = 1; stop <= 4; stop += 1) await app.tap(/^Mark \d/);
-    await app.tap("Dangerous goods: Not carried");
+    await app.tap("Start Inspection");
+    await app.fill("Odometer (km)", odometer);
+    await app.tap("Use Barrie");
+    await app.tap("Begin walk-around");
+    await app.see("Stop 1 of 7");
+    for (let stop = 1; stop <= 4; stop += 1) await tapOnward(app);
     await extra?.();
     await finishWalkAround(app);
     await signAndSubmit(app);
@@ -166,14 +172,14 @@ test("a repeat inspection takes at most 12 taps, and a defect with a photo at mo
     addDefect(app, "Rear lamps", "A required lamp", { unit: "Trailer 103", photo }),
   );
   t.diagnostic(`${clean} taps, and ${withDefect - clean} more for a defect`);
-  assert.ok(clean <= 12, `${clean} taps`);
+  assert.ok(clean <= 11, `${clean} taps`);
   assert.ok(withDefect - clean <= 5, `${withDefect - clean} more taps`);
 
   await app.see(/^0 pending$/);
   const [latest] = await fleet.admin.client.readAll("/inspections");
   assert.deepEqual(
     [latest.vehicleId, latest.trailerIds, latest.kind, latest.location],
-    [fleet.vehicles[1].id, [fleet.vehicles[2].id], "post", "Barrie"],
+    [fleet.vehicles[1].id, [fleet.vehicles[2].id], "pre", "Barrie"],
   );
   await app.tap("Start Inspection");
   await app.see("Last reading: 412,500 km");

@@ -3,7 +3,13 @@ import { test } from "node:test";
 import { sampleInspection } from "@tih/rules/samples";
 import { makeJpeg } from "../server/test/support/index.js";
 import { eventually } from "./support/app.js";
-import { addPhoto, drawSignature, finishWalkAround, goToStop } from "./support/driver.js";
+import {
+  addPhoto,
+  describeUnits,
+  drawSignature,
+  finishWalkAround,
+  goToStop,
+} from "./support/driver.js";
 import { checkLayout, SETTINGS } from "./support/layout.js";
 import { setUpStage } from "./support/stage.js";
 
@@ -40,12 +46,28 @@ for (const [setting, options, textSize] of SETTINGS) {
     await check("Enter the odometer reading.");
     await app.fill("Odometer (km)", "412400");
     await app.tap("Begin walk-around");
+    await check("Which is it most like?");
+    await describeUnits(app);
     await check("Open from an earlier report");
+    await app.tap(/^Not there now: /);
+    await check("It stays open until your admin closes it.");
     await app.tap("Find a defect");
     await check("Seat and seat belt");
     await app.tap("Close");
+    await goToStop(app, "Rear");
+    await check("Dangerous goods");
     await goToStop(app, "Brakes");
-    await app.tap("Electric brakes: Not fitted");
+    await app.tap(/^Air-brake test/);
+    for (const step of ["Low-air warning", "Pressure build-up"]) {
+      await check(step);
+      await app.tap("Next step");
+    }
+    await app.tap("Start timer");
+    await check("After 1 minute");
+    await app.tap("Finish test");
+    await app.tap(/^Not fitted: /);
+    await app.tap(/^Air pressure Low-air/);
+    await check("What Truck 101 has");
     await app.tap("Air brakes hold and stop: Defect");
     await check("What is wrong?");
     await app.tap(/^Service, parking/);
@@ -87,7 +109,10 @@ for (const [setting, options, textSize] of SETTINGS) {
 test("the app replaces its launch screen, and turns dark with the system while it is open", async () => {
   const { app } = await stage.driverAtHome({ colorScheme: "light" });
   assert.equal(await app.count("Opening…"), 0);
-  const ink = () => app.page.getByText("Truck 101").evaluate((it) => getComputedStyle(it).color);
+  const ink = () =>
+    app.page
+      .getByRole("heading", { name: "Truck 101" })
+      .evaluate((it) => getComputedStyle(it).color);
   assert.equal(await ink(), "rgb(44, 62, 80)");
   await app.page.emulateMedia({ colorScheme: "dark" });
   await eventually(async () => assert.equal(await ink(), "rgb(236, 237, 238)"));

@@ -1,22 +1,73 @@
 // The steps of an inspection, as a driver takes them.
 
-export async function beginWalkAround(app, odometer = "412330") {
-  await app.tap("Start Inspection");
-  await app.fill("Odometer (km)", odometer);
-  await app.tap("Begin walk-around");
-  await app.see(/^Stop 1 of/);
+const WHICH_PICTURE = "Which is it most like?";
+const STATEMENT = "I inspected each vehicle";
+export const STOP_BUTTON = /^(Mark \d|Next: |Scroll to |Answer |Say what is fitted)/;
+
+/** Waits for the checklist, and says of each unit that it asks about that it is the usual kind. */
+export async function describeUnits(app, picture = /^(Tractor|Coach|Tandem trailer)/) {
+  await app.see(/^Stop \d of/);
+  while (await app.count(WHICH_PICTURE)) {
+    await app.tap(picture);
+    await app.tap("Save equipment");
+    await app.gone("Save equipment");
+  }
 }
 
-export const goToStop = (app, section) => app.tap(new RegExp(`^Stop \\d ${section}: `));
+/** From Home to the moment that the checklist opens. */
+export async function startInspection(app, odometer = "412330") {
+  await app.tap("Start Inspection");
+  await app.fill("Odometer (km)", odometer);
+  if ((await app.field("Place").inputValue()) === "") await app.fill("Place", "Mississauga yard");
+  await app.tap("Begin walk-around");
+}
 
-/** Taps the section's button until the Sign screen shows. */
-export async function finishWalkAround(app) {
-  const onward = /^(Mark \d+|Next: )/;
-  for (;;) {
-    const isLast = /Then review/.test(await app.control(onward).innerText());
-    await app.tap(onward);
-    if (isLast) return app.see("I inspected each vehicle");
+export async function beginWalkAround(app, odometer) {
+  await startInspection(app, odometer);
+  await describeUnits(app);
+}
+
+export async function goToStop(app, section) {
+  await describeUnits(app);
+  await app.tap(new RegExp(`^Stop \\d ${section}: `));
+}
+
+/** Waits until the page has been laid out and has stopped scrolling, as an eye would. */
+export const holdStill = ({ page }) =>
+  page.evaluate(async () => {
+    const scrolled = () =>
+      [...document.querySelectorAll("[role=main] > *")].map((it) => it.scrollTop).join();
+    for (let still = 0, last; still < 4; last = scrolled()) {
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      still = last === scrolled() ? still + 1 : 0;
+    }
+  });
+
+/** One tap toward the end of the stop: its button, or the answer that the button asks for. */
+export async function tapOnward(app, { openDefects = "Not there now" } = {}) {
+  await holdStill(app);
+  const words = await app.control(STOP_BUTTON).innerText();
+  if (words.startsWith("Answer the open defect")) {
+    await app.tap(new RegExp(`^${openDefects}: `));
+  } else if (words.startsWith("Answer if carried")) {
+    await app.tap("Dangerous goods: Not carried");
+  } else {
+    await app.tap(STOP_BUTTON);
   }
+  return words;
+}
+
+/**
+ * Goes on until the Sign screen shows. `openDefects` is the answer to each defect from an earlier
+ * report: "Not there now", or "Still there".
+ */
+export async function finishWalkAround(app, options) {
+  await describeUnits(app);
+  while (await app.control(STOP_BUTTON).count()) {
+    if (/Then review/.test(await tapOnward(app, options))) return app.see(STATEMENT);
+  }
+  await app.tap("Sign");
+  await app.see(STATEMENT);
 }
 
 export async function addPhoto(app, buffer, button = "Take photo") {
@@ -30,6 +81,7 @@ export async function addPhoto(app, buffer, button = "Take photo") {
 
 /** Records a defect on an item of the section on screen. */
 export async function addDefect(app, item, description, { unit, note, photo } = {}) {
+  await describeUnits(app);
   await app.tap(`${item}: Defect`);
   await app.tap(new RegExp(`^${description}`));
   if (unit) await app.tap(unit);
@@ -63,8 +115,8 @@ export async function signAndSubmit(app) {
 }
 
 /** From any stop, marks the rest OK and signs. */
-export async function signAndGoHome(app) {
-  await finishWalkAround(app);
+export async function signAndGoHome(app, options) {
+  await finishWalkAround(app, options);
   await signAndSubmit(app);
   await app.tap("Done");
 }

@@ -8,13 +8,15 @@ function findLayoutFaults() {
       (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]"),
     );
   const nameOf = (element) => element.ariaLabel ?? element.innerText;
+  const isHint = (element) =>
+    getComputedStyle(element).textOverflow === "ellipsis" && element.closest("[aria-expanded]");
   const small = shown("button, input, textarea, [role=checkbox], [role=radio]").filter(
     (element) => {
       const { width, height } = element.getBoundingClientRect();
       return Math.min(width, height) < 55.5;
     },
   );
-  // A text box scrolls what is typed in it.
+  // A text box scrolls what is typed in it, and a hint ends in an ellipsis with the rest a tap away.
   const cut = shown("[dir=auto]:not(input), h1, h2").filter((element) => {
     const { left, right } = element.getBoundingClientRect();
     const control = element
@@ -25,7 +27,7 @@ function findLayoutFaults() {
       left < 0 ||
       right > window.innerWidth + 0.5 ||
       spills ||
-      element.scrollWidth > element.clientWidth + 1
+      (element.scrollWidth > element.clientWidth + 1 && !isHint(element))
     );
   });
   return [

@@ -11,7 +11,13 @@ export {
   equipmentSummary,
 } from "./equipment/wording.js";
 export * from "./equipment/fitted.js";
+export * from "./inspection/airTest.js";
 export * from "./inspection/draft.js";
+export * from "./inspection/draftDefects.js";
+export * from "./inspection/draftFaults.js";
+export * from "./inspection/draftRig.js";
+export * from "./inspection/hints.js";
+export * from "./inspection/presumed.js";
 export * from "./hours/index.js";
 export * from "./inspection/odometer.js";
 export * from "./inspection/photoMarks.js";

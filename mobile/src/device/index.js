@@ -1,5 +1,6 @@
 // An import with no ".js" has a browser twin, and the bundler picks the one for its platform.
 export { backgroundWork } from "./backgroundWork";
+export { buzz, useScreenAwake } from "./attention.js";
 export { camera } from "./camera";
 export { watchConnection } from "./connectivity";
 export { blobToDataUri } from "./dataUri.js";

@@ -6,6 +6,9 @@ import {
   expireMarks,
   markItem,
   markRemaining,
+  mergeTwins,
+  passOpenDefect,
+  recordAirReading,
   removeDefect,
 } from "@tih/rules";
 import { useEffect, useMemo } from "react";
@@ -39,16 +42,20 @@ export function useDraftActions(slot) {
       return drafts.get(slot);
     };
     return {
+      change,
       set,
       discard: () => drafts.discard(slot),
       expireMarks: () => change(expireMarks),
       mark: (code, answer) => tap((draft, now) => markItem(draft, code, answer, now)),
       markRemaining: (items) => tap((draft, now) => markRemaining(draft, items, now)),
       stillThere: (open) => tap((draft, now) => continueDefect(draft, open, newId(), now)),
+      notThereNow: (open) => tap((draft, now) => passOpenDefect(draft, open, now)),
+      recordAirReading: (items, reading) =>
+        tap((draft, now) => recordAirReading(draft, items, reading, newId(), now)),
       // `editing` is what the defect sheet has open: the search, an item, or one of its defects.
       search: () => set({ editing: {} }),
       edit: (itemCode, id = null) => set({ editing: { itemCode, id } }),
-      stopEditing: () => set({ editing: null }),
+      stopEditing: () => change((draft) => ({ ...mergeTwins(draft), editing: null })),
       addDefect(defect) {
         const id = newId();
         const editing = { itemCode: defect.itemCode, id };

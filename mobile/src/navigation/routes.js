@@ -1,4 +1,5 @@
 import { can } from "@tih/rules";
+import { AirTestScreen } from "../screens/driver/AirTestScreen.js";
 import { ChecklistScreen } from "../screens/driver/ChecklistScreen.js";
 import { HomeScreen } from "../screens/driver/HomeScreen.js";
 import { PastInspectionsScreen } from "../screens/driver/PastInspectionsScreen.js";
@@ -27,6 +28,7 @@ const driverRoutes = (user) => [
   { name: "StartInspection", getComponent: () => StartInspectionScreen },
   { name: "TakeOver", getComponent: () => TakeOverScreen },
   { name: "Checklist", getComponent: () => ChecklistScreen },
+  { name: "AirTest", getComponent: () => AirTestScreen },
   { name: "Sign", getComponent: () => SignScreen },
   { name: "Record", getComponent: () => RecordScreen },
   { name: "RoadDefect", getComponent: () => RoadDefectScreen },

@@ -2,16 +2,19 @@ import {
   checklistFor,
   draftToInspection,
   expireMarks,
+  foundAtOf,
+  hadDangerousGoods,
   inspectionSchema,
   isTrailerOnly,
-  LIMITS,
+  leftBehindDefects,
+  leftBehindOf,
   newDraft,
-  rememberedAbsent,
   roadDefectSchema,
   sealInspection,
   sealRoadDefect,
-  toIso,
+  toUnit,
 } from "@tih/rules";
+import { equipped } from "./equipment.js";
 import { recordKey } from "./records.js";
 import { currentSession, ownerOf } from "./tables.js";
 import { editionOf, knownEditions, ownInspections } from "./views.js";
@@ -36,26 +39,25 @@ export function createDrafts({ store, records, clock, newId }) {
     return changed === draft ? Promise.resolve() : put(slot, changed);
   }
 
-  function startInspection({ units, kind, odometerKm, location }) {
+  /** `details` are the kind, odometer and place. */
+  function startInspection({ units, ...details }) {
     const edition = editions().pop();
-    const inspections = ownInspections(store.getState().records, session());
+    const [last] = ownInspections(store.getState().records, session());
     return put(
       "inspection",
       newDraft({
         id: newId(),
         now: clock.now(),
         checklistVersion: edition.checklistVersion,
-        units,
-        kind,
-        odometerKm,
-        location,
-        rememberedAbsent: rememberedAbsent(inspections, units, checklistFor(edition, units)),
+        units: equipped(store.getState(), session(), units),
+        ...details,
+        carriedDangerousGoods: hadDangerousGoods(last, checklistFor(edition, units)),
       }),
     );
   }
 
-  /** `hooked` are the trailers in use now. Resolves to the record's id once it is on disk. */
-  async function sign(signature, hooked = get("inspection").units.slice(1)) {
+  /** Resolves to the record's id once it is on disk. */
+  async function sign(signature) {
     const { user, fleet } = session();
     const now = clock.now();
     const draft = expireMarks(get("inspection"), now);
@@ -68,15 +70,30 @@ export function createDrafts({ store, records, clock, newId }) {
       operatorName: fleet.name,
       signature,
     });
-    const others = hooked.filter((trailer) => !units.some((unit) => unit.id === trailer.id));
-    const rig = isTrailerOnly(units)
-      ? { trailers: [...others, ...units].slice(-LIMITS.trailers) }
-      : { trailers: hooked, assignedAtSigning: user.assignedVehicleId };
+    const rig = { trailers: units.slice(1).map(toUnit), assignedAtSigning: user.assignedVehicleId };
+    const removal = ["drafts", draftKey(session(), "inspection"), undefined];
+    const hasMore = leftBehindOf(draft).length > 0;
     await records.add("inspection", sealInspection(signed, { edition, units }), [
-      rigChange(rig),
-      ["drafts", draftKey(session(), "inspection"), undefined],
+      ...(isTrailerOnly(units) ? [] : [rigChange(rig)]),
+      ...(hasMore ? [] : [removal]),
     ]);
+    if (hasMore) await reportLeftBehind(draft);
     return draft.id;
+  }
+
+  /** Records a signed draft's defects on dropped trailers. The draft holds them until that is done. */
+  async function reportLeftBehind(draft) {
+    const edition = editionOf(draft, editions());
+    for (const defect of leftBehindDefects(draft, checklistFor(edition, draft.units))) {
+      const offReport = { ...defect, inspectionId: draft.id, offReport: true };
+      await addRoadDefect(offReport, { edition, units: [...draft.units, defect.unit] });
+    }
+    await put("inspection", undefined);
+  }
+
+  function addRoadDefect(defect, report, otherChanges) {
+    const sealed = sealRoadDefect(roadDefectSchema.parse(defect), report);
+    return records.add("defect", { ...sealed, driverId: session().user.id }, otherChanges);
   }
 
   /** A road defect is written against one signed report, for one of its units. */
@@ -88,17 +105,12 @@ export function createDrafts({ store, records, clock, newId }) {
 
   async function submitRoadDefect() {
     const draft = get("road");
-    const defect = roadDefectSchema.parse({
+    const defect = {
       ...draft.defects[0],
       inspectionId: draft.inspectionId,
-      // When the driver picked it, however long the note and photos then took.
-      foundAt: toIso(draft.marks[draft.defects[0].itemCode].at),
-    });
-    const sealed = sealRoadDefect(defect, {
-      edition: editionOf(draft, editions()),
-      units: draft.units,
-    });
-    await records.add("defect", { ...sealed, driverId: session().user.id }, [
+      foundAt: foundAtOf(draft, draft.defects[0]),
+    };
+    await addRoadDefect(defect, { edition: editionOf(draft, editions()), units: draft.units }, [
       ["drafts", draftKey(session(), "road"), undefined],
     ]);
     return draft.inspectionId;
@@ -112,7 +124,11 @@ export function createDrafts({ store, records, clock, newId }) {
       const became = draft.inspectionId
         ? ["defect", draft.defects[0]?.id]
         : ["inspection", draft.id];
-      if (state.records[recordKey(owner, ...became)]) store.stage([["drafts", key, undefined]]);
+      if (!state.records[recordKey(owner, ...became)]) continue;
+      if (leftBehindOf(draft).length === 0) store.stage([["drafts", key, undefined]]);
+      else if (session() && owner === ownerOf(session())) {
+        reportLeftBehind(draft).catch((saveError) => store.setState({ saveError }));
+      }
     }
   }
 
@@ -125,6 +141,5 @@ export function createDrafts({ store, records, clock, newId }) {
     startRoadDefect,
     submitRoadDefect,
     dropSigned,
-    setTrailers: (trailers) => store.stage([rigChange({ trailers })]),
   };
 }

@@ -1,4 +1,4 @@
-import { defectsOf, parentsOf } from "@tih/rules";
+import { defectsOf, parentsOf, RECORD_KINDS } from "@tih/rules";
 import { isUnsent, recordKey, rowsOf } from "../storage/records.js";
 
 /** What goes first: a major defect and what it needs, then other records, then photos. */
@@ -39,4 +39,10 @@ export const queueItems = (records, session) => [
 ];
 
 /** A record counts once, however many of its photos are still to go. */
-export const countPending = (rows) => rows.filter((row) => row.outbox.length > 0).length;
+export function countPending(rows) {
+  const waiting = rows.filter((row) => row.outbox.length > 0);
+  return waiting.filter(({ entity, payload }) => {
+    const { countsWith } = RECORD_KINDS[entity];
+    return !countsWith || !waiting.some((other) => countsWith(payload, other));
+  }).length;
+}

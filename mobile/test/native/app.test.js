@@ -9,7 +9,7 @@ import {
 } from "@testing-library/react-native";
 import { timeoutManager } from "@tanstack/react-query";
 import { LATEST_EDITION } from "@tih/rules";
-import { Platform } from "react-native";
+import { Platform, ScrollView } from "react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
@@ -22,6 +22,7 @@ import * as device from "../../src/device/index.js";
 import { fetchPhoto } from "../../src/hooks/usePhotos.js";
 import { DrawerMenu } from "../../src/navigation/DrawerMenu.js";
 import { routesFor } from "../../src/navigation/routes.js";
+import { ChecklistScreen } from "../../src/screens/driver/ChecklistScreen.js";
 import { phone, readFile, relaunch } from "./support/phone.js";
 import { withRealServer } from "./support/realServer.js";
 
@@ -79,6 +80,9 @@ async function startDefect({ signIn }) {
   await tap("Start Inspection");
   await fill("Odometer (km)", "412,330");
   await tap("Begin walk-around");
+  await tap(/^Tractor/);
+  await tap("Save equipment");
+  await waitFor(() => expect(screen.queryByText("Save equipment")).toBeNull());
   const [item] = LATEST_EDITION.checklist;
   await tap(`${item.title}: Defect`);
   await fireEventAsync.press(await see(item.defects[0].text));
@@ -86,9 +90,23 @@ async function startDefect({ signIn }) {
   return core;
 }
 
+/** Reports the sizes that a phone would: 56 for each row, in a view of this height. */
+async function layOutStop(viewHeight) {
+  const layout = (height) => ({ nativeEvent: { layout: { height } } });
+  const view = screen.UNSAFE_getByType(ChecklistScreen).findByType(ScrollView);
+  await act(async () => {
+    view.props.onLayout(layout(viewHeight));
+    for (const row of screen.getAllByTestId("row")) row.props.onLayout(layout(56));
+  });
+  return view;
+}
+
 async function finishAndSign() {
   await tap("Save defect");
-  while (!screen.queryByLabelText("Signature pad")) await tap(/^(Mark \d+|Next: )/);
+  while (!screen.queryByLabelText("Signature pad")) {
+    await layOutStop(700);
+    await tap(/^(Mark \d+|Next: )/);
+  }
   const pad = screen.getByLabelText("Signature pad");
   await fireEventAsync(pad, "layout", { nativeEvent: { layout: { width: 320, height: 170 } } });
   const { gesture } = screen.UNSAFE_getByType(SignaturePad).findByType(GestureDetector).props;

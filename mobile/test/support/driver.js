@@ -1,4 +1,4 @@
-import { addDefect, checklistFor, markRemaining, toIso, toUnit } from "@tih/rules";
+import { addDefect, checklistFor, markItem, remainingAnswers, toIso, toUnit } from "@tih/rules";
 import { sampleSignature } from "../../../rules/src/samples.js";
 import { editionOf, knownEditions } from "../../src/storage/views.js";
 
@@ -16,11 +16,15 @@ export async function recordDefect(core, slot, { photos = [], ...fields } = {}) 
   return id;
 }
 
+/** Takes what the stop's button suggests, and taps OK on the rows where it suggests nothing. */
 export function markTheRest(core) {
   const { editions, session } = core.store.getState();
   return core.drafts.change("inspection", (draft, now) => {
     const edition = editionOf(draft, knownEditions(editions, session.current));
-    return markRemaining(draft, checklistFor(edition, draft.units), now);
+    return remainingAnswers(draft, checklistFor(edition, draft.units)).reduce(
+      (marked, [{ code }, answer = "ok"]) => markItem(marked, code, answer, now),
+      draft,
+    );
   });
 }
 

@@ -32,6 +32,7 @@ import { unitName } from "../units.js";
  * label      its name on the Sync screen
  * parents    the `[kind, id]` of each record that must arrive before it
  * localId    tells apart two sends with one id
+ * countsWith says of another waiting row whether the two are one piece of work, and count as one
  * defects    the defects that it reports
  * photos     its photos: `of(record)` gives each as `{id, photoOf}`, and `route(photoOf, record)`
  *            takes them. The server's `table` has the photo's `id`, and `photoOf` in `column`
@@ -78,6 +79,8 @@ export const RECORD_KINDS = {
     list: "unitEquipment",
     time: (answer) => answer.at,
     label: (answer) => `Equipment of ${unitName(answer.unit)}`,
+    countsWith: (answer, { entity, payload }) =>
+      entity === "inspection" && payload.units.some(({ id }) => id === answer.vehicleId),
   },
   dutyEvent: {
     route: "/duty-events",

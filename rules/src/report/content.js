@@ -1,4 +1,5 @@
 import { appliesTo, checklistFor, findItem, SCHEDULES } from "../checklist.js";
+import { airTestLines } from "../inspection/airTest.js";
 import { formatOdometer } from "../inspection/odometer.js";
 import { expiresAt, majorFirst } from "../inspection/validity.js";
 import {
@@ -107,6 +108,7 @@ export function reportSections(report, { timezone, edition, nameOf, hasOpenDefec
     { kind: "fields", title: "Inspection", fields: legalFields(report, options) },
     defectSection("Defects", defects, options) ||
       cleanFinding(hasOpenDefects || laterDefects.length > 0),
+    report.airTest && { kind: "fields", title: "Air-brake test", fields: airTestLines(report) },
     signatureSection("Signed statement", SIGNED_STATEMENT, report, timezone),
     ...countersignatures.map((it) =>
       signatureSection("Taken over", TAKE_OVER_STATEMENT, it, timezone),

@@ -3,6 +3,7 @@ import { MOST_AXLES } from "../equipment/choices.js";
 import { parseOdometer } from "../inspection/odometer.js";
 import { LIMITS } from "../limits.js";
 import { UNIT_TYPES } from "../units.js";
+import { airTestSchema } from "./airTest.js";
 import { equipmentSchema, odometerUnit } from "./equipment.js";
 import * as field from "./fields.js";
 import { photoMarks, signature } from "./strokes.js";
@@ -71,6 +72,7 @@ export const inspectionSchema = z.object({
     .array(z.object({ itemCode: z.int(), ok: z.boolean(), notFitted: z.boolean().optional() }))
     .max(200),
   defects: z.array(defect).max(LIMITS.defectsPerInspection).default([]),
+  airTest: airTestSchema.optional(),
   signature,
 });
 

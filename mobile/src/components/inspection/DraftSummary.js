@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatKm, KIND_LABELS, unitName } from "@tih/rules";
+import { airTestSummary, formatOdometer, KIND_LABELS, unitName } from "@tih/rules";
 import { DefectSummaryBadge } from "../record/InspectionRow.js";
 import { Badge } from "../ui/Badge.js";
 import { Button } from "../ui/Button.js";
@@ -12,9 +12,10 @@ export function DraftSummary({ draft, defects }) {
   const navigation = useNavigation();
   const { units, kind, odometerKm, location, marks } = draft;
   const count = (answer) => Object.values(marks).filter((mark) => mark?.answer === answer).length;
-  const details = [KIND_LABELS[kind], odometerKm !== null && formatKm(odometerKm), location];
+  const readings = airTestSummary(draft);
+  const details = [KIND_LABELS[kind], odometerKm !== null && formatOdometer(draft), location];
   return (
-    <Card>
+    <Card style={{ gap: 6, paddingVertical: 10 }}>
       <Row wrap>
         <Fill style={{ flexBasis: 170, flexGrow: 1 }}>
           <Text variant="heading">{units.map(unitName).join(" + ")}</Text>
@@ -32,6 +33,7 @@ export function DraftSummary({ draft, defects }) {
         {count("absent") > 0 && <Badge quiet label={`${count("absent")} not fitted or carried`} />}
         <DefectSummaryBadge defects={defects} />
       </Row>
+      {readings ? <Text variant="detail">{`Air-brake test: ${readings}`}</Text> : null}
     </Card>
   );
 }

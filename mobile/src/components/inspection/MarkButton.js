@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { RADIUS, useColors } from "../../styles/theme.js";
 import { Icon } from "../ui/Icon.js";
 import { Text } from "../ui/Text.js";
@@ -7,15 +7,19 @@ import { Touch } from "../ui/Touch.js";
 // In a browser a tap would move the focus first, and redraw two buttons before it shows the mark.
 const leaveFocus = (event) => event.preventDefault();
 
-/** An answer on a checklist row. Chosen, it is filled; with a `suggestion`, it is dashed. */
-export function MarkButton({ label, icon, tone, chosen, wide, suggestion, disabled, ...touch }) {
+/**
+ * An answer on a checklist row. It takes its tone only when `chosen`, and is dashed while it is
+ * `suggested`. The whole height of the row takes the tap, though the box is drawn smaller.
+ */
+export function MarkButton({ label, icon, tone, chosen, suggested, disabled, ...touch }) {
   const colors = useColors();
-  const { fill, onFill, tint, ink } = colors[suggestion ? "primary" : tone];
-  const color = chosen ? onFill : ink;
+  const { fill, onFill } = colors[tone];
+  const idle = suggested ? colors.primary : { tint: colors.card, ink: colors.heading };
+  const color = chosen ? onFill : idle.ink;
   const paint = {
-    backgroundColor: chosen ? fill : suggestion ? tint : colors.card,
-    borderColor: chosen || suggestion ? fill : colors.outline,
-    borderStyle: suggestion ? "dashed" : "solid",
+    backgroundColor: chosen ? fill : idle.tint,
+    borderColor: chosen ? fill : suggested ? idle.ink : colors.outline,
+    borderStyle: suggested ? "dashed" : "solid",
   };
   return (
     <Touch
@@ -23,35 +27,32 @@ export function MarkButton({ label, icon, tone, chosen, wide, suggestion, disabl
       aria-checked={chosen}
       disabled={disabled}
       onMouseDown={leaveFocus}
-      style={[styles.button, wide && styles.wide, paint, disabled && styles.disabled]}
+      style={[styles.target, disabled && styles.disabled]}
       {...touch}
     >
-      <Icon name={icon} color={color} />
-      <Text variant="label" style={{ color }}>
-        {suggestion ? `${label}, ${suggestion}` : label}
-      </Text>
+      <View style={[styles.box, paint]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text variant="label" style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      </View>
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minWidth: 64,
-    minHeight: 60,
+  target: { paddingVertical: 5, paddingHorizontal: 3 },
+  box: {
+    flexGrow: 1,
+    minWidth: 62,
+    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: 6,
+    gap: 2,
+    paddingHorizontal: 5,
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
-  wide: {
-    flexDirection: "row",
-    alignSelf: "flex-end",
-    gap: 6,
-    minWidth: 136,
-    maxWidth: "100%",
-    minHeight: 56,
-    paddingHorizontal: 10,
-  },
+  label: { textAlign: "center" },
   disabled: { opacity: 0.4 },
 });

@@ -1,18 +1,25 @@
+import { useIsFocused } from "@react-navigation/native";
 import { capitalize, sectionsFor, unitName } from "@tih/rules";
-import { useEffect, useMemo, useRef } from "react";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
 import { DefectSheet } from "../../components/defect/DefectSheet.js";
+import { EquipmentSheet } from "../../components/equipment/EquipmentSheet.js";
+import { AirTestRow } from "../../components/inspection/AirTestRow.js";
 import { ItemRow } from "../../components/inspection/ItemRow.js";
 import { NoDraft } from "../../components/inspection/NoDraft.js";
+import { NotFittedLine } from "../../components/inspection/NotFittedLine.js";
 import { ProgressBar } from "../../components/inspection/ProgressBar.js";
 import { SectionFooter } from "../../components/inspection/SectionFooter.js";
 import { StaleNotice } from "../../components/inspection/StaleNotice.js";
 import { WalkMap } from "../../components/inspection/WalkMap.js";
-import { Row } from "../../components/ui/Row.js";
 import { Screen } from "../../components/ui/Screen.js";
-import { Text } from "../../components/ui/Text.js";
 import { useDraft, useDraftActions, useResumable } from "../../hooks/useDraft.js";
+import { useDraftFollowsRig } from "../../hooks/useFollowRig.js";
 import { useChecklistOf } from "../../hooks/useInspections.js";
-import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useSeenRows } from "../../hooks/useSeenRows.js";
+import { useStopRows } from "../../hooks/useStopRows.js";
+
+const TOP = "top";
 
 export function ChecklistScreen() {
   useResumable("inspection");
@@ -29,31 +36,67 @@ function Checklist({ units, checklistVersion, section }) {
   const actions = useDraftActions("inspection");
   const items = useChecklistOf({ units, checklistVersion });
   const sections = useMemo(() => sectionsFor(items, units), [items, units]);
-  const openDefects = useOpenDefects();
-  const scroll = useRef(null);
-  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [section]);
+  const stop = sections[section];
+  const rows = useStopRows(stop);
+  const { seen, scroll, scrollTo } = useSeenRows(
+    useMemo(() => [TOP, ...rows.map((row) => row.key)], [rows]),
+  );
+  // "undescribed" asks about each unit that nobody has described; a unit asks about that one.
+  const [asking, setAsking] = useState("undescribed");
 
-  const { name, items: rows } = sections[section];
   return (
     <Screen
-      title={unitName(units[0]) + (units.length > 1 ? ` +${units.length - 1}` : "")}
+      flush
+      title={`Stop ${section + 1} of ${sections.length}: ${capitalize(stop.name)}`}
+      detail={units.map(unitName).join(" + ")}
       action={{ icon: "search", label: "Find a defect", onPress: actions.search }}
-      scrollRef={scroll}
       pinned={<ProgressBar items={items} />}
-      footer={<SectionFooter items={items} sections={sections} section={section} />}
+      footer={
+        <SectionFooter
+          {...{ items, sections, rows, seen, scrollTo }}
+          onAskEquipment={() => setAsking("undescribed")}
+        />
+      }
+      {...scroll}
     >
-      <WalkMap units={units} sections={sections} current={section} />
-      <Row wrap spread>
-        <Text aria-live="polite" variant="title">
-          {capitalize(name)}
-        </Text>
-        <Text variant="detail">{`Stop ${section + 1} of ${sections.length}`}</Text>
-      </Row>
-      <StaleNotice />
-      {rows.map((item) => (
-        <ItemRow key={item.code} item={item} units={units} openDefects={openDefects} />
+      <View testID="row" onLayout={seen.measure(TOP)}>
+        <WalkMap units={units} items={items} sections={sections} current={section} />
+        <StaleNotice inset />
+        <AirTestRow stop={stop} units={units} />
+      </View>
+      {rows.map((row) => (
+        <View key={row.key} testID="row" onLayout={seen.measure(row.key)}>
+          {row.folded ? (
+            <NotFittedLine items={row.items} units={units} onChangeEquipment={setAsking} />
+          ) : (
+            <ItemRow item={row.items[0]} units={units} onChangeEquipment={setAsking} />
+          )}
+        </View>
       ))}
-      <DefectSheet items={items} />
+      <Sheets items={items} units={units} asking={asking} onAsked={() => setAsking(null)} />
     </Screen>
+  );
+}
+
+/** One sheet at a time, and none over a screen that covers this one. */
+function Sheets({ items, units, asking, onAsked }) {
+  const current = useDraftFollowsRig(units[0], items);
+  const isFocused = useIsFocused();
+  const { isEditing, odometerUnit } =
+    useDraft("inspection", (draft) => ({
+      isEditing: Boolean(draft.editing),
+      odometerUnit: draft.odometerUnit,
+    })) ?? {};
+  const isFirstTime = asking === "undescribed";
+  const unit = isFirstTime ? current.find(({ equipment }) => !equipment) : asking;
+  if (!isFocused) return null;
+  if (isEditing || !unit) return <DefectSheet items={items} />;
+  return (
+    <EquipmentSheet
+      unit={unit}
+      odometerUnit={isFirstTime && unit.id === units[0].id ? odometerUnit : undefined}
+      onClose={onAsked}
+      onSaved={isFirstTime ? () => {} : onAsked}
+    />
   );
 }

@@ -1,21 +1,19 @@
 import { useMutation } from "@tanstack/react-query";
 import {
   defectsOn,
-  defectsToContinue,
   describeDefect,
   draftProgress,
-  isSectionDone,
+  firstUndoneSection,
   LIMITS,
   looksSigned,
-  sectionsFor,
   SIGNED_STATEMENT,
 } from "@tih/rules";
 import { useRef, useState } from "react";
 import { DefectList } from "../../components/defect/DefectList.js";
 import { OperatingNotices } from "../../components/defect/DefectNotices.js";
-import { StillThereButton } from "../../components/defect/StillThereButton.js";
 import { TextField } from "../../components/form/TextField.js";
 import { DraftSummary } from "../../components/inspection/DraftSummary.js";
+import { LeftBehindNotice } from "../../components/inspection/LeftBehindNotice.js";
 import { NoDraft } from "../../components/inspection/NoDraft.js";
 import { StaleNotice } from "../../components/inspection/StaleNotice.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
@@ -28,19 +26,17 @@ import { Text } from "../../components/ui/Text.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
 import { useChecklistOf } from "../../hooks/useInspections.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
-import { useRig } from "../../hooks/useUnits.js";
 import { showSignedRecord } from "../../navigation/showSignedRecord.js";
 
 export function SignScreen({ navigation }) {
   const draft = useDraft("inspection");
   const { sign } = useDraftLifecycle();
-  const { trailers } = useRig();
   const signing = useMutation({
     async mutationFn(signature) {
       if (!looksSigned(signature.strokes)) {
         throw new Error("Sign in the signature box. A dot or an empty box is not a signature.");
       }
-      showSignedRecord(navigation, await sign(signature, trailers), "signed");
+      showSignedRecord(navigation, await sign(signature), "signed");
     },
   });
   if (!draft) return signing.isIdle ? <NoDraft /> : null;
@@ -58,10 +54,7 @@ function SignForm({ draft, signing, onBack }) {
 
   if (!draftProgress(draft, items).canSign) {
     const backToFirstUndone = () => {
-      const section = sectionsFor(items, draft.units).findIndex(
-        (stop) => !isSectionDone(draft, stop),
-      );
-      actions.set({ section: Math.max(0, section) });
+      actions.set({ section: firstUndoneSection(draft, items) });
       onBack();
     };
     return (
@@ -70,7 +63,7 @@ function SignForm({ draft, signing, onBack }) {
         footer={<Button label="Back to the checklist" onPress={backToFirstUndone} />}
       >
         <StaleNotice />
-        <Text>Every item must be marked before you sign.</Text>
+        <Text>Every item must be marked, and each open defect answered, before you sign.</Text>
       </Screen>
     );
   }
@@ -117,9 +110,16 @@ function SignForm({ draft, signing, onBack }) {
       <DefectList
         timed
         title="Open, and not on this report"
-        defects={defectsToContinue(draft, items, openDefects)}
-        below={(defect) => <StillThereButton defect={defect} />}
+        defects={openDefects.filter(
+          (open) => !defects.some((defect) => defect.continuesDefectId === open.id),
+        )}
       />
+      <LeftBehindNotice draft={draft} />
+      <Card>
+        <Text>{SIGNED_STATEMENT}</Text>
+        <SignaturePad ref={pad} onDrawing={setDrawing} />
+        <Text variant="detail">Sign above. A submitted report cannot be changed.</Text>
+      </Card>
       <Card>
         <TextField
           label="Remarks (optional)"
@@ -129,9 +129,6 @@ function SignForm({ draft, signing, onBack }) {
           value={draft.remarks}
           onChange={(remarks) => actions.set({ remarks })}
         />
-        <Text>{SIGNED_STATEMENT}</Text>
-        <SignaturePad ref={pad} onDrawing={setDrawing} />
-        <Text variant="detail">Sign above. A submitted report cannot be changed.</Text>
       </Card>
     </Screen>
   );

@@ -34,6 +34,10 @@ export const inspectionSummary = z.object({
   clockAheadMin: count,
   arrival,
   remarks: text,
+  airTest: z
+    .object({ warningPsi: z.number(), buildUpSeconds: count, lossPsi: z.number(), trailers: count })
+    .partial()
+    .optional(),
   hasMajor: z.boolean(),
   status: z.literal("synced"),
   signatureUri: text,
