@@ -11,6 +11,7 @@ import {
   NOT_AN_ELD,
   punchMark,
   punchWords,
+  unitsTakenOver,
 } from "../src/index.js";
 import { correction, entry, FLEET, jan, punch, statement } from "./support/hoursLogs.js";
 
@@ -164,9 +165,13 @@ test("a day names its operator, terminal and cycle, and its units with their rea
   });
   const [truck, trailer] = [unit("truck", "101"), unit("trailer", "201")];
   const unitsUsed = [
-    { signedAt: jan("11 17:00"), units: [truck], odometerKm: 412_900 },
-    { signedAt: jan("11 06:00"), units: [truck, trailer], odometerKm: 412_330 },
-    { signedAt: jan("12 06:00"), units: [trailer], odometerKm: null },
+    { at: jan("11 17:00"), units: [truck], odometerKm: 412_900 },
+    { at: jan("11 06:00"), units: [truck, trailer], odometerKm: 412_330 },
+    unitsTakenOver({
+      signedAt: jan("12 06:00"),
+      unitIds: [trailer.id],
+      report: { units: [truck, trailer], odometerKm: 1 },
+    }),
   ];
   const records = { dutyEvents: [entry("11 05:30", "driving")], unitsUsed };
   const [first, second] = days({ ...records, homeTerminal: "Sample yard" });

@@ -176,3 +176,14 @@ test("a record made on a clock days ahead is listed until it is corrected or wit
   assert.deepEqual(ahead([early, mended], [open, withdrawn]), []);
   assert.equal(at("11 12:00", { dutyEvents: [early, mended] }).drivingTodayMin, 6 * H);
 });
+
+test("a statement made on a clock days ahead yields to the next, and declares no day to come", () => {
+  const ahead = { ...statement([10, 10, 10, 10], "20 05:00"), receivedAt: jan("13 05:00") };
+  assert.equal(
+    at("15 06:00", { priorHours: [ahead] }).cycleRemainingMin,
+    70 * H,
+    "48 h of rest since",
+  );
+  const priorHours = [ahead, statement([1, 1, 1, 1])];
+  assert.equal(at("15 06:00", { priorHours }).cycleRemainingMin, 66 * H);
+});

@@ -1,3 +1,4 @@
+import { unitsInspected, unitsTakenOver } from "@tih/rules";
 import { rowsOf } from "./records.js";
 
 /** The user's hours records in the lists that the hours rules take. */
@@ -17,8 +18,8 @@ export function ownHours(records, session) {
   };
 }
 
-/** The user's inspections, from which a day's log takes its units and odometer readings. */
+const UNITS_USED = { inspection: unitsInspected, countersignature: unitsTakenOver };
+
+/** The units and odometer readings that the user's daily logs name. */
 export const ownUnitsUsed = (records, session) =>
-  rowsOf(records, session)
-    .filter((row) => row.entity === "inspection")
-    .map((row) => row.payload);
+  rowsOf(records, session).flatMap(({ entity, payload }) => UNITS_USED[entity]?.(payload) ?? []);

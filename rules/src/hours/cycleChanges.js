@@ -15,7 +15,7 @@ export const cycleChangesOf = ({ changes }) => changes.filter(({ setting }) => s
 
 /** The time on duty, in order. A declared day proves no rest, so all of it is taken. */
 function workOf({ changes, priorHours, calendar, now }) {
-  const declared = declaredMinutes(priorHours, calendar.dayAt(minuteOf(now)));
+  const declared = declaredMinutes(priorHours, now, calendar);
   return [
     ...spansOf(changes, now).filter(({ status }) => isOnDuty(status)),
     ...declaredWork(declared, calendar, { worstCase: true }),

@@ -2,7 +2,7 @@ import { MINUTE_MS, toIso } from "../time.js";
 import { dateOfDay, dayOfDate } from "./calendar.js";
 import { certificationReader } from "./certification.js";
 import { cycleAt } from "./cycleChanges.js";
-import { listEntries, listPunches, listUnits } from "./dayListings.js";
+import { listEntries, listPunches } from "./dayListings.js";
 import { declaredWork } from "./declared.js";
 import { driverLogOf } from "./driverLog.js";
 import { kindsOf } from "./evaluate.js";
@@ -12,6 +12,7 @@ import { isOnDuty } from "./law.js";
 import { backdatingsOn, settingOn, wasDriverBetween } from "./settings.js";
 import { overlap } from "./spans.js";
 import { PUNCHED } from "./timeline.js";
+import { listUnits } from "./unitsUsed.js";
 
 /** A day with the settings that applied on it, and no records yet. */
 function blankDay(day, timezone, { calendar, today, settings, cycles, absences }) {
@@ -85,7 +86,7 @@ const holdsARecord = ({ entries, punches, declaredMin, certification }) =>
 /**
  * A driver's days from `from` to `to` (dates, both included), oldest first and none after today.
  * A day on which the person was not an active driver is left out, unless it holds a record or
- * `everyDay` is asked for. `unitsUsed` are their inspections: only times, units and odometer are read.
+ * `everyDay` is asked for.
  */
 export function dailyLogs({
   from,

@@ -1,4 +1,3 @@
-import { orderingTime } from "../inspection/validity.js";
 import { toMs } from "../time.js";
 import { minuteOf } from "./calendar.js";
 
@@ -55,21 +54,5 @@ export function listPunches(days, { allShifts, calendar, now }) {
       const part = { minutesInDay: minutesByDay.get(day) ?? 0, moved: !minutesByDay.has(day) };
       days.get(day)?.punches.push({ ...listed, ...part });
     }
-  }
-}
-
-/** Each unit of a day's inspections, `{unit, readings}`. Only the unit that leads has an odometer. */
-export function listUnits(days, unitsUsed, calendar) {
-  const inOrder = unitsUsed
-    .map((use) => ({ ...use, at: orderingTime(use.signedAt, use.receivedAt) }))
-    .sort((a, b) => toMs(a.at) - toMs(b.at));
-  for (const { at, units, odometerKm, odometerUnit } of inOrder) {
-    const listed = days.get(dayOf(at, calendar))?.units;
-    if (!listed) continue;
-    for (const unit of units) {
-      if (!listed.some((it) => it.unit.id === unit.id)) listed.push({ unit, readings: [] });
-    }
-    if (!Number.isInteger(odometerKm)) continue;
-    listed.find((it) => it.unit.id === units[0].id).readings.push({ at, odometerKm, odometerUnit });
   }
 }

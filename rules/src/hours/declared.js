@@ -1,12 +1,19 @@
+import { orderingTime } from "../inspection/validity.js";
 import { toMs } from "../time.js";
-import { dayOfDate } from "./calendar.js";
+import { dayOfDate, minuteOf } from "./calendar.js";
 
-/** The declared on-duty minutes by day: the latest statement's figure for each day before `today`. */
-export function declaredMinutes(priorHours, today) {
+/**
+ * The declared on-duty minutes by day: the latest statement's figure for each day that has ended by
+ * `now` (ms). A statement made on a clock that ran ahead counts as of its receipt.
+ */
+export function declaredMinutes(priorHours, now, calendar) {
   const byDay = new Map();
-  const oldestFirst = [...priorHours].sort((a, b) => toMs(a.recordedAt) - toMs(b.recordedAt));
-  for (const { date, onDutyMin } of oldestFirst.flatMap(({ days }) => days)) {
-    if (dayOfDate(date) < today) byDay.set(dayOfDate(date), onDutyMin);
+  const madeAt = ({ recordedAt, receivedAt }) => toMs(orderingTime(recordedAt, receivedAt));
+  for (const { days, receivedAt } of [...priorHours].sort((a, b) => madeAt(a) - madeAt(b))) {
+    const today = calendar.dayAt(minuteOf(Math.min(now, toMs(receivedAt ?? now))));
+    for (const { date, onDutyMin } of days) {
+      if (dayOfDate(date) < today) byDay.set(dayOfDate(date), onDutyMin);
+    }
   }
   return byDay;
 }

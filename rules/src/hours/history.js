@@ -19,6 +19,6 @@ export function historyFor(day, until, { changes, priorHours, calendar }) {
       .map(({ at, status }) => ({ at: Math.max(at, start * MINUTE_MS), status })),
     until,
   );
-  const declared = [...declaredMinutes(priorHours, calendar.dayAt(spans[spans.length - 1].end))];
+  const declared = [...declaredMinutes(priorHours, until, calendar)];
   return { start, spans, byDay: new Map(declared.filter(([each]) => each >= firstDay)) };
 }

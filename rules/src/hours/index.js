@@ -8,7 +8,7 @@ export { evaluateHours } from "./evaluate.js";
 export { checkWithdrawal, dateTimeFields, readTime } from "./formTimes.js";
 export { logGrid } from "./grid.js";
 export { JUDGED_DAYS, JUDGED_DAYS_AHEAD } from "./history.js";
-export { CYCLE_RULES, DUTY_STATUSES, isOnDuty, PREVIOUS_DAYS, VIOLATION_KINDS } from "./law.js";
+export { DUTY_STATUSES, isOnDuty, PREVIOUS_DAYS, VIOLATION_KINDS } from "./law.js";
 export * from "./priorHoursForm.js";
 export * from "./punchForms.js";
 export {
@@ -20,6 +20,7 @@ export {
 } from "./settings.js";
 export * from "./summary.js";
 export { hoursReadings } from "./typed.js";
+export { unitsInspected, unitsTakenOver } from "./unitsUsed.js";
 export {
   awaitedCycleLine,
   CERTIFICATION_LABELS,

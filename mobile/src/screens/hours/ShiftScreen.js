@@ -18,10 +18,11 @@ import { useDay, useHoursSummary } from "../../hooks/useHours.js";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 
 /** A driver switched from the logbook while on duty has no punch to close. */
-function StatusLeftOn({ summary: { status, openPunch, location } }) {
+function StatusLeftOn({ summary: { status, openPunch, location, ahead } }) {
   const { changeStatus } = useHoursActions();
   const ending = useMutation({ mutationFn: () => changeStatus({ status: "off", location }) });
-  if (openPunch || !isOnDuty(status)) return null;
+  // A punch whose out time is still to come also shows as on duty.
+  if (openPunch || ahead.punches.length > 0 || !isOnDuty(status)) return null;
   return (
     <Notice
       tone="caution"

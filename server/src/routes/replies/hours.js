@@ -62,8 +62,7 @@ export const driverRecords = z.object({
   ...hours,
   unitsUsed: list(
     z.looseObject({
-      signedAt: time,
-      receivedAt: time,
+      at: time,
       units: list(unit),
       odometerKm: count.nullable(),
     }),
