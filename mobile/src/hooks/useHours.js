@@ -1,5 +1,6 @@
 import { addDays, dailyLogs, dateOf, MINUTE_MS, recordsAhead, summarizeHours } from "@tih/rules";
 import { useMemo } from "react";
+import { shallow } from "zustand/shallow";
 import { useLocal } from "../context/CoreContext.js";
 import { ownHours, ownUnitsUsed } from "../storage/hoursRecords.js";
 import { useNow } from "./useNow.js";
@@ -15,30 +16,33 @@ export const hoursEntry = (user) =>
 function shared(compute) {
   let last;
   return (...args) => {
-    if (!last?.args.every((arg, index) => arg === args[index])) {
+    if (!last?.args.every((arg, index) => shallow(arg, args[index]))) {
       last = { args, result: compute(...args) };
     }
     return last.result;
   };
 }
 
-const inputOf = shared((records, server, user, fleet, now) => ({
-  ...ownHours(records, { server, user }),
-  unitsUsed: ownUnitsUsed(records, { server, user }),
-  cycle: user.cycle,
-  logMode: user.logMode,
-  homeTerminal: user.homeTerminal,
-  settingsHistory: user.settingsHistory,
-  timezone: fleet.timezone,
-  now,
-}));
+const inputOf = shared((records, session, now) => {
+  const { cycle, logMode, homeTerminal, settingsHistory } = session.user;
+  return {
+    ...ownHours(records, session),
+    unitsUsed: ownUnitsUsed(records, session),
+    cycle,
+    logMode,
+    homeTerminal,
+    settingsHistory,
+    timezone: session.fleet.timezone,
+    now,
+  };
+});
 
 /** All that the hours rules take: the driver's records on this device, their settings and the time. */
 export function useHoursInput() {
-  const { server, user, fleet } = useSession();
+  const session = useSession();
   const records = useLocal((state) => state.records);
   // The rules drop seconds and ignore records after `now`, so the minute's end takes in the latest.
-  return inputOf(records, server, user, fleet, useNow() + MINUTE_MS - 1);
+  return inputOf(records, session, useNow() + MINUTE_MS - 1);
 }
 
 const summaryOf = shared((input) => {
