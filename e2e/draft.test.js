@@ -1,15 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import storage1 from "../mobile/test/fixtures/storage-1.json" with { type: "json" };
 import { makeJpeg } from "../server/test/support/index.js";
+import { eventually } from "./support/app.js";
 import {
   addDefect,
   addPhoto,
   beginWalkAround,
+  describeUnits,
   drawSignature,
   finishWalkAround,
   goToStop,
   inspect,
   signAndGoHome,
+  startInspection,
   tapOnward,
 } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
@@ -29,6 +33,45 @@ const setStorageFull = (app, full) =>
           throw new DOMException("The quota has been exceeded.", "QuotaExceededError");
         };
   }, full);
+
+const putRow = (app, key, text) =>
+  app.page.evaluate(
+    (row) =>
+      new Promise((resolve) => {
+        indexedDB.open("tih").onsuccess = ({ target }) => {
+          const writing = target.result.transaction("rows", "readwrite");
+          writing.objectStore("rows").put(row.text, row.key);
+          writing.oncomplete = resolve;
+        };
+      }),
+    { key, text },
+  );
+
+test("a draft that 0.1.0 stored opens with its marks and defect, and asks again only what the equipment contradicts", async () => {
+  const isDraft = ([key]) => key.includes("/drafts/");
+  const [, stored010] = Object.entries(storage1.rows).find(isDraft);
+  const { app, fleet, stored } = await driverAtHome();
+  await startInspection(app);
+  await app.tap("Close");
+  await app.tap("Back");
+  await app.settled();
+  const [key] = (await app.storedRows()).find(isDraft);
+  const { startedAt, units, defects } = JSON.parse(stored010);
+  const asOfNow = stored010
+    .replaceAll(startedAt, Date.now())
+    .replaceAll(units[0].id, fleet.truck.id)
+    .replace(`"${defects[0].photoIds[0]}"`, "");
+  await putRow(app, key, asOfNow);
+  await app.restart();
+  await app.see("37 of 37 items marked, 1 defect");
+  await app.tap("Resume Inspection");
+  await describeUnits(app);
+  await app.see("33 of 37");
+  await signAndGoHome(app);
+  await eventually(async () =>
+    assert.equal((await stored())[0].defects[0].note, "Sample: in the draft"),
+  );
+});
 
 test("D1: killed after any tap, the app reopens on the same section with every mark, note and photo", async () => {
   const { app } = await driverAtHome();
@@ -75,17 +118,7 @@ test("D3: a record that cannot be parsed is set aside and reported, and the othe
   const [key, text] = (await app.storedRows()).find(([, row]) =>
     row.includes('"odometerKm":412400'),
   );
-  await app.page.evaluate(
-    (row) =>
-      new Promise((resolve) => {
-        indexedDB.open("tih").onsuccess = ({ target }) => {
-          const writing = target.result.transaction("rows", "readwrite");
-          writing.objectStore("rows").put(row.text, row.key);
-          writing.oncomplete = resolve;
-        };
-      }),
-    { key, text: text.slice(0, 300) },
-  );
+  await putRow(app, key, text.slice(0, 300));
   await app.restart();
   await app.tap(/1 stored item could not be read/);
   await app.see("Set aside, not deleted.");

@@ -22,6 +22,7 @@ import {
   mergeTwins,
   passOpenDefect,
   removeDefect,
+  unitsOfDraft,
 } from "../src/index.js";
 import { sampleDefect } from "../src/samples.js";
 import { described, items, NOW, sign, start, trailer, truck } from "./support/drafts.js";
@@ -166,6 +167,14 @@ test("after a swap the truck's marks stay, the trailer's items are asked again, 
     { ...found[1], unit: trailer, foundAt: new Date(NOW).toISOString() },
   ]);
   assert.deepEqual(follow(swapped, [truck, trailer]).defects, draft.defects);
+});
+
+test("a trailer's own draft passes to the trailer that it was swapped for, and to no other", () => {
+  const own = (trailers) =>
+    followRig(start([trailer]), items, { units: [trailer], openDefects: [], trailers });
+  assert.deepEqual(unitsOfDraft(own([trailer]), [other]), [other]);
+  assert.deepEqual(unitsOfDraft(own([trailer, other]), [other]), [trailer]);
+  assert.deepEqual(unitsOfDraft(own([]), [other]), [trailer]);
 });
 
 test("a drop or a new description asks again only what it contradicts", () => {

@@ -1,23 +1,27 @@
-import { defectsOn, followRig, isTrailerOnly } from "@tih/rules";
+import { defectsOn, followRig, unitsOfDraft } from "@tih/rules";
 import { useCallback, useLayoutEffect, useMemo } from "react";
-import { useDraftActions } from "./useDraft.js";
+import { useDraft, useDraftActions } from "./useDraft.js";
 import { useEquipped } from "./useEquipment.js";
 import { useOpenDefects } from "./useOpenDefects.js";
 import { useRig } from "./useUnits.js";
 
 /**
- * For a draft of this first unit: its `units` as they are now hooked and equipped, and the step
- * that makes it `follow` them.
+ * For a draft that is stored with these units: its `units` as they are now hooked and equipped, and
+ * the step that makes it `follow` them.
  */
-export function useFollowRig(first, items) {
+export function useFollowRig(stored, items) {
   const { trailers } = useRig();
+  const hookedWith = useDraft("inspection", (draft) => draft.hookedWith);
   const units = useEquipped(
-    useMemo(() => (isTrailerOnly([first]) ? [first] : [first, ...trailers]), [first, trailers]),
+    useMemo(
+      () => unitsOfDraft({ units: stored, hookedWith }, trailers),
+      [stored, hookedWith, trailers],
+    ),
   );
-  const openDefects = useOpenDefects();
+  const open = useOpenDefects();
   const follow = useCallback(
-    (draft) => followRig(draft, items, { units, openDefects: defectsOn(openDefects, units) }),
-    [items, units, openDefects],
+    (draft) => followRig(draft, items, { units, trailers, openDefects: defectsOn(open, units) }),
+    [items, units, trailers, open],
   );
   return { units, follow };
 }
@@ -26,9 +30,9 @@ export function useFollowRig(first, items) {
  * Keeps the stored draft up to date for as long as the checklist is open. Not before: a trailer that
  * is dropped by mistake on Home and hooked again costs no mark. Returns the units.
  */
-export function useDraftFollowsRig(first, items) {
+export function useDraftFollowsRig(stored, items) {
   const { change } = useDraftActions("inspection");
-  const { units, follow } = useFollowRig(first, items);
+  const { units, follow } = useFollowRig(stored, items);
   useLayoutEffect(() => void change(follow), [change, follow]);
   return units;
 }

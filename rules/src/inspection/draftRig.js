@@ -1,4 +1,10 @@
-import { findDescription, findItem, sectionsFor, unitsForItem } from "../checklist.js";
+import {
+  findDescription,
+  findItem,
+  isTrailerOnly,
+  sectionsFor,
+  unitsForItem,
+} from "../checklist.js";
 import { foundAtOf, hasDefectOn, isSectionDone } from "./draft.js";
 import { linkFault, openDefectsOf } from "./draftFaults.js";
 import { canBeAbsent, presumedAnswer } from "./presumed.js";
@@ -15,6 +21,24 @@ export const leftBehindOf = (draft) => draft.leftBehind ?? [];
 export function firstUndoneSection(draft, items) {
   const index = sectionsFor(items, draft.units).findIndex((stop) => !isSectionDone(draft, stop));
   return index < 0 ? draft.section : index;
+}
+
+/**
+ * The units that a draft is for, with these `trailers` hooked. A trailer's own draft passes to the
+ * trailer that it was swapped for, and otherwise stays with it: it may be standing in the yard.
+ */
+export function unitsOfDraft({ units, hookedWith = [] }, trailers) {
+  if (!isTrailerOnly(units)) return [units[0], ...trailers];
+  const isDropped = hookedWith.includes(units[0].id) && !isAmong(trailers, units[0].id);
+  const successor = isDropped && trailers.find(({ id }) => !hookedWith.includes(id));
+  return successor ? [successor] : units;
+}
+
+/** Notes which trailers are hooked along with a trailer that has its own draft. */
+function followHooks(draft, trailers) {
+  const hookedWith = trailers.map(({ id }) => id);
+  const isNews = hookedWith.includes(draft.units[0].id) && !isSame(hookedWith, draft.hookedWith);
+  return isNews ? { ...draft, hookedWith } : draft;
 }
 
 function stillHolds(item, before, after, hooked) {
@@ -72,8 +96,8 @@ function followOpenDefects(draft, items, openOnUnits) {
  * The draft for these `units` and their `openDefects`. The truck's marks stay, a new trailer's items
  * are asked again, and so is any answer that a change of equipment contradicts.
  */
-export const followRig = (draft, items, { units, openDefects }) =>
-  followOpenDefects(followUnits(draft, items, units), items, openDefects);
+export const followRig = (draft, items, { units, openDefects, trailers = [] }) =>
+  followHooks(followOpenDefects(followUnits(draft, items, units), items, openDefects), trailers);
 
 /** The defects on dropped trailers, as they are reported beside the signed inspection. */
 export const leftBehindDefects = (draft, items) =>

@@ -30,7 +30,7 @@ function Summary({ stored }) {
   const actions = useDraftActions("inspection");
   const [asking, setAsking] = useState(false);
   const items = useChecklistOf(stored);
-  const draft = useFollowRig(stored.units[0], items).follow(stored);
+  const draft = useFollowRig(stored.units, items).follow(stored);
   const hooked = draft.units.filter(({ id }) => !stored.units.some((unit) => unit.id === id));
   const { marked, total } = draftProgress(draft, items);
   const defectCount = draft.defects.length + leftBehindOf(draft).length;

@@ -80,7 +80,7 @@ function Checklist({ units, checklistVersion, section }) {
 
 /** One sheet at a time, and none over a screen that covers this one. */
 function Sheets({ items, units, asking, onAsked }) {
-  const current = useDraftFollowsRig(units[0], items);
+  const current = useDraftFollowsRig(units, items);
   const isFocused = useIsFocused();
   const { isEditing, odometerUnit } =
     useDraft("inspection", (draft) => ({
