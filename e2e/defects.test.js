@@ -215,7 +215,9 @@ test("a lamp defect found by day is minor, and its warning stays on Home", async
   const { app } = await driverAtHome();
   await beginWalkAround(app);
   await goToStop(app, "Front");
-  await addDefect(app, "Headlamps", "Lamps not required now");
+  await addDefect(app, "Headlamps", "Lamps not required now", {
+    lamp: "Truck 101, both low beams",
+  });
   await finishWalkAround(app);
   await signAndSubmit(app);
   await app.see("Report the defect to your operator now");

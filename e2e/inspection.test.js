@@ -169,7 +169,7 @@ test("a repeat inspection takes at most 11 taps, and a defect with a photo at mo
   const clean = await tapsToSigned("412400");
   const photo = await makeJpeg();
   const withDefect = await tapsToSigned("412500", () =>
-    addDefect(app, "Rear lamps", "A required lamp", { unit: "Trailer 103", photo }),
+    addDefect(app, "Rear lamps", "A required lamp", { lamp: "Trailer 103, left tail lamp", photo }),
   );
   t.diagnostic(`${clean} taps, and ${withDefect - clean} more for a defect`);
   assert.ok(clean <= 11, `${clean} taps`);

@@ -80,9 +80,10 @@ export async function addPhoto(app, buffer, button = "Take photo") {
 }
 
 /** Records a defect on an item of the section on screen. */
-export async function addDefect(app, item, description, { unit, note, photo } = {}) {
+export async function addDefect(app, item, description, { lamp, unit, note, photo } = {}) {
   await describeUnits(app);
   await app.tap(`${item}: Defect`);
+  if (lamp) await app.tap(lamp);
   await app.tap(new RegExp(`^${description}`));
   if (unit) await app.tap(unit);
   if (note) await app.fill(/^Note/, note);

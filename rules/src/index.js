@@ -3,7 +3,7 @@ export * from "./checklist.js";
 export { answerFor, standingAnswers, timeAfter } from "./equipment/answers.js";
 export * from "./defects/index.js";
 export * from "./equipment/choices.js";
-export { drawnEquipment, MARK_RADIUS, rigDrawing } from "./equipment/drawing.js";
+export { MARK_RADIUS, rigDrawing } from "./equipment/drawing.js";
 export {
   EQUIPMENT_LABELS,
   EQUIPMENT_PARTS,
@@ -25,7 +25,19 @@ export * from "./inspection/position.js";
 export * from "./inspection/presets.js";
 export * from "./inspection/seal.js";
 export * from "./inspection/signature.js";
-export * from "./inspection/spots.js";
+export {
+  asksLampFirst,
+  canAdd,
+  defectsAt,
+  descriptionsAt,
+  itemOnSide,
+  lampsOf,
+  positionFor,
+  sideOf,
+  spotKind,
+  unitsForLamps,
+  wheelsOf,
+} from "./inspection/spots.js";
 export * from "./inspection/takeOver.js";
 export * from "./inspection/validity.js";
 export * from "./inspection/wording.js";

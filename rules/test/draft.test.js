@@ -3,6 +3,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import {
   addDefect,
+  canAdd,
   canBeAbsent,
   changeDefect,
   checklistFor,
@@ -17,7 +18,6 @@ import {
   removeDefect,
   sectionsFor,
   unitsForItem,
-  unusedDescriptions,
 } from "../src/index.js";
 import { sampleDefect } from "../src/samples.js";
 import { bus, items, NOW, sign, start, trailer, truck } from "./support/drafts.js";
@@ -50,8 +50,7 @@ test("an item whose last defect is removed must be marked again", () => {
 });
 
 test("a description is offered until it is on every unit", () => {
-  const offered = (draft) =>
-    unusedDescriptions(draft, findItem(items, 34)).some(({ id }) => id === "1-major-b");
+  const offered = (draft) => canAdd(draft, findItem(items, 34), { id: "1-major-b" });
   assert.equal(offered(addDefect(start(), brakeDefect, NOW)), false);
   assert.equal(offered(addDefect(start([truck, trailer]), brakeDefect, NOW)), true);
 });

@@ -12,8 +12,8 @@ import {
   ITEM_NEEDS,
   LATEST_EDITION,
   odometerDoubt,
+  onlyUnitWith,
   parseOdometer,
-  unitsWithItem,
 } from "../src/index.js";
 import { bus, fitted, trailer, truck } from "./support/units.js";
 
@@ -70,8 +70,9 @@ test("a rig has whatever any of its units has, and a trailer always brings a cou
     "Electric brakes",
   ]);
   const electric = LATEST_EDITION.checklist.find((item) => item.title === "Electric brakes");
-  assert.deepEqual(unitsWithItem(electric, rig), [rig[1]]);
-  assert.deepEqual(unitsWithItem(electric, [rig[0]]), [rig[0]]);
+  assert.equal(onlyUnitWith(electric, rig), "trailer");
+  assert.equal(onlyUnitWith(electric, [truck, trailer]), null);
+  assert.equal(onlyUnitWith(electric, [rig[0]]), "truck");
 });
 
 test("nothing is taken as fitted or not fitted for a unit that nobody has described", () => {

@@ -157,3 +157,12 @@ test("a PDF draws a defect's spot, keeps its words as text, and draws nothing wi
   assert.equal(drawn.match(/fill="#D32F2F"/g).length, 2);
   assert.doesNotMatch(drawn, /<b>/);
 });
+
+test("a spot with two defects has one mark, of the worse", () => {
+  const at = (severity) => ({ vehicleId: "truck", position: outer, severity });
+  const { marks } = rigDrawing([truck], [at("major"), at("minor")]);
+  assert.deepEqual(
+    marks.map((mark) => mark.severity),
+    ["major"],
+  );
+});

@@ -56,3 +56,11 @@ test("a unit that the roster gives another type is asked about again", async (t)
   await phone.sendNow();
   assert.deepEqual(known(phone, trailer), tandem);
 });
+
+test("a customer's trailer keeps its equipment when it joins the roster", async (t) => {
+  const { phone, fleet } = await scene(t);
+  await saveEquipment(phone.core, customerTrailerFromId("customer:ON:RZ9"), tridem);
+  const adopted = await fleet.addVehicle({ type: "trailer", plate: "RZ9" });
+  await phone.sendNow();
+  assert.deepEqual(known(phone, adopted), tridem);
+});

@@ -1,3 +1,4 @@
+import { customerIdOf } from "../defects/units.js";
 import { toIso, toMs } from "../time.js";
 
 // An answer is `{id, vehicleId, type, equipment, at, byAdmin}`. None is edited: a change is another.
@@ -18,8 +19,9 @@ export function standingAnswers(answers) {
   return best;
 }
 
-/** The one of `standingAnswers` that is about this unit. */
-export const answerFor = (standing, unit) => standing.get(keyOf(unit.id, unit.type));
+/** The one of `standingAnswers` that is about this unit, or about it while it was a customer's. */
+export const answerFor = (standing, unit) =>
+  standing.get(keyOf(unit.id, unit.type)) ?? standing.get(keyOf(customerIdOf(unit), unit.type));
 
 /** The time for an answer that replaces `current`, even from a phone whose clock is slow. */
 export const timeAfter = (current, now) => toIso(Math.max(now, current ? toMs(current.at) + 1 : 0));

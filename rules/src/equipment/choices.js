@@ -58,6 +58,10 @@ export const EQUIPMENT_PICTURES = {
   ],
 };
 
+/** What is drawn for a unit: its own equipment, or the usual one of its type until that is known. */
+export const drawnEquipment = (unit) =>
+  unit.equipment ?? EQUIPMENT_PICTURES[unit.type][0].equipment;
+
 /** The first thing that a unit of this type cannot have, as `{field, message}`, or null. */
 export function equipmentProblem(equipment, type) {
   const range = EQUIPMENT_RANGE[type];

@@ -1,5 +1,5 @@
 import { lampEnd } from "../inspection/spots.js";
-import { EQUIPMENT_PICTURES } from "./choices.js";
+import { drawnEquipment } from "./choices.js";
 
 // A rig from above, nose to the left, so its left side is the lower edge. The screens and the PDFs
 // paint these same shapes. Wheels are drawn over the body, as on a tire chart.
@@ -56,7 +56,13 @@ const BODIES = {
     tail: 36,
     shapes: (end) => [box(0, end, 8), centred("glass", 4, 4, 28)],
   },
-  semi: { pin: 14, tank: 62, rear: 122, tail: 20, shapes: (end) => [box(0, end)] },
+  semi: {
+    pin: 14,
+    tank: 62,
+    rear: 122,
+    tail: 20,
+    shapes: (end) => [box(0, end), centred("tank", 11, 6, 6, 3)],
+  },
   tag: { pin: 2, tank: 36, rear: 68, tail: 34, shapes: (end) => [beam(0, 26, 4), box(24, end)] },
   dolly: {
     pin: 2,
@@ -66,10 +72,6 @@ const BODIES = {
     shapes: (end) => [beam(0, 28, 4), beam(26, end)],
   },
 };
-
-/** What is drawn for a unit: its own equipment, or the usual one of its type until that is known. */
-export const drawnEquipment = (unit) =>
-  unit.equipment ?? EQUIPMENT_PICTURES[unit.type][0].equipment;
 
 /** A defect keeps its wheel, even if the unit is since said to have fewer. */
 function axlesWith(axles, positions) {
@@ -151,9 +153,11 @@ export function rigDrawing(units, defects = []) {
     towAt = start + plan.towAt;
     end = start + plan.length;
   }
-  // A major mark is painted last, so that no minor one hides it.
+  // A spot has one mark, and a major defect there comes last so that no minor one hides it.
   marks.sort((a, b) => (a.severity === "major") - (b.severity === "major"));
-  return { width: end + MARGIN, height: HEIGHT, shapes: [...shapes, ...tires], marks };
+  const bySpot = new Map(marks.map((mark) => [`${mark.x} ${mark.y}`, mark]));
+  const all = [...shapes, ...tires];
+  return { width: end + MARGIN, height: HEIGHT, shapes: all, marks: [...bySpot.values()] };
 }
 
 /** A mark is a dot on the spot, in a ring that shows from afar. */

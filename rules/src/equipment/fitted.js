@@ -49,9 +49,10 @@ export function isFitted(item, units) {
   return answers.includes(undefined) ? undefined : false;
 }
 
-/** The units that a defect of this item is likely on. A driver may know better than the answers. */
-export function unitsWithItem(item, units) {
+/** The id of the unit that a defect of this item must be on, or null if there is a choice. */
+export function onlyUnitWith(item, units) {
   const possible = unitsForItem(item, units);
   const fitted = possible.filter((unit) => unitHas(item, unit) !== false);
-  return fitted.length > 0 ? fitted : possible;
+  const [only, other] = fitted.length > 0 ? fitted : possible;
+  return other ? null : only.id;
 }

@@ -1,4 +1,3 @@
-import { unitsForItem } from "../checklist.js";
 import { LIMITS } from "../limits.js";
 import { AIR_TEST, airTestDefect, airTestFault, describeAirReading } from "./airTest.js";
 import { hasDefectOn, markItem } from "./draft.js";
@@ -105,16 +104,4 @@ export function recordAirReading(draft, items, { name, value, trailers }, newId,
     note: noteOf({ value, trailers }),
   };
   return { ...addDefect(rest, defect, now), editing: { itemCode: fault.itemCode, id: newId } };
-}
-
-/** The item's descriptions that are not yet on every unit. `except` is a defect being changed. */
-export function unusedDescriptions(draft, item, except) {
-  const others = draft.defects.filter(
-    (defect) => defect.itemCode === item.code && defect !== except,
-  );
-  const unitCount = unitsForItem(item, draft.units).length;
-  return item.defects.filter(
-    ({ id, noteRequired }) =>
-      noteRequired || others.filter((defect) => defect.defectId === id).length < unitCount,
-  );
 }

@@ -1,3 +1,7 @@
+import { unitsForItem } from "../checklist.js";
+import { drawnEquipment } from "../equipment/choices.js";
+import { capitalize } from "../words.js";
+
 // Which defects have a spot to tap, and which descriptions fit a lamp. Items are known by their
 // titles without the side, and descriptions by their ids in Schedule 1.
 
@@ -20,7 +24,7 @@ export const itemOnSide = (items, item, side) =>
 const ANY = /./;
 
 /** For each item, the descriptions that ask for each kind of spot. The first match decides. */
-export const ITEM_SPOTS = {
+const ITEM_SPOTS = {
   tires: { wheel: ANY },
   "wheels, hubs and brakes": { wheel: /^22-major-[ab]$/, hub: ANY },
   suspension: { hub: ANY },
@@ -46,12 +50,53 @@ export const spotKind = (item, descriptionId) =>
 /** An item of nothing but lamps asks which lamp before it asks what is wrong. */
 export const asksLampFirst = (item) => ITEM_SPOTS[subjectOf(item)]?.lamp === ANY;
 
+/**
+ * Whether the draft has room for this description: it is not yet on every unit, or it can be on
+ * another wheel or lamp. `except` is a defect being changed.
+ */
+export function canAdd(draft, item, { id, noteRequired }, except) {
+  if (noteRequired || spotKind(item, id)) return true;
+  const used = draft.defects.filter(
+    (defect) => defect !== except && defect.itemCode === item.code && defect.defectId === id,
+  );
+  return used.length < unitsForItem(item, draft.units).length;
+}
+
 /** As much of a position as still means something under another description. */
 export function positionFor(item, descriptionId, position) {
   const kind = spotKind(item, descriptionId);
-  if (!kind || !position) return null;
-  return kind === "hub" ? { side: position.side, axle: position.axle } : position;
+  if (!kind) return undefined;
+  return kind === "hub" && position ? { side: position.side, axle: position.axle } : position;
 }
+
+/**
+ * A unit's axles from the front, each as its spots from left to right. A spot is `{position, tires}`:
+ * a "wheel" is one tire, and a "hub" is all those on one end of the axle.
+ */
+export const wheelsOf = (unit, kind) =>
+  drawnEquipment(unit).axles.map((wheels, index) => {
+    const at = (side, wheel) => ({ side, axle: index + 1, ...(wheel && { wheel }) });
+    const tires = wheels === "dual" ? 2 : 1;
+    if (tires === 1 || kind === "hub") {
+      return ["left", "right"].map((side) => ({ position: at(side), tires }));
+    }
+    const four = [
+      at("left", "outer"),
+      at("left", "inner"),
+      at("right", "inner"),
+      at("right", "outer"),
+    ];
+    return four.map((position) => ({ position, tires: 1 }));
+  });
+
+/** Those of `defects` that are at this spot. One on a hub is at both of its wheels. */
+export const defectsAt = (defects, { vehicleId, position }) =>
+  defects.filter(
+    (defect) =>
+      defect.vehicleId === vehicleId &&
+      ["side", "axle", "lamp"].every((part) => defect.position?.[part] === position[part]) &&
+      (!position.wheel || (defect.position.wheel ?? position.wheel) === position.wheel),
+  );
 
 const LAMP_OUT = ["18-minor-a"];
 const REFLECTOR_GONE = ["18-minor-b"];
@@ -94,10 +139,14 @@ const findLamp = (name) =>
     .flat()
     .find((lamp) => [lamp.name, pairName(lamp)].includes(name));
 
+/** The units in the order that their lamps are likeliest meant: from the end where the driver stands. */
+export const unitsForLamps = (item, units) =>
+  LAMPS[subjectOf(item)][0].end === "rear" ? [...units].reverse() : units;
+
 /** "front" or "rear" for a lamp at one end of its unit. */
 export const lampEnd = (name) => findLamp(name)?.end;
 
-/** The item's lamps on this unit as `{name, spots}`, each spot a `{label, position}`. */
+/** The item's lamps on this unit as `{title, spots}`, each spot a `{label, position}`. */
 export const lampsOf = (item, unit) =>
   LAMPS[subjectOf(item)]
     .filter((lamp) => !(lamp.powerOnly && unit.type === "trailer"))
@@ -110,7 +159,7 @@ export const lampsOf = (item, unit) =>
             ...(lamp.both ? [{ label: "Both", position: { lamp: pairName(lamp) } }] : []),
             { label: "Right", position: { side: "right", lamp: name } },
           ];
-      return { name, spots };
+      return { title: capitalize(name.replace(/^(front|side|rear) /, "")), spots };
     });
 
 function lampDescriptionIds(lamp, { vehicleId, position }, { rig, others }) {

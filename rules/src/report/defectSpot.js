@@ -24,5 +24,5 @@ export function defectSpotHtml(defect) {
     ({ x, y, severity }) =>
       html`<circle cx="${x}" cy="${y}" r="${MARK_RADIUS.ring}" fill="none" stroke="#1b1b33" stroke-width="2" /><circle cx="${x}" cy="${y}" r="${MARK_RADIUS.dot}" fill="${MARK_FILLS[severity]}" />`,
   );
-  return html`<svg class="spot" role="img" aria-label="${spotWords(defect)}" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" style="display: block"><g stroke="#76828c">${rectangles}</g>${rings}</svg>`;
+  return html`<div class="muted">Front <svg role="img" aria-label="${spotWords(defect)}" width="${width}" height="${height}" style="vertical-align: middle"><g stroke="#76828c">${rectangles}</g>${rings}</svg></div>`;
 }

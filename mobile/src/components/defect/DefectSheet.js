@@ -1,6 +1,14 @@
-import { defectProblem, findItem, sectionsFor, unitsForItem, unusedDescriptions } from "@tih/rules";
+import {
+  canAdd,
+  defectProblem,
+  findItem,
+  onlyUnitWith,
+  sectionsFor,
+  unitsForItem,
+} from "@tih/rules";
 import { useState } from "react";
 import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
+import { useEquipped } from "../../hooks/useEquipment.js";
 import { Sheet } from "../sheet/Sheet.js";
 import { DefectFinder } from "./DefectFinder.js";
 import { DefectFooter } from "./DefectFooter.js";
@@ -21,21 +29,17 @@ function OpenSheet({ items }) {
   const actions = useDraftActions(SLOT);
   const [repicking, setRepicking] = useState(false);
   const [triedToSave, setTriedToSave] = useState(false);
-  const item = findItem(items, draft.editing.itemCode);
+  const rig = useEquipped(draft.units);
   const defect = draft.defects.find(({ id }) => id === draft.editing.id);
-
-  function add(toItem, description) {
-    const units = unitsForItem(toItem, draft.units);
-    const vehicleId = units.length === 1 ? units[0].id : null;
-    actions.addDefect({ itemCode: toItem.code, defectId: description.id, vehicleId });
-  }
+  const item = findItem(items, (defect ?? draft.editing).itemCode);
 
   if (!item) {
     const sections = sectionsFor(items, draft.units);
     const goTo = ({ item: found, description }) => {
       actions.set({ section: sections.findIndex(({ name }) => name === found.section) });
-      const isNew = unusedDescriptions(draft, found).includes(description);
-      return isNew ? add(found, description) : actions.edit(found.code);
+      if (!description || !canAdd(draft, found, description)) return actions.edit(found.code);
+      const vehicleId = onlyUnitWith(found, rig);
+      actions.addDefect({ itemCode: found.code, defectId: description.id, vehicleId });
     };
     return (
       <Sheet list title="Find a defect" onClose={actions.stopEditing}>
@@ -44,16 +48,17 @@ function OpenSheet({ items }) {
     );
   }
 
+  const about = { slot: SLOT, item, defect, units: unitsForItem(item, draft.units) };
   if (!defect || repicking) {
-    const pick = (description) => {
+    const pick = (fields) => {
       setRepicking(false);
-      if (defect) actions.changeDefect(defect.id, { defectId: description.id });
-      else add(item, description);
+      if (defect) actions.changeDefect(defect.id, fields);
+      else actions.addDefect(fields);
     };
     const close = () => (repicking ? setRepicking(false) : actions.stopEditing());
     return (
       <Sheet flush title={item.title} detail="What is wrong?" onClose={close}>
-        <DescriptionList descriptions={unusedDescriptions(draft, item, defect)} onPick={pick} />
+        <DescriptionList {...about} onPick={pick} />
       </Sheet>
     );
   }
@@ -63,15 +68,13 @@ function OpenSheet({ items }) {
   const remove = () => actions.removeDefect(defect.id);
   return (
     <Sheet
+      step="form"
       title={item.title}
       onClose={actions.stopEditing}
       footer={<DefectFooter saveLabel="Save defect" onSave={save} onRemove={remove} />}
     >
       <DefectForm
-        slot={SLOT}
-        item={item}
-        defect={defect}
-        units={unitsForItem(item, draft.units)}
+        {...about}
         problem={triedToSave ? problem : null}
         onChangeDescription={() => setRepicking(true)}
       />

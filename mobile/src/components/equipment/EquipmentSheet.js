@@ -58,7 +58,12 @@ export function EquipmentSheet({ unit, odometerUnit, onClose, onSaved = onClose 
     </>
   );
   return (
-    <Sheet {...sheet} detail="Change what differs. Every driver gets this." footer={footer}>
+    <Sheet
+      {...sheet}
+      step="adjust"
+      detail="Change what differs. Every driver gets this."
+      footer={footer}
+    >
       <UnitPicture unit={{ ...unit, equipment }} />
       <EquipmentFields type={unit.type} parts={parts} value={equipment} onChange={edit} />
     </Sheet>

@@ -1,4 +1,4 @@
-import { defectProblem, describeDefect, plural, positionWords, unitName } from "@tih/rules";
+import { defectProblem, describeDefect, plural, spotWords } from "@tih/rules";
 import { useDraftActions } from "../../hooks/useDraft.js";
 import { RADIUS, themed } from "../../styles/theme.js";
 import { SeverityBadge } from "../ui/Badge.js";
@@ -12,8 +12,7 @@ export function DraftDefectRow({ item, units, defect }) {
   const { text, severity, unit, note, photoIds } = describeDefect(defect, [item], units);
   const problem = defectProblem(defect, [item], units);
   const details = [
-    units.length > 1 && unit && unitName(unit),
-    positionWords(defect.position),
+    spotWords({ unit: units.length > 1 && unit, position: defect.position }),
     defect.continuesDefectId && "Still there",
     photoIds.length > 0 && plural(photoIds.length, "photo"),
     note,

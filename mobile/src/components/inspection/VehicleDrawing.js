@@ -15,12 +15,18 @@ const paintsOf = (colors) => ({
  * The units from above, nose to the left, as large as the parent's box allows. Each of `defects`
  * that has a position is a mark.
  */
-export const VehicleDrawing = memo(function VehicleDrawing({ units, defects }) {
+export const VehicleDrawing = memo(function VehicleDrawing({ units, defects, alignLeft }) {
   const colors = useColors();
   const paints = paintsOf(colors);
   const { width, height, shapes, marks } = rigDrawing(units, defects);
   return (
-    <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${width} ${height}`}
+      preserveAspectRatio={alignLeft ? "xMinYMid" : "xMidYMid"}
+    >
       {shapes.map(({ paint, ...rectangle }, index) => (
         <Rect key={index} {...rectangle} {...paints[paint]} strokeWidth={1.2} />
       ))}

@@ -12,9 +12,9 @@ import { Overlay } from "./Overlay.js";
 
 /**
  * Slides up when it is rendered, or at a desk shows as a dialog. `flush` leaves out the padding, for
- * rows; `list` fills the height and leaves the scrolling to its child.
+ * rows; `list` fills the height and leaves the scrolling to its child. A new `step` starts at its top.
  */
-export function Sheet({ title, detail, onClose, footer, flush, list, children }) {
+export function Sheet({ title, detail, onClose, footer, flush, list, step, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const atDesk = useHasSidebar();
@@ -47,6 +47,7 @@ export function Sheet({ title, detail, onClose, footer, flush, list, children })
             children
           ) : (
             <ScrollView
+              key={step}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={!flush && styles.content}

@@ -44,18 +44,22 @@ function RoadDefect({ draft, recording, onLeave }) {
   const where = { vehicleId: unit.id, ...(draft.offReport && { offReport: true }) };
   const title = `Defect on ${unitName(unit)}`;
 
-  function pick({ item, description }) {
-    setListing(description ? null : item);
-    if (!description) return;
-    if (defect) actions.changeDefect(defect.id, { defectId: description.id });
-    else actions.addDefect({ itemCode: item.code, defectId: description.id, ...where });
+  function describe(fields) {
+    setListing(null);
+    if (defect) actions.changeDefect(defect.id, fields);
+    else actions.addDefect({ ...fields, ...where });
   }
+  const pick = ({ item, description }) =>
+    description ? describe({ itemCode: item.code, defectId: description.id }) : setListing(item);
 
   const descriptions = listing && (
     <Sheet flush title={listing.title} detail="What is wrong?" onClose={() => setListing(null)}>
       <DescriptionList
-        descriptions={listing.defects}
-        onPick={(description) => pick({ item: listing, description })}
+        slot={SLOT}
+        item={listing}
+        defect={defect}
+        units={[unit]}
+        onPick={describe}
       />
     </Sheet>
   );
@@ -99,7 +103,7 @@ function RoadDefect({ draft, recording, onLeave }) {
           defect={defect}
           units={[unit]}
           problem={triedToSave ? problem : null}
-          onChangeDescription={() => setListing(item)}
+          onChangeDescription={setListing}
         />
       </Card>
       {descriptions}
