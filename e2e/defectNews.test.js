@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { makeJpeg } from "../server/test/support/index.js";
-import { AIR_LOSS, seeRows, sendInspection } from "./support/admin.js";
+import { AIR_LOSS, seeRows, sendInspection, STUCK_DOOR } from "./support/admin.js";
 import { DESK, eventually } from "./support/app.js";
-import { addPhoto } from "./support/driver.js";
+import { addPhoto, beginWalkAround, goToStop, signAndGoHome } from "./support/driver.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
@@ -75,4 +75,36 @@ test("a major defect reaches the admin, and its repair the driver, with no tap t
       ["repaired", "Sample Driver 1", 0],
     ],
   );
+});
+
+test("the next driver sees a repair on its item until they sign, and can report a fix from the walk-around", async () => {
+  const fleet = await stage.createFleet({ vehicles: 1 });
+  const { defects } = await sendInspection(fleet.drivers[1], fleet.truck, {
+    defects: [AIR_LOSS, STUCK_DOOR],
+  });
+  const repair = { state: "repaired", repairNote: "New gladhand seal" };
+  await fleet.admin.client.must("PATCH", `/defects/${defects[0].id}`, repair);
+  const app = await stage.open(fleet.driver);
+  await app.see("An occupant compartment door");
+  await app.setOffline(true);
+  await beginWalkAround(app);
+  await app.tap(/^Not there now/);
+  await app.tap(/^I fixed it/);
+  await app.fill("What was done", "Thawed the latch");
+  await app.tap("Send to admin");
+  await app.see(/^Fixed by the driver, .*: Thawed the latch/);
+  await goToStop(app, "Brakes");
+  await app.see(/^Repaired, .*: New gladhand seal/);
+  await goToStop(app, "Cab");
+  await signAndGoHome(app);
+
+  await beginWalkAround(app);
+  await goToStop(app, "Brakes");
+  await app.see("Air loss and tractor protection");
+  assert.equal(await app.count("New gladhand seal"), 0);
+  await app.setOffline(false);
+  await eventually(async () => {
+    const [{ progress }] = await fleet.admin.client.readAll("/defects");
+    assert.equal(progress?.note, "Thawed the latch");
+  });
 });

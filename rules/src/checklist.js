@@ -28,8 +28,8 @@ export const checklistFor = (edition, units) => edition[SCHEDULES[scheduleFor(un
 
 export const findItem = (items, code) => items.find((item) => item.code === code);
 
-export const findDescription = (item, defectId) =>
-  item?.defects.find((description) => description.id === defectId);
+export const findDescription = (item, descriptionId) =>
+  item?.defects.find((description) => description.id === descriptionId);
 
 export const isTrailerOnly = (units) => units[0].type === "trailer";
 

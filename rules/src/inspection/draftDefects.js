@@ -67,8 +67,8 @@ function withNotThereNow(draft, id, notThereNow) {
 /** "Still there". */
 export function continueDefect(draft, open, newId, now) {
   if (draft.defects.some((defect) => defect.continuesDefectId === open.id)) return draft;
-  const { vehicleId, itemCode, defectId, position, note } = open;
-  const fault = { vehicleId, itemCode, defectId, position, note, continuesDefectId: open.id };
+  const { id: continuesDefectId, vehicleId, itemCode, position, note } = open;
+  const fault = { vehicleId, itemCode, defectId: open.defectId, position, note, continuesDefectId };
   return addDefect(withNotThereNow(draft, open.id, false), { id: newId, ...fault }, now);
 }
 

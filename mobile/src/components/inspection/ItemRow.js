@@ -13,6 +13,7 @@ import { useWindowDimensions, View } from "react-native";
 import { scalable } from "../../device/index.js";
 import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
 import { themed } from "../../styles/theme.js";
+import { RepairsOnItem } from "../alert/RepairsOnItem.js";
 import { Icon } from "../ui/Icon.js";
 import { Text } from "../ui/Text.js";
 import { Touch } from "../ui/Touch.js";
@@ -103,6 +104,7 @@ export const ItemRow = memo(function ItemRow({ item, units, onChangeEquipment })
           />
         </View>
       </View>
+      <RepairsOnItem itemCode={code} units={units} style={styles.below} />
       {expanded && (
         <View style={styles.below}>
           <Text>{item.look}</Text>

@@ -2,6 +2,7 @@ import { DO_NOT_OPERATE, unitName } from "@tih/rules";
 import { View } from "react-native";
 import { useDraftActions } from "../../hooks/useDraft.js";
 import { RADIUS, themed } from "../../styles/theme.js";
+import { DefectProgress, FixedItButton } from "../alert/FixedItButton.js";
 import { DefectLine } from "../defect/DefectLine.js";
 import { Button, ButtonRow, share } from "../ui/Button.js";
 import { Text } from "../ui/Text.js";
@@ -26,6 +27,7 @@ export function OpenDefect({ defect }) {
     <View style={styles.box}>
       <Text variant="label">Open from an earlier report</Text>
       <DefectLine timed defect={defect} />
+      <DefectProgress defect={defect} />
       {defect.notThereNow && (
         <Text
           role="alert"
@@ -40,6 +42,7 @@ export function OpenDefect({ defect }) {
         {!defect.notThereNow && (
           <Button {...answer("Not there now", actions.notThereNow)} tone="neutral" />
         )}
+        {defect.notThereNow && <FixedItButton defects={[defect]} style={share} />}
       </ButtonRow>
     </View>
   );
