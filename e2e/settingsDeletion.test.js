@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sendInspection, STUCK_DOOR, testAtBothSizes } from "./support/admin.js";
+import { eventually } from "./support/app.js";
 import { at } from "./support/hours.js";
 import { setUpStage } from "./support/stage.js";
 
@@ -12,6 +13,7 @@ async function requestDeletion(app) {
   await app.see("inspection reports for 6 months");
   await app.tap("Send request");
   await app.see("Deletion requested Jan 12, 2027, 09:00");
+  await app.see("Your account works until");
 }
 
 async function carryOut(app) {
@@ -29,8 +31,9 @@ testAtBothSizes(
     const phone = await stage.open(driver, { time });
     await phone.menu("Settings");
     await requestDeletion(phone);
-    await phone.see("Erased by Sun, Jul 11, 2027");
-    await phone.see("1 open defect: kept until repaired");
+    await phone.see(/^Records held2$/);
+    await phone.see(/^Inspection reports1, erased by Sun, Jul 11, 2027$/);
+    await phone.see(/^Reports with an open defect1, kept until repaired/);
 
     const app = await stage.open(admin, { ...size, time });
     await app.see("1 waiting");
@@ -63,4 +66,53 @@ test("the last admin's account cannot be closed", async () => {
   await requestDeletion(app);
   await carryOut(app);
   await app.see("last active admin");
+});
+
+test("a request made offline is queued, and can be declined, made again and withdrawn", async () => {
+  const { admin, driver } = await stage.createFleet();
+  const phone = await stage.open(driver, { time });
+  await phone.menu("Settings");
+  await phone.installed();
+  await phone.setOffline(true);
+  await phone.tap("Request data deletion");
+  await phone.tap("Send request");
+  await phone.see("Saved on this device");
+  await phone.restart();
+  await phone.menu("Settings");
+  await phone.see("Saved on this device");
+  await phone.setOffline(false);
+  await phone.see(/^Records heldNone$/);
+
+  const app = await stage.open(admin, { time });
+  await app.tap(/^Deletion requests/);
+  await app.tap("Decline");
+  await app.fill("Reason", "A claim is open");
+  await app.tap("Decline it");
+  await app.see(/^DeclinedJan 12/);
+  await phone.restart();
+  await phone.menu("Settings");
+  await phone.see("A claim is open");
+  await phone.tap("Request data deletion");
+  await phone.tap("Send request");
+  await phone.tap("Withdraw the request");
+  await phone.tap("Yes, withdraw it");
+  await eventually(async () => {
+    const [request] = await admin.client.readAll("/deletion-requests?all=true");
+    assert.ok(request.withdrawnAt);
+  });
+  await phone.see("Request withdrawn");
+});
+
+test("an admin starts a request for a driver who has left", async () => {
+  const { admin, driver } = await stage.createFleet();
+  await admin.client.must("PATCH", `/users/${driver.id}`, { active: false });
+  const app = await stage.open(admin, { time });
+  await app.menu("Drivers");
+  await app.tap("Deactivated");
+  await app.tap(/^Sample Driver 1/);
+  await app.tap("Start a deletion request");
+  await app.tap("Yes, start it");
+  await app.tap("Carry out");
+  await app.tap("Close the account");
+  await app.see(/^Account closed Jan 12/);
 });

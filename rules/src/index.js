@@ -99,3 +99,4 @@ export {
   vehicleChangeSchema,
 } from "./schemas/roster.js";
 export { countersignatureSchema } from "./schemas/takeOver.js";
+export { declineSchema } from "./schemas/office.js";

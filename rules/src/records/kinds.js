@@ -146,6 +146,19 @@ export const RECORD_KINDS = {
     parents: (action) => action.follows ?? [],
     photos: reporting(({ defectId, photoIds }) => [{ id: defectId, photoIds }]).photos,
   },
+  // A user has one request, which a later one replaces. So these two have routes of their own.
+  deletionRequest: {
+    route: "/deletion-requests",
+    time: (request) => request.at,
+    label: () => "Request for data deletion",
+  },
+  deletionWithdrawal: {
+    route: "/deletion-requests/:id/withdraw",
+    params: ({ id }) => ({ id }),
+    time: (withdrawal) => withdrawal.at,
+    label: () => "Withdrawal of the request for data deletion",
+    parents: ({ id }) => [["deletionRequest", id]],
+  },
   // Queued by 0.1.0 under the id of its defect. With no table, it has no upload route of its own.
   repair: {
     method: "patch",

@@ -1,5 +1,5 @@
 import { readPage } from "../database/paging.js";
-import { insertIfNew, whereGiven } from "../database/queries.js";
+import { toFlag, whereGiven } from "../database/queries.js";
 
 const userName = (eb) =>
   eb.selectFrom("users").select("name").whereRef("users.id", "=", "userId").as("userName");
@@ -8,17 +8,35 @@ const matching = (db, filters) =>
   whereGiven(
     db
       .selectFrom("deletionRequests")
-      .select(["id", "userId", userName, "requestedAt", "completedAt"]),
+      .select(["id", "userId", userName, "requestedAt", "completedAt", "startedByAdmin"])
+      .select(["withdrawnAt", "declinedAt", "declineReason"]),
     filters,
   );
 
-/** Does nothing if the user has asked before. */
-export const insertDeletionRequest = (db, request) => insertIfNew(db, "deletionRequests", request);
+const toRequest = (row) => row && { ...row, startedByAdmin: row.startedByAdmin === 1 };
 
-export const findDeletionRequest = (db, filters) => matching(db, filters).executeTakeFirst();
+const standing = (query) => query.where("withdrawnAt", "is", null).where("declinedAt", "is", null);
 
-export const pageOfDeletionRequests = (db, filters, page) =>
-  readPage(matching(db, filters), { keys: ["requestedAt", "id"], direction: "desc" }, page);
+/** A user has one request at most: a new one takes the place of the last. */
+export async function replaceDeletionRequest(trx, request) {
+  await trx.deleteFrom("deletionRequests").where("userId", "=", request.userId).execute();
+  const row = { ...request, startedByAdmin: toFlag(request.startedByAdmin) };
+  await trx.insertInto("deletionRequests").values(row).execute();
+}
+
+export const findDeletionRequest = async (db, filters) =>
+  toRequest(await matching(db, filters).executeTakeFirst());
+
+/** Those that were withdrawn or declined are listed only with `all`. */
+export async function pageOfDeletionRequests(db, filters, { all, ...page }) {
+  const query = matching(db, filters).$if(!all, standing);
+  const { rows, next } = await readPage(
+    query,
+    { keys: ["requestedAt", "id"], direction: "desc" },
+    page,
+  );
+  return { rows: rows.map(toRequest), next };
+}
 
 export const updateDeletionRequest = (db, id, changes) =>
   db.updateTable("deletionRequests").set(changes).where("id", "=", id).execute();
@@ -29,6 +47,7 @@ export async function countPendingDeletionRequests(db, fleetId) {
     .select((eb) => eb.fn.countAll().as("count"))
     .where("fleetId", "=", fleetId)
     .where("completedAt", "is", null)
+    .$call(standing)
     .executeTakeFirst();
   return count;
 }

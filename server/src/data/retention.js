@@ -18,16 +18,16 @@ export const listReportAges = (db, driverId) =>
     .groupBy(["inspections.id", "inspections.orderedAt"])
     .execute();
 
-/** For each kind with a `keptUntil` that the user has, its `retention` and when the last `end`s. */
+/** For each kind with a `keptUntil` that the user has, its `retention`, `count` and last `end`. */
 export async function listRetentionEnds(db, userId) {
   const ends = [];
   for (const kind of DATED_KINDS) {
-    const { end } = await db
+    const { end, count } = await db
       .selectFrom(kind.table)
-      .select((eb) => eb.fn.max("keptUntil").as("end"))
+      .select((eb) => [eb.fn.max("keptUntil").as("end"), eb.fn.count("keptUntil").as("count")])
       .where(authorOf(kind), "=", userId)
       .executeTakeFirst();
-    if (end) ends.push({ retention: kind.retention, end });
+    if (end) ends.push({ retention: kind.retention, count, end });
   }
   return ends;
 }

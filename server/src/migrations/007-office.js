@@ -1,4 +1,13 @@
-import { runAll } from "./statements.js";
+import { runAll, TYPES } from "./statements.js";
+
+const tables = ({ text }) => `
+  alter table vehicles add column "formerPlates" text not null default '';
+
+  alter table "deletionRequests" add column "startedByAdmin" integer not null default 0;
+  alter table "deletionRequests" add column "withdrawnAt" ${text};
+  alter table "deletionRequests" add column "declinedAt" ${text};
+  alter table "deletionRequests" add column "declineReason" text
+`;
 
 /** Plates that were replaced before they were kept are still on the reports signed under them. */
 async function recoverFormerPlates(db) {
@@ -25,7 +34,7 @@ async function recoverFormerPlates(db) {
   }
 }
 
-export async function addOffice(db) {
-  await runAll(db, [`alter table vehicles add column "formerPlates" text not null default ''`]);
+export async function addOffice(db, engine) {
+  await runAll(db, tables(TYPES[engine]).split(";"));
   await recoverFormerPlates(db);
 }

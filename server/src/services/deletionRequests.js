@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { orderingTime } from "@tih/rules";
 import * as requests from "../data/deletionRequests.js";
 import { withFleetLock } from "../data/fleets.js";
 import { endUploadTokens } from "../data/uploadTokens.js";
@@ -14,15 +15,42 @@ const withForecast = async (context, { timezone }, request) => ({
   ...(await forecastErasure(context, request.userId, timezone)),
 });
 
-export async function requestDeletion(context, caller) {
-  const { db, now } = context;
-  const whose = { fleetId: caller.fleetId, userId: caller.id };
-  await requests.insertDeletionRequest(db, { id: randomUUID(), ...whose, requestedAt: now() });
-  return withForecast(context, caller, await requests.findDeletionRequest(db, whose));
+const isDropped = (request) => Boolean(request.withdrawnAt || request.declinedAt);
+
+/** With an `id`, the request may have waited in a phone's queue, and may come more than once. */
+async function startRequest(context, caller, userId, { id, at }) {
+  const { fleetId } = caller;
+  const now = context.now();
+  const request = await withFleetLock(context.db, fleetId, async (trx) => {
+    const last = await requests.findDeletionRequest(trx, { fleetId, userId });
+    const stands = last && !isDropped(last);
+    if (last?.completedAt || (id ? id === last?.id : stands)) return last;
+    if (id && (await requests.findDeletionRequest(trx, { id }))) throw errors.idConflict();
+    await requests.replaceDeletionRequest(trx, {
+      id: id ?? randomUUID(),
+      fleetId,
+      userId,
+      requestedAt: stands ? last.requestedAt : orderingTime(at ?? now, now),
+      startedByAdmin: userId !== caller.id,
+    });
+    return requests.findDeletionRequest(trx, { fleetId, userId });
+  });
+  return withForecast(context, caller, request);
 }
 
-export async function listDeletionRequests(context, caller, page) {
-  const { fleetId, driverId: userId } = scopeOf(caller, "manageUsers");
+export const requestDeletion = (context, caller, queued) =>
+  startRequest(context, caller, caller.id, queued);
+
+/** For someone who has left, and so cannot ask in the app. */
+export async function requestDeletionFor(context, admin, userId) {
+  const user = await getUser(context.db, admin.fleetId, userId);
+  if (user.active)
+    throw errors.invalid("id", "Deactivate them first, or let them ask in Settings.");
+  return startRequest(context, admin, user.id, {});
+}
+
+export async function listDeletionRequests(context, caller, { userId: asked, ...page }) {
+  const { fleetId, driverId: userId = asked } = scopeOf(caller, "manageUsers");
   const { rows, next } = await requests.pageOfDeletionRequests(
     context.db,
     { fleetId, userId },
@@ -41,16 +69,37 @@ async function closeAccount(trx, user, closedAt) {
   await endUploadTokens(trx, { userId: user.id }, closedAt);
 }
 
-export async function completeDeletion(context, admin, id) {
-  const { fleetId } = admin;
-  const completed = await withFleetLock(context.db, fleetId, async (trx) => {
-    const request = await requests.findDeletionRequest(trx, { id, fleetId });
+const ENDINGS = {
+  completedAt: "This request has been carried out.",
+  withdrawnAt: "This request has been withdrawn.",
+  declinedAt: "This request has been declined.",
+};
+
+/** Ends a waiting request by setting one of `ENDINGS`. Doing the same again changes nothing. */
+async function endRequest(context, caller, which, ending, more) {
+  const { fleetId } = caller;
+  const ended = await withFleetLock(context.db, fleetId, async (trx) => {
+    const request = await requests.findDeletionRequest(trx, { ...which, fleetId });
     if (!request) throw errors.notFound("deletion request");
-    if (request.completedAt) return request;
-    const completedAt = context.now();
-    await closeAccount(trx, await getUser(trx, fleetId, request.userId), completedAt);
-    await requests.updateDeletionRequest(trx, id, { completedAt });
-    return { ...request, completedAt };
+    // To withdraw what was declined meanwhile asks for what is already so.
+    if (request[ending] || (ending === "withdrawnAt" && isDropped(request))) return request;
+    const other = Object.keys(ENDINGS).find((field) => request[field]);
+    if (other) throw errors.invalid("id", ENDINGS[other]);
+    const now = context.now();
+    const changes = { [ending]: now, ...(await more?.(trx, request, now)) };
+    await requests.updateDeletionRequest(trx, request.id, changes);
+    return { ...request, ...changes };
   });
-  return withForecast(context, admin, completed);
+  return withForecast(context, caller, ended);
 }
+
+export const completeDeletion = (context, admin, id) =>
+  endRequest(context, admin, { id }, "completedAt", async (trx, { userId }, now) => {
+    await closeAccount(trx, await getUser(trx, admin.fleetId, userId), now);
+  });
+
+export const withdrawDeletion = (context, caller, id) =>
+  endRequest(context, caller, { id, userId: caller.id }, "withdrawnAt");
+
+export const declineDeletion = (context, admin, id, declineReason) =>
+  endRequest(context, admin, { id }, "declinedAt", () => ({ declineReason }));

@@ -32,12 +32,16 @@ export async function forecastErasure({ db, now }, userId, timezone) {
     ...(await retention.listRetentionEnds(db, userId)),
     ...settled.map((report) => ({
       retention: report.lastRepairedAt ? "repairs" : "inspections",
+      count: 1,
       end: reportKeptUntil(report),
     })),
   ];
   const erasedBy = (period) =>
     sweptBy(ends.flatMap((it) => (it.retention === period ? it.end : [])));
+  const held = { inspections: 0, hours: 0, repairs: 0 };
+  for (const { retention: period, count } of ends) held[period] += count;
   return {
+    held: { ...held, withOpenDefect: reports.length - settled.length },
     inspectionsErasedBy: erasedBy("inspections"),
     hoursErasedBy: erasedBy("hours"),
     repairsErasedBy: erasedBy("repairs"),

@@ -122,6 +122,9 @@ const TABLE = [
   ["GET /reports",                          "401 403 403 200 403 422 403 403  402"],
   ["POST /deletion-requests",               "401 201 201 201 201 201 403 403  201"],
   ["GET /deletion-requests",                "401 200 200 200 200 200 403 403  200"],
+  ["POST /deletion-requests/{id}/withdraw", "401 200 404 404 404 404 403 403  200"],
+  ["POST /deletion-requests/{id}/decline",  "401 403 403 200 403 404 403 403  200", () => ({ reason: "A claim is open" })],
+  ["POST /users/{id}/deletion-request",     "401 403 403 422 403 404 403 403  422"],
   ["POST /deletion-requests/{id}/complete", "401 403 403 200 403 404 403 403  200"],
 ];
 

@@ -51,6 +51,7 @@ describe("a deletion request", () => {
       hoursErasedBy: "2020-07-11",
       repairsErasedBy: "2022-01-16",
       openDefects: 1,
+      held: { inspections: 1, hours: 1, repairs: 1, withOpenDefect: 1 },
     });
     assert.deepEqual(await fleet.driver.client.must("POST", "/deletion-requests"), request);
     assert.deepEqual(await fleet.admin.client.readAll("/deletion-requests"), [request]);
@@ -89,6 +90,46 @@ describe("a deletion request", () => {
         201,
       );
     }
+  });
+
+  it("from a phone's queue keeps its id and time, and a retry revives nothing", async () => {
+    const { admin, driver } = await newFleet();
+    const queued = { id: randomUUID(), at: "2020-01-14T10:00:00.000Z" };
+    const send = (body) => driver.client.must("POST", "/deletion-requests", body);
+    assertFields(await send(queued), { id: queued.id, requestedAt: queued.at });
+    await driver.client.must("POST", `/deletion-requests/${queued.id}/withdraw`);
+    assertFields(await send(queued), { id: queued.id, withdrawnAt: START });
+    assertReply(await admin.client.post(`/deletion-requests/${queued.id}/complete`), 422);
+    assert.deepEqual(await admin.client.readAll("/deletion-requests"), []);
+    assertFields(await admin.client.read("/dashboard"), { pendingDeletionRequests: 0 });
+    assertReply(await admin.client.post("/deletion-requests", queued), 422, {
+      code: "id_conflict",
+    });
+    assertFields(await send(), { requestedAt: START, withdrawnAt: null });
+  });
+
+  it("is declined with a reason that only its user and the admins read", async () => {
+    const { admin, driver, drivers } = await newFleet();
+    const { id } = await driver.client.must("POST", "/deletion-requests");
+    const decline = (reason) => admin.client.post(`/deletion-requests/${id}/decline`, { reason });
+    assertReply(await decline(" "), 422, { field: "reason" });
+    assertReply(await decline("A claim is open"), 200, { declinedAt: START });
+    const read = ({ client }) => client.readAll(`/deletion-requests?all=true&userId=${driver.id}`);
+    assertFields((await read(driver))[0], { declineReason: "A claim is open" });
+    assert.deepEqual(await read(drivers[1]), []);
+    assertReply(await admin.client.post(`/deletion-requests/${id}/complete`), 422);
+  });
+
+  it("is started by an admin only for someone who has left", async () => {
+    const { admin, driver } = await newFleet();
+    const start = () => admin.client.post(`/users/${driver.id}/deletion-request`);
+    assertReply(await start(), 422);
+    await admin.client.must("PATCH", `/users/${driver.id}`, { active: false });
+    const { body } = await start();
+    assertFields(body, { userId: driver.id, startedByAdmin: true });
+    assertReply(await admin.client.post(`/deletion-requests/${body.id}/complete`), 200, {
+      completedAt: START,
+    });
   });
 
   it("of the last admin cannot be carried out", async () => {

@@ -1,54 +1,26 @@
-import { formatDateTime } from "@tih/rules";
 import { useState } from "react";
-import {
-  useDeletionActions,
-  useDeletionRequestList,
-} from "../../hooks/admin/useDeletionRequests.js";
-import { useTimezone } from "../../hooks/useSession.js";
+import { useDeletionRequestList } from "../../hooks/admin/useDeletionRequests.js";
 import { Sheet } from "../sheet/Sheet.js";
 import { Button } from "../ui/Button.js";
-import { Card, LabelValue } from "../ui/Card.js";
-import { ConfirmButton } from "./ConfirmButton.js";
-import { ErasureDates, WHAT_IS_ERASED } from "./Erasure.js";
+import { DeletionRequestCard } from "./DeletionRequestCard.js";
 import { PagedList } from "./PagedList.js";
-
-function RequestCard({ request }) {
-  const timezone = useTimezone();
-  const { carryOut } = useDeletionActions();
-  const { id, userName, requestedAt, completedAt } = request;
-  return (
-    <Card title={userName} style={{ marginHorizontal: 12, marginBottom: 12 }}>
-      <LabelValue label="Requested" value={formatDateTime(requestedAt, timezone)} />
-      {completedAt && (
-        <LabelValue label="Account closed" value={formatDateTime(completedAt, timezone)} />
-      )}
-      <ErasureDates request={request} />
-      {!completedAt && (
-        <ConfirmButton
-          // The list reuses its rows: an open question must not pass to another person's request.
-          key={id}
-          label="Carry out"
-          icon="trash-outline"
-          tone="danger"
-          title="Close this account?"
-          text={`This cannot be undone. A record that ${userName} has not sent can no longer arrive.\n\n${WHAT_IS_ERASED}`}
-          confirmLabel="Close the account"
-          onConfirm={() => carryOut(request)}
-        />
-      )}
-    </Card>
-  );
-}
 
 const RequestsSheet = ({ onClose }) => (
   <Sheet list title="Deletion requests" onClose={onClose}>
     <PagedList
       list={useDeletionRequestList()}
-      renderRow={(request) => <RequestCard request={request} />}
+      renderRow={(request) => (
+        // The list reuses its rows: an open question must not pass to another person's request.
+        <DeletionRequestCard
+          key={request.id}
+          request={request}
+          style={{ margin: 12, marginTop: 0 }}
+        />
+      )}
       empty={{
         icon: "trash-outline",
         title: "No deletion requests",
-        text: "Anyone in the fleet can make one in their Settings.",
+        text: "Anyone in the fleet can make one in their Settings. For someone who has left, start one on their page.",
       }}
     />
   </Sheet>

@@ -1,6 +1,5 @@
-import { formatDate, plural, RETENTION_MONTHS } from "@tih/rules";
+import { formatDate, RETENTION_MONTHS } from "@tih/rules";
 import { LabelValue } from "../ui/Card.js";
-import { Text } from "../ui/Text.js";
 
 const { inspections, hours, repairs } = RETENTION_MONTHS;
 
@@ -10,18 +9,28 @@ export const WHAT_IS_ERASED =
   `${hours} months and repair records for ${repairs / 12} years. Each is then erased ` +
   "automatically, and last of all the name.";
 
-const erasedBy = (date) => (date ? `Erased by ${formatDate(date)}` : "None held");
+const erasedBy = (date) => date && `erased by ${formatDate(date)}`;
 
-/** When the records of a deletion request go. */
-export const ErasureDates = ({ request }) => (
-  <>
-    <LabelValue label="Inspection reports" value={erasedBy(request.inspectionsErasedBy)} />
-    <LabelValue label="Hours records" value={erasedBy(request.hoursErasedBy)} />
-    <LabelValue label="Reports with a repair" value={erasedBy(request.repairsErasedBy)} />
-    {request.openDefects > 0 && (
-      <Text>
-        {`${plural(request.openDefects, "open defect")}: kept until repaired, and for ${repairs / 12} years after that.`}
-      </Text>
-    )}
-  </>
-);
+/** How many records of a deletion request are held, and when they go. */
+export function ErasureDates({ request }) {
+  const { held } = request;
+  const groups = [
+    ["Inspection reports", held.inspections, erasedBy(request.inspectionsErasedBy)],
+    [
+      "Reports with an open defect",
+      held.withOpenDefect,
+      `kept until repaired, and for ${repairs / 12} years after that`,
+    ],
+    ["Repair records", held.repairs, erasedBy(request.repairsErasedBy)],
+    ["Hours records", held.hours, erasedBy(request.hoursErasedBy)],
+  ].filter(([, count]) => count > 0);
+  const total = groups.reduce((sum, [, count]) => sum + count, 0);
+  return (
+    <>
+      <LabelValue label="Records held" value={total > 0 ? String(total) : "None"} />
+      {groups.map(([label, count, until]) => (
+        <LabelValue key={label} label={label} value={`${count}, ${until}`} />
+      ))}
+    </>
+  );
+}

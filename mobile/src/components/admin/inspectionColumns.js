@@ -1,11 +1,11 @@
-import { formatDateTime, KIND_LABELS, unitName, walkAroundTime } from "@tih/rules";
+import { formatDateTime, KIND_LABELS, signersOf, unitName, walkAroundTime } from "@tih/rules";
 import { DefectSummaryBadge } from "../record/InspectionRow.js";
 
 export const inspectionColumns = (timezone) => [
   { title: "Units", share: 3, cell: ({ units }) => units.map(unitName).join(" + ") },
   { title: "Signed", share: 3, cell: ({ signedAt }) => formatDateTime(signedAt, timezone) },
   { title: "Trip", share: 1.6, cell: ({ kind }) => KIND_LABELS[kind] },
-  { title: "Driver", share: 3, cell: ({ driverName }) => driverName },
+  { title: "Driver", share: 3, cell: signersOf },
   { title: "Walk-around", share: 2, cell: walkAroundTime },
   {
     title: "Defects",

@@ -1,4 +1,4 @@
-import { addDays, dateOf, walkAroundTime } from "@tih/rules";
+import { addDays, dateOf, signersOf, walkAroundTime } from "@tih/rules";
 import { DateFilter } from "../../components/admin/DateRow.js";
 import { inspectionColumns } from "../../components/admin/inspectionColumns.js";
 import { PagedList } from "../../components/admin/PagedList.js";
@@ -35,7 +35,7 @@ export function InspectionsScreen({ navigation, route: { params } }) {
         renderRow={(inspection) => (
           <InspectionRow
             inspection={inspection}
-            detail={`${inspection.driverName} · took ${walkAroundTime(inspection)}`}
+            detail={`${signersOf(inspection)} · Walk-around: ${walkAroundTime(inspection)}`}
             onPress={() => open(inspection)}
           />
         )}

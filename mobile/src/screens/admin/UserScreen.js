@@ -1,6 +1,7 @@
 import { formatDateTime, unitName } from "@tih/rules";
 import { useRef, useState } from "react";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
+import { UserDeletion } from "../../components/admin/DeletionRequestCard.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { Profile, ROLE_LABELS } from "../../components/admin/Profile.js";
 import { SlipsButton } from "../../components/admin/SlipsButton.js";
@@ -134,6 +135,7 @@ export function UserScreen({ navigation, route: { params } }) {
       )}
       {isDriver && <DriverHoursButtons user={user} />}
       {canChange && <AccessButtons user={user} onNewPassword={showPassword} />}
+      {user && !user.active && <UserDeletion user={user} />}
       {editing && (
         <UserSheet
           title={`Edit ${user.role}`}
