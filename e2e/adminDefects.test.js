@@ -93,7 +93,6 @@ testAtBothSizes(
     await app.menu("Vehicles");
     await seeRows(app, /^Truck 101/, [/Do not operate/]);
     await app.tap(/^Truck 101/);
-    await app.tap("See defects");
     await app.tap(/^Air is lost/);
     await markRepaired(app, "  ");
     await app.see("The repair note is required.");
@@ -103,9 +102,7 @@ testAtBothSizes(
     assert.equal(await app.count(/^Mark repaired$/), 0);
     await app.tap("Back");
     await app.see("No open defects");
-    await app.tap("Repaired");
-    await seeRows(app, ALERTS, [/Repaired/]);
-    await app.tap("Back");
+    await seeRows(app, /^Air is lost/, [/Repaired/]);
     await app.see("VIN");
     await app.gone("Do not operate");
     assert.equal((await stored()).state, "repaired");

@@ -1,4 +1,6 @@
 import { test } from "node:test";
+import { DAY_MS } from "@tih/rules";
+import { upload } from "../server/test/support/suite.js";
 import { AIR_LOSS, fillAll, sendInspection } from "./support/admin.js";
 import { checkLayout, SETTINGS } from "./support/layout.js";
 import { setUpStage } from "./support/stage.js";
@@ -12,6 +14,8 @@ for (const [setting, options, textSize] of SETTINGS) {
       vehicles: [{ unitNumber: "TRACTOR-5300-0123456" }],
     });
     await sendInspection(driver, truck, { defects: [AIR_LOSS] });
+    const daysAgo = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+    await upload(driver, "/shift-punches", { inAt: daysAgo(5), outAt: daysAgo(4.7) });
     await driver.client.must("POST", "/deletion-requests", {});
     const app = await stage.open(admin, options);
     await app.page.addStyleTag({ content: `html { font-size: ${textSize} }` });
@@ -50,6 +54,10 @@ for (const [setting, options, textSize] of SETTINGS) {
     await enter("Vehicles", "Do not operate");
     await visit(/^Truck TRACTOR/, "VIN");
     await visit("Edit", "Plate's province or state");
+    await leave("Cancel", "Back");
+    await enter("Exceptions", "Worked without");
+    await visit(/^Sample Driver With.*Worked without/, "What was done");
+    await visit("Record what was done", "It goes in the audit PDF");
     await leave("Cancel", "Back");
     await enter("Reports", "Report on");
     await visit("Drivers", "Choose");

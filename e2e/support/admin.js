@@ -46,8 +46,8 @@ export async function markRepaired(app, note) {
 }
 
 /** Exports the report that is set up on screen, and reads it back as the PDF that printing gives. */
-export async function exportPdf(app) {
-  const html = await app.printed(() => app.tap("Export PDF"));
+export async function exportPdf(app, button = "Export PDF") {
+  const html = await app.printed(() => app.tap(button));
   const sheet = await app.context.newPage();
   await sheet.setContent(html);
   const input = await sheet.pdf({ preferCSSPageSize: true });
@@ -62,7 +62,11 @@ export async function exportPdf(app) {
     pages,
     text: pages.join(" "),
     info: read("pdfinfo", "-"),
-    images: read("pdfimages", "-list", "-").match(/ image /g)?.length ?? 0,
+    images: read("pdfimages", "-list", "-")
+      .split("\n")
+      .map((line) => line.trim().split(/\s+/))
+      .filter((columns) => columns[2] === "image")
+      .map((columns) => ({ width: Number(columns[3]), ppi: Number(columns[12]) })),
   };
 }
 

@@ -66,6 +66,7 @@ export {
   auditPhotos,
   auditTitle,
   clockNote,
+  partContents,
 } from "./report/audit.js";
 export { defectHistoriesHtml, historyPhotos } from "./report/defects.js";
 export { actionNoteSchema, defectActionSchema, repairFormSchema } from "./schemas/defectAction.js";
@@ -99,4 +100,9 @@ export {
   vehicleChangeSchema,
 } from "./schemas/roster.js";
 export { countersignatureSchema } from "./schemas/takeOver.js";
-export { declineSchema } from "./schemas/office.js";
+export { driverExceptions } from "./exceptions/drivers.js";
+export { auditPeriod } from "./exceptions/period.js";
+export { unitExceptions } from "./exceptions/units.js";
+export { EXCEPTION_LABELS, exceptionDetail, exceptionSubject } from "./exceptions/wording.js";
+export { defectTable, exceptionTable, hoursTable, inspectionTable } from "./report/tables.js";
+export { declineSchema, noteFormSchema } from "./schemas/office.js";

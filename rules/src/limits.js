@@ -23,7 +23,7 @@ export const LIMITS = {
   importBytes: 2 * 1024 * 1024,
   importRows: { vehicles: 10_000, drivers: 2000 },
   reportDays: 186,
-  reportInspections: 500,
+  reportInspections: 1500,
   reportPhotos: 500,
   reportDriverDays: 1000,
 };

@@ -20,6 +20,7 @@ export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODat
 export const formatDate = (date) => calendarDay(date).toFormat("ccc, LLL d, yyyy");
 export const formatTime = (time, zone) => inZone(time, zone).toFormat("HH:mm");
 export const formatDateTime = (time, zone) => inZone(time, zone).toFormat("LLL d, yyyy, HH:mm");
+export const formatSortable = (time, zone) => inZone(time, zone).toFormat("yyyy-MM-dd HH:mm");
 export const formatDateTimeWithZone = (time, zone) =>
   inZone(time, zone).toFormat("LLL d, yyyy, HH:mm ZZZZ");
 

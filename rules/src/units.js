@@ -36,12 +36,16 @@ export const toUnit = ({ id, type, unitNumber, plate, jurisdiction }) => ({
   jurisdiction,
 });
 
-const NAMES_ITS_KIND = /(^|[^a-z])(truck|tractor|trailer|bus)($|[^a-z])/i;
-
 /** "Truck 21", whether the fleet numbers it "21", "Unit 21" or "Truck 21". */
 export function unitName({ type, unitNumber, plate }) {
   if (!unitNumber) return `Customer trailer ${plate}`;
-  if (NAMES_ITS_KIND.test(unitNumber)) return capitalize(unitNumber);
+  if (
+    unitNumber
+      .toLowerCase()
+      .split(/[^a-z]+/)
+      .includes(type)
+  )
+    return capitalize(unitNumber);
   return `${capitalize(type)} ${unitNumber.replace(/^unit\s+/i, "")}`;
 }
 

@@ -46,13 +46,15 @@ const report = (fields) => ({
   vehicles: [],
   drivers: [],
   inspections: [],
+  defects: [],
+  exceptions: [],
   ...fields,
 });
 
 const print = (fields, photos = {}) =>
   auditHtml(report(fields), { editionOf: () => LATEST_EDITION, photos });
 
-test("what people typed stays text on the cover and in the index", () => {
+test("what people typed stays text on the cover, in the index and in exceptions", () => {
   const unit = { ...TRUCK, unitNumber: TYPED };
   const user = { name: TYPED, cycle: "c1_70_7", logMode: "logbook", active: true };
   for (const covered of [{ vehicles: [{ ...unit, vin: "V" }] }, { drivers: [{ user }] }]) {
@@ -60,6 +62,15 @@ test("what people typed stays text on the cover and in the index", () => {
       ...covered,
       fleet: { name: TYPED, timezone: "America/Toronto" },
       inspections: [inspection({ driverName: TYPED, units: [unit] })],
+      exceptions: [
+        {
+          kind: "open_punch",
+          date: "2027-01-11",
+          at: NOW,
+          driverName: TYPED,
+          notes: [{ at: NOW, authorName: TYPED, note: TYPED }],
+        },
+      ],
     });
     assert.doesNotMatch(html, /<script/);
     assert.match(html, /&lt;script&gt;&amp;&quot;Nguyễn&quot;/);
@@ -67,7 +78,10 @@ test("what people typed stays text on the cover and in the index", () => {
 });
 
 test("times are in the fleet's zone", () => {
-  assert.match(print({ inspections: [inspection()] }), /Received Jan 12, 2027, 11:00 CST/);
+  assert.match(
+    print({ inspections: [inspection()] }),
+    /Received<\/th>\s*<td[^>]*>Jan 12, 2027, 11:00 CST/,
+  );
 });
 
 test("a defect found after signing counts in the index", () => {
@@ -82,7 +96,7 @@ test("only photos that have arrived are fetched, and the report owns up to the r
       laterDefects: [defect("e", ["c"], ["c"])],
     }),
   ];
-  assert.deepEqual(auditPhotos({ inspections }), [
+  assert.deepEqual(auditPhotos(report({ inspections })), [
     { defectId: "d", photoId: "b" },
     { defectId: "e", photoId: "c" },
   ]);

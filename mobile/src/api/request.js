@@ -66,10 +66,10 @@ async function exchange({ timeout = SILENCE_MS, clock = globalThis, ...config })
 /**
  * One call to the server. Resolves to the reply's body or rejects with an ApiError.
  * With `acceptStored`, 409 "already stored" is a success. `isAnswer(body)` tells the server's reply
- * from the JSON of whatever else may answer in its place.
+ * from the JSON of whatever else may answer in its place. `wantedType` is that of a text file.
  */
 export async function request(server, call) {
-  const { token, acceptStored, isAnswer = () => true, headers, ...options } = call;
+  const { token, acceptStored, isAnswer = () => true, wantedType, headers, ...options } = call;
   const response = await exchange({
     baseURL: server,
     headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
@@ -79,7 +79,8 @@ export async function request(server, call) {
   const type = response.headers["content-type"] ?? "";
   const isJson = type.startsWith("application/json") && typeof data === "object" && data !== null;
   const wantsImage = options.responseType === "blob";
-  const isExpected = wantsImage ? type.startsWith("image/") : isJson;
+  const fileType = wantsImage ? "image/" : wantedType;
+  const isExpected = fileType ? type.startsWith(fileType) : isJson;
   const wasStored = acceptStored && status === 409 && data?.code === "already_stored";
   if ((status === 204 || (status < 300 && isExpected) || wasStored) && isAnswer(data)) return data;
   // The server's errors all have a code, but it cannot be read out of a blob.

@@ -21,6 +21,7 @@ export { keyValue } from "./keyValue";
 export { attention, repeat } from "./notify";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
+export { shareCsv } from "./shareCsv";
 export { sharePdf } from "./sharePdf";
 export { composeText } from "./textMessage.js";
 export { Zoomable } from "./Zoomable";

@@ -3,6 +3,8 @@ import { ComplianceScreen } from "../screens/admin/ComplianceScreen.js";
 import { DashboardScreen } from "../screens/admin/DashboardScreen.js";
 import { DefectAlertsScreen } from "../screens/admin/DefectAlertsScreen.js";
 import { DefectScreen } from "../screens/admin/DefectScreen.js";
+import { ExceptionScreen } from "../screens/admin/ExceptionScreen.js";
+import { ExceptionsScreen } from "../screens/admin/ExceptionsScreen.js";
 import { ImportDriversScreen, ImportVehiclesScreen } from "../screens/admin/ImportScreen.js";
 import { InspectionScreen } from "../screens/admin/InspectionScreen.js";
 import { InspectionsScreen } from "../screens/admin/InspectionsScreen.js";
@@ -32,9 +34,11 @@ const ROUTES = [
   entry("Inspections", "inspections", "readInspections", () => InspectionsScreen, "Inspections", "clipboard"),
   entry("Users", "drivers", "manageUsers", () => UsersScreen, "Drivers", "people"),
   entry("Vehicles", "vehicles", "manageVehicles", () => VehiclesScreen, "Vehicles", "bus"),
+  entry("Exceptions", "exceptions", "audit", () => ExceptionsScreen, "Exceptions", "flag"),
   entry("Reports", "reports", "audit", () => ReportsScreen, "Reports", "document-text"),
   page("Compliance", "dashboard/:tile(noInspection|overHours)", "readHours", () => ComplianceScreen, "Dashboard"),
   page("Defect", "defects/:id", "manageDefects", () => DefectScreen, "DefectAlerts"),
+  page("Exception", "exceptions/:date/:id", "audit", () => ExceptionScreen, "Exceptions"),
   page("Inspection", "inspections/:id", "readInspections", () => InspectionScreen, "Inspections"),
   page("User", "drivers/:id", "manageUsers", () => UserScreen, "Users"),
   page("DriverDays", "drivers/:id/hours", "readHours", () => DriverDaysScreen, "Users"),

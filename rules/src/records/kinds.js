@@ -9,6 +9,7 @@ import {
   shiftPunchSchema,
 } from "../schemas/hours.js";
 import { inspectionSchema, roadDefectSchema } from "../schemas/inspection.js";
+import { exceptionNoteSchema } from "../schemas/office.js";
 import { countersignatureSchema } from "../schemas/takeOver.js";
 import { formatDate } from "../time.js";
 import { unitName } from "../units.js";
@@ -145,6 +146,17 @@ export const RECORD_KINDS = {
     label: ({ kind, unit }) => `${ACTION_KINDS[kind].label}, ${unitName(unit)}`,
     parents: (action) => action.follows ?? [],
     photos: reporting(({ defectId, photoIds }) => [{ id: defectId, photoIds }]).photos,
+  },
+  exceptionNote: {
+    route: "/exception-notes",
+    summary: "Store what was done about an exception",
+    schema: () => exceptionNoteSchema,
+    access: "audit",
+    table: "exceptionNotes",
+    author: "authorId",
+    retention: "hours",
+    time: (note) => note.at,
+    label: ({ exception }) => `Note on an exception of ${formatDate(exception.date)}`,
   },
   // A user has one request, which a later one replaces. So these two have routes of their own.
   deletionRequest: {

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { defectSummary, KIND_LABELS, walkAroundTime } from "../inspection/wording.js";
+import { defectSummary, KIND_LABELS, signersOf } from "../inspection/wording.js";
 import { arrivalWords } from "../records/arrival.js";
 import * as field from "../schemas/fields.js";
 import {
@@ -12,6 +12,8 @@ import {
 } from "../time.js";
 import { unitName, unitPlate } from "../units.js";
 import { plural } from "../words.js";
+import { defectHistoriesHtml, historyPhotos } from "./defects.js";
+import { exceptionsHtml } from "./exceptions.js";
 import { hoursSection } from "./hours.js";
 import { html, trusted } from "./html.js";
 import { inspectionSection } from "./inspection.js";
@@ -28,17 +30,19 @@ const PAGING = trusted(`<style>
   @page { @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; } }
   .new-page h2 { margin-top: 0; }
   section > p:last-child { break-before: avoid; }
+  img.photo { max-width: 3.1in; max-height: 3.1in; }
 </style>`);
 
 const day = z.string().min(1, "Choose a date.").pipe(field.date);
 const chosen = z.array(z.object({ id: field.reference }));
 
-/** What the admin picks. */
+/** What the admin picks. `table` names a CSV export, and is null for the PDF. */
 export const auditFormSchema = z
   .object({
     from: day,
     to: day,
     scope: z.enum(["fleet", "drivers", "vehicles"]),
+    table: z.string().nullish(),
     drivers: chosen,
     vehicles: chosen,
   })
@@ -72,33 +76,63 @@ const allDefects = ({ defects, laterDefects }) => [...defects, ...laterDefects];
 /** Those of a defect's photos that the server holds. */
 export const arrivedPhotoIds = ({ photoUris = [] }) => photoUris.map((uri) => uri.split("/").pop());
 
+/** The report's defect histories, less the photos that its inspections show already. */
+function historiesOf({ inspections, defects }) {
+  const shown = new Set(inspections.flatMap(allDefects).map(({ id }) => id));
+  const once = (report) =>
+    shown.has(report.id) ? { ...report, photoIds: [], photoUris: [] } : report;
+  return defects.map((history) => ({ ...history, reports: history.reports.map(once) }));
+}
+
 /** `{defectId, photoId}` of each photo to fetch for a report. */
-export const auditPhotos = ({ inspections }) =>
-  inspections
+export const auditPhotos = (report) => [
+  ...report.inspections
     .flatMap(allDefects)
     .flatMap((defect) =>
       arrivedPhotoIds(defect).map((photoId) => ({ defectId: defect.id, photoId })),
-    );
+    ),
+  ...historyPhotos(historiesOf(report)),
+];
 
-export const auditTitle = ({ from, to }) => `Audit report ${from} to ${to}`;
+/** `numbering` is `{number, count}` for one of several parts. */
+export const auditTitle = ({ from, to }, numbering) =>
+  `Audit report ${from} to ${to}${numbering ? `, part ${numbering.number} of ${numbering.count}` : ""}`;
+
+const REST = "Defects and repairs, and the units' exceptions";
+
+/** What one of GET /reports/parts holds, in words. */
+export function partContents({ from, to, driverIds, vehicleIds, part }) {
+  const some = (ids, noun) => ids && plural(ids.split(",").length, noun);
+  const whose =
+    part === "rest"
+      ? REST
+      : (some(driverIds, "driver") ?? some(vehicleIds, "unit") ?? "The whole fleet");
+  return `${whose}, ${formatDate(from)} to ${formatDate(to)}`;
+}
 
 const vehicleLine = (vehicle) =>
   `${unitName(vehicle)}, plate ${unitPlate(vehicle)}, VIN ${vehicle.vin}${vehicle.active ? "" : " (retired)"}`;
 
 const driverLine = ({ user }) => `${user.name}${user.active ? "" : " (deactivated)"}`;
 
-function cover({ fleet, from, to, generatedAt, vehicles, drivers, inspections }) {
-  const covered =
-    vehicles.length > 0
-      ? ["Vehicles", vehicles.map((vehicle) => html`<div>${vehicleLine(vehicle)}</div>`)]
-      : ["Drivers", drivers.map(driverLine).join("; ") || "None"];
-  return html`<h1>Audit report</h1>
+function coverageOf({ part, vehicles, drivers }) {
+  if (part === "rest") return ["Contents", REST];
+  return vehicles.length > 0
+    ? ["Vehicles", vehicles.map((vehicle) => html`<div>${vehicleLine(vehicle)}</div>`)]
+    : ["Drivers", drivers.map(driverLine).join("; ") || "None"];
+}
+
+function cover(report, numbering) {
+  const { fleet, from, to, part, generatedAt, inspections, defects, exceptions } = report;
+  return html`<h1>Audit report${numbering && `, part ${numbering.number} of ${numbering.count}`}</h1>
     ${fieldTable([
       ["Operator", fleet.name],
       ["Period", `${formatDate(from)} to ${formatDate(to)}`],
       ["Time zone", fleet.timezone],
-      covered,
+      coverageOf(report),
       ["Inspections", inspections.length],
+      ["Defects and repairs", part === "own" ? "In a part of their own" : defects.length],
+      ["Exceptions", exceptions.filter(({ cleared }) => !cleared).length],
       ["Prepared", formatDateTimeWithZone(generatedAt, fleet.timezone)],
     ])}`;
 }
@@ -108,7 +142,7 @@ const indexRow = (inspection, number, timezone) =>
     <td>${number}</td>
     <td>${formatDateTime(inspection.signedAt, timezone)}<br />${KIND_LABELS[inspection.kind]}</td>
     <td>${inspection.units.map(unitName).join(", ")}</td>
-    <td>${inspection.driverName}</td>
+    <td>${signersOf(inspection)}</td>
     <td>${defectSummary(allDefects(inspection))}</td>
   </tr>`;
 
@@ -125,23 +159,22 @@ function index({ inspections, fleet }) {
 }
 
 function inspectionPage(inspection, heading, context) {
-  const received = formatDateTimeWithZone(inspection.receivedAt, context.timezone);
   const clock = clockNote(inspection);
   return html`<div class="new-page">
-    <p class="muted">${heading}. Walk-around: ${walkAroundTime(inspection)}. Received ${received}.</p>
+    <p class="muted">${heading}</p>
     ${clock && html`<p class="alarm">${clock}</p>`} ${inspectionSection(inspection, context)}
   </div>`;
 }
 
 /** `editionOf` gives an inspection's checklist version; `photos` maps photo ids to data URIs. */
-export function auditHtml(report, { editionOf, photos }) {
-  const { fleet, from, to, generatedAt, inspections, drivers } = report;
+export function auditHtml(report, { editionOf, photos, numbering }) {
+  const { fleet, from, to, part, generatedAt, inspections, defects, exceptions, drivers } = report;
+  const newPage = (content) => html`<div class="new-page">${content}</div>`;
   const { timezone } = fleet;
-  return reportPage(auditTitle(report), [
+  return reportPage(auditTitle(report, numbering), [
     PAGING,
-    cover(report),
-    html`<h2>Inspections</h2>`,
-    index(report),
+    cover(report, numbering),
+    (part !== "rest" || inspections.length > 0) && [html`<h2>Inspections</h2>`, index(report)],
     inspections.map((inspection, at) =>
       inspectionPage(inspection, `Inspection ${at + 1} of ${inspections.length}`, {
         timezone,
@@ -149,11 +182,12 @@ export function auditHtml(report, { editionOf, photos }) {
         edition: editionOf(inspection),
       }),
     ),
-    drivers.map(
-      (driver) =>
-        html`<div class="new-page">
-          ${hoursSection(driver, { timezone, from, to, now: toMs(generatedAt), operator: fleet.name })}
-        </div>`,
+    defects.length > 0 && newPage(defectHistoriesHtml(historiesOf(report), { timezone, photos })),
+    exceptions.length > 0 && newPage(exceptionsHtml(exceptions, timezone)),
+    drivers.map((driver) =>
+      newPage(
+        hoursSection(driver, { timezone, from, to, now: toMs(generatedAt), operator: fleet.name }),
+      ),
     ),
   ]);
 }

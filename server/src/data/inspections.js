@@ -48,7 +48,7 @@ export async function insertTrailers(db, rows) {
 
 const withoutSignature = ({ signature, ...countersignature }) => countersignature;
 
-async function toInspections(db, rows) {
+export async function toInspections(db, rows) {
   const ids = rows.map((row) => row.id);
   const defectsOf = await listDefectsOf(db, ids);
   const countersignaturesOf = await listCountersignaturesOf(db, ids);
@@ -70,7 +70,7 @@ async function toInspections(db, rows) {
   });
 }
 
-const SUMMARY = ["id", "orderedAt", "content"];
+export const SUMMARY = ["id", "orderedAt", "content"];
 const WHOLE = [...SUMMARY, "results", "signature"];
 
 function between(query, { from, before }) {
@@ -98,10 +98,13 @@ function idsSignedBy(db, driverIds, period) {
 
 /**
  * `filter` is `{fleetId, driverIds?, vehicleIds?, from?, before?}`. `withTakenOver` adds the reports
- * that those drivers took over to the ones that they made.
+ * that those drivers took over to the ones that they made, and `exceptDriverIds` leaves out the
+ * reports that these made.
  */
-function matching(db, { fleetId, driverIds, withTakenOver, vehicleIds, ...period }) {
+export function matching(db, filter) {
+  const { fleetId, driverIds, withTakenOver, exceptDriverIds, vehicleIds, ...period } = filter;
   let query = between(db.selectFrom("inspections"), period);
+  if (exceptDriverIds) query = query.where("driverId", "not in", exceptDriverIds);
   if (driverIds) {
     query = withTakenOver
       ? query.where("id", "in", idsSignedBy(db, driverIds, period))
@@ -126,11 +129,6 @@ export async function pageOfInspections(db, filter, { q, ...page }) {
 export async function listInspections(db, filter) {
   const query = matching(db, filter).select(WHOLE).orderBy("orderedAt").orderBy("id");
   return toInspections(db, await query.execute());
-}
-
-/** Whether more than `most` match, without counting them all. */
-export async function hasMoreInspections(db, filter, most) {
-  return Boolean(await matching(db, filter).select("id").limit(1).offset(most).executeTakeFirst());
 }
 
 /** `scope` is `{fleetId, driverId?}`. */

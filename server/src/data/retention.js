@@ -1,7 +1,11 @@
-import { kindsWith } from "@tih/rules";
+import { kindsWith, RECORD_KINDS } from "@tih/rules";
 import { authorOf } from "./records.js";
 
-const DATED_KINDS = kindsWith("retention").map(([, kind]) => kind);
+const DATED_KINDS = [
+  ...kindsWith("retention").map(([, kind]) => kind),
+  // A note is also a record of the driver whom it is about.
+  { ...RECORD_KINDS.exceptionNote, author: "driverId" },
+];
 
 /** What decides how long each of a driver's reports is kept. */
 export const listReportAges = (db, driverId) =>

@@ -1,4 +1,4 @@
-import { runAll, TYPES } from "./statements.js";
+import { daysAgo, lockTable, runAll, TYPES } from "./statements.js";
 
 const tables = ({ text }) => `
   alter table vehicles add column "formerPlates" text not null default '';
@@ -6,7 +6,28 @@ const tables = ({ text }) => `
   alter table "deletionRequests" add column "startedByAdmin" integer not null default 0;
   alter table "deletionRequests" add column "withdrawnAt" ${text};
   alter table "deletionRequests" add column "declinedAt" ${text};
-  alter table "deletionRequests" add column "declineReason" text
+  alter table "deletionRequests" add column "declineReason" text;
+
+  create table "exceptionNotes" (
+    id ${text} primary key,
+    "fleetId" ${text} not null references fleets,
+    "authorId" ${text} not null references users,
+    at ${text} not null,
+    note text not null,
+    "exceptionId" ${text} not null,
+    kind text not null,
+    date ${text} not null,
+    "driverId" ${text} references users,
+    "vehicleId" ${text},
+    unit text not null,
+    "receivedAt" ${text} not null,
+    "keptUntil" ${text} not null,
+    "contentHash" text not null
+  );
+  create index notes_on_exception on "exceptionNotes" ("exceptionId");
+  create index exception_notes_in_order on "exceptionNotes" ("fleetId", date);
+  create index exception_notes_of_author on "exceptionNotes" ("authorId");
+  create index exception_notes_of_driver on "exceptionNotes" ("driverId")
 `;
 
 /** Plates that were replaced before they were kept are still on the reports signed under them. */
@@ -35,6 +56,12 @@ async function recoverFormerPlates(db) {
 }
 
 export async function addOffice(db, engine) {
-  await runAll(db, tables(TYPES[engine]).split(";"));
+  await runAll(db, [
+    ...tables(TYPES[engine]).split(";"),
+    ...lockTable(engine, "exceptionNotes", {
+      update: "true",
+      delete: `old."keptUntil" > ${daysAgo(engine, 0)}`,
+    }),
+  ]);
   await recoverFormerPlates(db);
 }

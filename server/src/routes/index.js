@@ -2,6 +2,7 @@ import { authRoutes } from "./auth.js";
 import { dashboardRoutes } from "./dashboard.js";
 import { defectRoutes } from "./defects.js";
 import { deletionRequestRoutes } from "./deletionRequests.js";
+import { exceptionRoutes } from "./exceptions.js";
 import { fleetRoutes } from "./fleets.js";
 import { inspectionRoutes } from "./inspections.js";
 import { photoRoutes } from "./photos.js";
@@ -28,6 +29,7 @@ export const routes = [
   vehicleRoutes,
   rosterImportRoutes,
   dashboardRoutes,
+  exceptionRoutes,
   reportRoutes,
   deletionRequestRoutes,
 ];

@@ -19,13 +19,15 @@ const withoutBlanks = (query) =>
 /** A query string, in which a parameter that is left blank counts as absent. */
 export const queryOf = (schema) => z.preprocess(withoutBlanks, schema);
 
+export const pageSize = z.coerce.number().int().min(1).max(200).default(50);
+
 /** The query of a paged list, with its optional `filters`. */
 export const listQuery = (filters = {}) =>
   queryOf(
     z
       .object({ ...filters, after: z.string().max(4000) })
       .partial()
-      .extend({ limit: z.coerce.number().int().min(1).max(200).default(50) }),
+      .extend({ limit: pageSize }),
   );
 
 export const searchWords = fields.text(100, "The search");

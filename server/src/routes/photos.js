@@ -87,7 +87,7 @@ export async function photoRoutes(app, { context }) {
         summary: "One photo, or its thumbnail",
         params: idParams.extend({ photoId: pathId }),
         querystring: queryOf(
-          z.object({ size: fields.oneOf(["thumb", "full"], "The size").optional() }),
+          z.object({ size: fields.oneOf(["thumb", "print", "full"], "The size").optional() }),
         ),
         replies: { 200: file("image/jpeg") },
       },

@@ -1,34 +1,61 @@
+import { Readable } from "node:stream";
 import * as fields from "@tih/rules/fields";
 import * as z from "zod";
+import { EXPORTS, exportTable } from "../services/csvExports.js";
+import { splitReport } from "../services/reportParts.js";
 import { readReport } from "../services/reports.js";
-import { day, queryOf } from "./inputs.js";
+import { csvOf } from "../spreadsheets/write.js";
+import { auditQuery } from "./auditQuery.js";
+import { list, text } from "./replies/common.js";
 import { report } from "./replies/reports.js";
 
-const idList = z
-  .string("Give the ids in one parameter, with commas between them.")
-  .transform((ids) => [...new Set(ids.split(",").map((id) => id.trim()))].filter(Boolean))
-  .pipe(z.array(fields.reference).min(1))
-  .optional();
-
-const reportQuery = z
-  .object({ from: day, to: day, driverIds: idList, vehicleIds: idList })
-  .refine(({ from, to }) => from <= to, { path: ["to"], error: "The range ends before it starts." })
-  .refine(({ driverIds, vehicleIds }) => !driverIds || !vehicleIds, {
-    path: ["vehicleIds"],
-    error: "Choose drivers or vehicles, not both.",
-  });
+const csvFile = {
+  description: "The table",
+  content: { "text/csv": { schema: { type: "string" } } },
+};
 
 export async function reportRoutes(app, { context }) {
+  const config = { access: "audit" };
+
   app.get(
     "/reports",
     {
-      config: { access: "audit" },
+      config,
       schema: {
         summary: "The records of an audit report",
-        querystring: queryOf(reportQuery),
+        querystring: auditQuery({ part: fields.oneOf(["own", "rest"], "The part").optional() }),
         replies: { 200: report },
       },
     },
     ({ caller, query }) => readReport(context, caller, query),
   );
+
+  app.get(
+    "/reports/parts",
+    {
+      config,
+      schema: {
+        summary: "A report of any size, as queries that GET /reports accepts",
+        querystring: auditQuery(),
+        replies: { 200: z.object({ items: list(z.record(text, text)) }) },
+      },
+    },
+    async ({ caller, query }) => ({ items: await splitReport(context, caller, query) }),
+  );
+
+  for (const [name, { summary }] of Object.entries(EXPORTS)) {
+    app.get(
+      `/exports/${name}.csv`,
+      { config, schema: { summary, querystring: auditQuery(), replies: { 200: csvFile } } },
+      async ({ caller, query }, reply) => {
+        const table = await exportTable(context, caller, name, query);
+        reply.type("text/csv; charset=utf-8");
+        reply.header(
+          "content-disposition",
+          `attachment; filename="${name} ${query.from} to ${query.to}.csv"`,
+        );
+        return Readable.from(csvOf(table), { objectMode: false });
+      },
+    );
+  }
 }

@@ -80,3 +80,8 @@ export async function preparePhoto(upload) {
       : refuse("This JPEG is damaged or cut short.");
   }
 }
+
+// Three inches wide on paper, this is as sharp as a printer can show.
+const PRINT_PX = 800;
+
+export const printSized = (image) => upright(image, PRINT_PX).jpeg({ quality: 70 }).toBuffer();

@@ -5,7 +5,7 @@ import { errors } from "../errors.js";
 import { findActionWithPhoto } from "./defectActions.js";
 import { getDefectRow } from "./defects.js";
 import { sha256 } from "./hashes.js";
-import { preparePhoto } from "./jpeg.js";
+import { preparePhoto, printSized } from "./jpeg.js";
 import { isDefectHandedTo } from "./takeOvers.js";
 
 async function checkRoomFor(db, { defectId, id, contentHash }, reservedIds) {
@@ -51,5 +51,5 @@ export async function getPhoto(context, caller, defectId, id, size) {
   }
   const bytes = await readPhoto(db, defectId, id, size === "thumb" ? "thumbnail" : "image");
   if (!bytes) throw errors.notFound("photo");
-  return bytes;
+  return size === "print" ? printSized(bytes) : bytes;
 }

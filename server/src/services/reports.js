@@ -1,59 +1,96 @@
-import { customerTrailerFromId, DAY_MS, LIMITS, toMs } from "@tih/rules";
+import { LIMITS } from "@tih/rules";
 import { findFleet } from "../data/fleets.js";
-import { hasMoreInspections, listInspections } from "../data/inspections.js";
-import { listUsers } from "../data/users.js";
-import { findVehicles } from "../data/vehicles.js";
+import { listInspections } from "../data/inspections.js";
+import { countHistories, countInspectionPhotos, countInspections } from "../data/reports.js";
 import { errors } from "../errors.js";
+import { auditedDrivers, chosenUsers, chosenVehicles, daysIn } from "./auditSubjects.js";
+import { listDefectHistories } from "./defectHistories.js";
 import { readDriverRecords } from "./driverDays.js";
+import { listAuditExceptions } from "./exceptions.js";
 import { periodOf } from "./inspections.js";
-import { listDriversBetween } from "./userSettings.js";
 
-const tooLarge = (most, what, remedy = "Choose fewer days, drivers or vehicles.") =>
-  errors.reportTooLarge(`A report covers at most ${most} ${what}. ${remedy}`);
+// A report on drivers that is too large for one document is split with `part`. An "own" part has
+// those drivers' logs, exceptions and the reports that they made. The "rest" is what belongs to no
+// one of them: defects and repairs, the units' exceptions, and others' reports that they took over.
 
-async function chooseVehicles(db, fleetId, ids) {
-  const vehicles = await findVehicles(db, fleetId, ids);
-  const isKnown = (id) => customerTrailerFromId(id) || vehicles.some((it) => it.id === id);
-  if (!ids.every(isKnown)) throw errors.invalid("vehicleIds", "A vehicle is not in your fleet.");
-  return vehicles;
+export function filterOf({ fleetId, timezone }, { driverIds, vehicleIds, part, ...range }) {
+  const whose = { driverIds, vehicleIds, withTakenOver: part !== "own" };
+  return {
+    fleetId,
+    ...whose,
+    ...(part === "rest" && { exceptDriverIds: driverIds }),
+    ...periodOf(range, timezone),
+  };
 }
 
-async function chooseDrivers(db, fleetId, ids, range) {
-  if (!ids) return listDriversBetween(db, fleetId, range);
-  const users = (await listUsers(db, fleetId)).filter((user) => ids.includes(user.id));
-  if (users.length < ids.length)
-    throw errors.invalid("driverIds", "A driver is not in your fleet.");
-  return users;
+const hasInspections = ({ part, driverIds }) => part !== "rest" || Boolean(driverIds);
+
+export const driversOf = (context, caller, query) =>
+  query.vehicleIds || query.part === "rest" ? [] : auditedDrivers(context, caller, query);
+
+/** How much of each limit a report uses. */
+export async function sizeOf({ db }, caller, query, drivers) {
+  const filter = filterOf(caller, query);
+  const histories =
+    query.part === "own" ? { alerts: 0, photos: 0 } : await countHistories(db, filter);
+  return {
+    driverDays: drivers.reduce((sum, { days }) => sum + days, 0),
+    inspections: hasInspections(query) ? await countInspections(db, filter) : 0,
+    photos: hasInspections(query) ? await countInspectionPhotos(db, filter) : 0,
+    alerts: histories.alerts,
+    alertPhotos: histories.photos,
+  };
 }
 
-const countPhotos = (inspections) =>
-  inspections
-    .flatMap(({ defects, laterDefects }) => [...defects, ...laterDefects])
-    .reduce((sum, defect) => sum + defect.photoUris.length, 0);
+const SIZE_LIMITS = {
+  driverDays: [LIMITS.reportDriverDays, "driver-days"],
+  inspections: [LIMITS.reportInspections, "inspections"],
+  photos: [LIMITS.reportPhotos, "photos"],
+  // These are mostly the same photos again, so room is left for those of the repairs.
+  alertPhotos: [LIMITS.reportPhotos * 1.5, "photos of defects and repairs"],
+};
 
-export async function readReport({ db, now }, { fleetId, timezone }, query) {
-  const { from, to, driverIds, vehicleIds } = query;
-  const days = (toMs(to) - toMs(from)) / DAY_MS + 1;
-  if (days > LIMITS.reportDays) throw tooLarge(LIMITS.reportDays, "days", "Choose fewer days.");
+/** The first limit that a size is over, in words. */
+export const limitPassed = (size) =>
+  Object.entries(SIZE_LIMITS)
+    .find(([measure, [most]]) => size[measure] > most)?.[1]
+    .join(" ");
 
-  const vehicles = vehicleIds ? await chooseVehicles(db, fleetId, vehicleIds) : [];
-  const range = { timezone, from, to };
-  const users = vehicleIds ? [] : await chooseDrivers(db, fleetId, driverIds, range);
-  if (users.length * days > LIMITS.reportDriverDays) {
-    const remedy = `This one has ${users.length * days}: choose fewer days or drivers.`;
-    throw tooLarge(LIMITS.reportDriverDays, "driver-days (drivers × days)", remedy);
-  }
+const tooLarge = (limit) =>
+  errors.reportTooLarge(
+    `A report covers at most ${limit}. Choose less, or export it in the parts of GET /reports/parts.`,
+  );
 
-  const filter = { fleetId, driverIds, vehicleIds, ...periodOf(query, timezone) };
-  if (await hasMoreInspections(db, filter, LIMITS.reportInspections)) {
-    throw tooLarge(LIMITS.reportInspections, "inspections");
-  }
-  const inspections = await listInspections(db, filter);
-  if (countPhotos(inspections) > LIMITS.reportPhotos) throw tooLarge(LIMITS.reportPhotos, "photos");
+/** One day of one driver, or of units that were inspected together, cannot be split any further. */
+const isIndivisible = (query) =>
+  daysIn(query) === 1 &&
+  Boolean(query.vehicleIds || query.part === "rest" || query.driverIds?.length === 1);
+
+export async function readReport(context, caller, query) {
+  const { db, now } = context;
+  const { fleetId, timezone } = caller;
+  const { from, to, driverIds, vehicleIds, part } = query;
+  if (daysIn(query) > LIMITS.reportDays) throw tooLarge(`${LIMITS.reportDays} days`);
+  if (driverIds) await chosenUsers(db, fleetId, driverIds);
+  const vehicles = vehicleIds ? await chosenVehicles(db, fleetId, vehicleIds) : [];
+  const audited = await driversOf(context, caller, query);
+  const limit = limitPassed(await sizeOf(context, caller, query, audited));
+  if (limit && !isIndivisible(query)) throw tooLarge(limit);
 
   const drivers = [];
-  for (const user of users) drivers.push(await readDriverRecords(db, user, range));
-
-  const fleet = await findFleet(db, fleetId);
-  return { fleet, from, to, generatedAt: now(), vehicles, inspections, drivers };
+  for (const { user } of audited)
+    drivers.push(await readDriverRecords(db, user, { timezone, from, to }));
+  const filter = filterOf(caller, query);
+  return {
+    fleet: await findFleet(db, fleetId),
+    from,
+    to,
+    part,
+    generatedAt: now(),
+    vehicles,
+    inspections: hasInspections(query) ? await listInspections(db, filter) : [],
+    defects: part === "own" ? [] : await listDefectHistories(db, filter),
+    exceptions: await listAuditExceptions(context, caller, query),
+    drivers,
+  };
 }

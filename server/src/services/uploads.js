@@ -9,6 +9,7 @@ import { checkDatedInTime, noteArrival } from "./arrivals.js";
 import { addDefectAction } from "./defectActions.js";
 import { addRoadDefect } from "./defects.js";
 import { addUnitEquipment } from "./equipment.js";
+import { addExceptionNote } from "./exceptions.js";
 import { contentHash } from "./hashes.js";
 import { addDayCertification, addDutyEvent, addPriorHours } from "./hours.js";
 import { addInspection } from "./inspections.js";
@@ -30,6 +31,7 @@ const RECEIVERS = {
   shiftPunch: { add: addShiftPunch, knowsItsRetries: true },
   dayCertification: { add: addDayCertification },
   priorHours: { add: addPriorHours },
+  exceptionNote: { add: addExceptionNote },
 };
 
 const SCHEMAS = Object.fromEntries(

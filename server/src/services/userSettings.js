@@ -6,12 +6,10 @@ import {
   settingsHistoryOf,
   settleCycles,
   startOfDate,
-  toMs,
   unsettledSince,
-  wasDriverBetween,
 } from "@tih/rules";
 import { insertSettingChanges, listSettingChanges } from "../data/settingChanges.js";
-import { listUsers, saveUser } from "../data/users.js";
+import { saveUser } from "../data/users.js";
 import { hoursWindow, readDutyRecords } from "./hours.js";
 
 // The longest rest that a change of cycle waits for is 72 hours, and a day may have 23.
@@ -49,13 +47,5 @@ export async function readSettingsHistory(db, user, { timezone, firstDate }) {
   return settingsHistory;
 }
 
-/** Those who were an active driver on any day from `from` to `to`, whatever they are now. */
-export async function listDriversBetween(db, fleetId, { timezone, from, to }) {
-  const { from: start, before: end } = hoursWindow(timezone, from, to);
-  const drivers = [];
-  for (const user of await listUsers(db, fleetId)) {
-    const absences = absencesOf(await readChanges(db, user));
-    if (wasDriverBetween(absences, toMs(start), toMs(end))) drivers.push(user);
-  }
-  return drivers;
-}
+/** The periods in which a user was not an active driver. */
+export const readAbsences = async (db, user) => absencesOf(await readChanges(db, user));

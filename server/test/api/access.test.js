@@ -119,6 +119,14 @@ const TABLE = [
   ["POST /imports/vehicles",                "401 403 403 200 403 200 403 403  402", () => ({ text: "Unit,Plate,VIN,Type\n9,ZZ9,9,trailer" })],
   ["POST /imports/drivers",                 "401 403 403 200 403 200 403 403  402", () => ({ text: `Name,E-mail\nSample,${randomUUID()}@example.com` })],
   ["GET /dashboard",                        "401 403 403 200 403 200 403 403  402"],
+  ["GET /exceptions",                       "401 403 403 200 403 422 403 403  402"],
+  ["GET /exceptions/count",                 "401 403 403 200 403 422 403 403  402"],
+  ["POST /exception-notes",                 "401 403 403 201 403 422 403 403  201", ({ driver }) => ({ id: randomUUID(), at: now, note: "Spoken to", exception: { id: "x", kind: "open_punch", date: today, driverId: driver.id } })],
+  ["GET /exports/inspections.csv",          "401 403 403 200 403 422 403 403  402"],
+  ["GET /exports/defects.csv",              "401 403 403 200 403 422 403 403  402"],
+  ["GET /exports/hours.csv",                "401 403 403 200 403 422 403 403  402"],
+  ["GET /exports/exceptions.csv",           "401 403 403 200 403 422 403 403  402"],
+  ["GET /reports/parts",                    "401 403 403 200 403 422 403 403  402"],
   ["GET /reports",                          "401 403 403 200 403 422 403 403  402"],
   ["POST /deletion-requests",               "401 201 201 201 201 201 403 403  201"],
   ["GET /deletion-requests",                "401 200 200 200 200 200 403 403  200"],
@@ -129,7 +137,7 @@ const TABLE = [
 ];
 
 // An admin with shop access is answered as the admin is on these routes, and elsewhere as the colleague.
-const SHOP_ROUTES = /^\S+ \/(defects|vehicles|inspections)/;
+const SHOP_ROUTES = /^\S+ \/(defects|vehicles|inspections|imports\/vehicles)/;
 
 function pathIn({ fleet, driver, inspection, defect, photoId, deletion }, template) {
   const byNoun = { inspections: inspection, defects: defect, users: driver, vehicles: fleet.truck };
@@ -138,7 +146,8 @@ function pathIn({ fleet, driver, inspection, defect, photoId, deletion }, templa
   if (path.endsWith("/logs"))
     return `${path}?from=${toIso(Date.now() - 2e8).slice(0, 10)}&to=${today}`;
   if (path === "/sync/changes") return `${path}?since=${fleet.cursor}`;
-  return path === "/reports" ? `${path}?from=${today}&to=${today}&driverIds=${driver.id}` : path;
+  const isAudit = /^\/(reports|exceptions|exports)/.test(path);
+  return isAudit ? `${path}?from=${today}&to=${today}&driverIds=${driver.id}` : path;
 }
 
 function assertDocumented(method, template, { status, body }) {

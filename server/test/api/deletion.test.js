@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
+import { sampleEquipment, sampleSignature } from "@tih/rules/samples";
 import { makeJpeg } from "../support/index.js";
 import {
   assertFields,
@@ -200,6 +201,76 @@ describe("the sweep", () => {
         date,
       );
     }
+  });
+
+  it("erases take-overs, corrections and notes after 6 months, and fixes after 2 years", async () => {
+    const fleet = await newFleet();
+    const { admin, driver, drivers, truck } = fleet;
+    await admin.client.must("PATCH", "/fleet", { handOver: true });
+    const theirs = await signed(fleet, {
+      driver: drivers[1],
+      defects: [{ itemCode: 1, defectId: "2-minor-a" }],
+    });
+    await upload(driver, "/countersignatures", {
+      inspectionId: theirs.id,
+      signedAt: START,
+      signature: sampleSignature,
+    });
+    await upload(driver, `/defects/${theirs.defects[0].id}/actions`, {
+      kind: "fixed_by_driver",
+      at: START,
+      note: "Oiled",
+    });
+    const shift = { inAt: "2020-01-14T12:00:00Z", outAt: "2020-01-14T20:00:00Z" };
+    const punch = await upload(driver, "/shift-punches", shift);
+    await upload(driver, "/shift-punches", {
+      ...shift,
+      outAt: "2020-01-14T21:00:00Z",
+      editedFrom: punch.id,
+      recordedAt: START,
+      note: "Later",
+    });
+    await driver.client.must("POST", "/unit-equipment", sampleEquipment(truck));
+    await admin.client.must("PATCH", `/users/${driver.id}`, { homeTerminal: "Barrie" });
+    const [exception] = await admin.client.readAll("/exceptions?from=2020-01-14&to=2020-01-14");
+    await upload(admin, "/exception-notes", { at: START, note: "Spoken to", exception });
+    assert.deepEqual((await close(fleet, driver)).held, {
+      inspections: 1,
+      hours: 3,
+      repairs: 1,
+      withOpenDefect: 0,
+    });
+
+    async function held() {
+      const tables = {
+        countersignatures: "driverId",
+        shiftPunches: "driverId",
+        exceptionNotes: "driverId",
+        defectActions: "authorId",
+      };
+      const rows = await Promise.all(Object.entries(tables).map((it) => rowsOf(...it, driver.id)));
+      return [
+        ...rows.map(({ length }) => length),
+        (await admin.client.read(`/users/${driver.id}`)).name,
+      ];
+    }
+    for (const [time, expected] of [
+      ["2020-07-15T16:59:00Z", [1, 2, 1, 1, driver.name]],
+      ["2020-07-15T17:00:00Z", [0, 0, 0, 1, driver.name]],
+      ["2022-01-15T16:59:00Z", [0, 0, 0, 1, driver.name]],
+      ["2022-01-15T17:00:00Z", [0, 0, 0, 0, "Deleted user"]],
+    ]) {
+      await sweepAt(fleet, time);
+      assert.deepEqual(await held(), expected, time);
+    }
+    const changes = server.db
+      .selectFrom("settingChanges")
+      .selectAll()
+      .where("userId", "=", driver.id);
+    assert.doesNotMatch(JSON.stringify(await changes.execute()), /Barrie/);
+    const left = await admin.client.read(`/reports?from=2020-01-14&to=2020-01-15`);
+    assert.deepEqual(idsOf(left.inspections), [theirs.id]);
+    assert.doesNotMatch(JSON.stringify(left), new RegExp(`${driver.name}|Oiled|Spoken to`));
   });
 
   it("keeps an open defect, and the records of those whose account is not closed", async () => {

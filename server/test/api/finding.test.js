@@ -77,7 +77,11 @@ it("D11: finds all of a unit's reports and defects by its former or its present 
 it('takes "Truck 101" for the number 101, and a short serial only from a trailer', async () => {
   const { admin } = await server.createFleet();
   const fields = { unitNumber: "Truck #101", plate: "ZZ1", type: "trailer", vin: "48211" };
-  assertReply(await admin.client.post("/vehicles", fields), 422, { field: "unitNumber" });
+  assertReply(
+    await admin.client.post("/vehicles", { ...fields, type: "truck", vin: "1".repeat(17) }),
+    422,
+    { field: "unitNumber" },
+  );
   const { id } = await admin.client.must("POST", "/vehicles", { ...fields, unitNumber: "T1" });
   assertReply(await admin.client.patch(`/vehicles/${id}`, { type: "truck" }), 422, {
     field: "vin",

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { addDays, hoursSection, toIso, toMs } from "@tih/rules";
-import { listDriversBetween } from "../../src/services/userSettings.js";
 import {
   assertFields,
   assertReply,
@@ -104,14 +103,10 @@ describe("a driver's days", () => {
     assert.equal((await pages(12)).match(/<svg/g).length, 9);
     assert.deepEqual(column(await logs(7, 12), "date"), [date(7), date(8)]);
 
-    const driversOn = async (day) =>
-      idsOf(
-        await listDriversBetween(server.db, fleet.id, {
-          timezone: fleet.timezone,
-          from: date(day),
-          to: date(day),
-        }),
-      );
+    async function driversOn(day) {
+      const { drivers } = await admin.client.read(`/reports?from=${date(day)}&to=${date(day)}`);
+      return drivers.map(({ user }) => user.id);
+    }
     assert.deepEqual(await driversOn(8), idsOf(fleet.drivers));
     assert.deepEqual(await driversOn(9), [fleet.drivers[1].id]);
   });

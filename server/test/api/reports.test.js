@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
 import { LIMITS } from "@tih/rules";
+import { sampleDefect, sampleSignature } from "@tih/rules/samples";
 import { makeJpeg } from "../support/index.js";
 import {
   assertFields,
@@ -21,6 +22,33 @@ async function assertTooLarge({ admin }, path, message) {
   assertReply(reply, 422, { code: "report_too_large" });
   assert.match(reply.body.message, message);
 }
+
+async function addMany(count, add) {
+  for (let done = 0; done < count; done += 50) {
+    await Promise.all(
+      Array.from({ length: Math.min(50, count - done) }, (_, at) => add(done + at)),
+    );
+  }
+}
+
+/** Gives each driver a record on a date, so that they count from then. */
+const employedSince = ({ drivers }, date) =>
+  Promise.all(
+    drivers.map((driver) => upload(driver, "/duty-events", { status: "off", at: noon(date) })),
+  );
+
+/** The reports of a query's parts, each of which must be accepted. */
+async function partsOf({ admin }, path) {
+  const { items } = await admin.client.read(path.replace("/reports", "/reports/parts"));
+  const reports = [];
+  for (const query of items) {
+    assert.ok(Object.values(query).every((value) => typeof value === "string"));
+    reports.push(await admin.client.read(`/reports?${new URLSearchParams(query)}`));
+  }
+  return reports;
+}
+
+const all = (reports, list) => reports.flatMap((report) => idsOf(report[list])).sort();
 
 describe("GET /reports", () => {
   it("for a vehicle, retired or not, has its whole inspections in the fleet's days", async () => {
@@ -81,21 +109,55 @@ describe("GET /reports", () => {
 
   it("refuses too many days, or too many drivers for them", async () => {
     const fleet = await server.createFleet({ drivers: 6 });
+    const halfYear = "/reports?from=2026-01-01&to=2026-07-05";
     await assertTooLarge(fleet, "/reports?from=2026-01-01&to=2026-07-06", /186 days/);
-    await assertTooLarge(fleet, "/reports?from=2026-01-01&to=2026-07-05", /1000 driver-days/);
+    assert.deepEqual((await fleet.admin.client.read(halfYear)).drivers, []);
+    await employedSince(fleet, "02-01");
+    assert.equal((await fleet.admin.client.read(halfYear)).drivers.length, 6);
+    await employedSince(fleet, "01-01");
+    await assertTooLarge(fleet, halfYear, /1000 driver-days/);
   });
 
-  it("holds the most inspections that the limit allows, and refuses one more", async () => {
+  it("keeps a driver who became an admin, and a defect found after its report's day", async () => {
     const fleet = await server.createFleet();
-    const add = () => inspect(fleet, { signedAt: noon("03-04") });
-    for (let count = 0; count < LIMITS.reportInspections; count += 50)
-      await Promise.all(Array.from({ length: 50 }, add));
-    assert.equal(
-      (await fleet.admin.client.read(WEEK)).inspections.length,
-      LIMITS.reportInspections,
+    const { admin, driver, truck } = fleet;
+    const { id: inspectionId } = await inspect(fleet, { signedAt: noon("03-01") });
+    const found = sampleDefect({
+      vehicleId: truck.id,
+      inspectionId,
+      foundAt: "2026-03-02T08:00:00Z",
+    });
+    await driver.client.must("POST", "/defects", found);
+    await admin.client.must("PATCH", `/users/${driver.id}`, { role: "admin" });
+    const { drivers, defects } = await admin.client.read(WEEK);
+    assert.deepEqual(
+      [drivers.map(({ user }) => user.id), idsOf(defects)],
+      [[driver.id], [found.id]],
     );
-    await add();
-    await assertTooLarge(fleet, WEEK, /500 inspections/);
+  });
+
+  it("holds the most inspections that the limit allows, and one more only in parts", async () => {
+    const fleet = await server.createFleet({ vehicles: [{}, {}, { type: "trailer" }] });
+    const [first, second, trailer] = idsOf(fleet.vehicles);
+    const signed = [];
+    const add = async (at) => {
+      const rig = at % 2 ? { vehicleId: second } : { vehicleId: first, trailerIds: [trailer] };
+      signed.push((await inspect(fleet, { signedAt: noon(`03-0${2 + (at % 3)}`), ...rig })).id);
+    };
+    await addMany(LIMITS.reportInspections, add);
+    assert.deepEqual(
+      (await partsOf(fleet, WEEK)).map((it) => it.inspections.length),
+      [LIMITS.reportInspections],
+    );
+    await add(0);
+    await assertTooLarge(fleet, WEEK, /1500 inspections/);
+    assert.deepEqual(all(await partsOf(fleet, WEEK), "inspections"), signed.sort());
+    const byUnit = await partsOf(fleet, `${WEEK}&vehicleIds=${idsOf(fleet.vehicles)}`);
+    assert.deepEqual(
+      byUnit.map(({ vehicles }) => idsOf(vehicles)),
+      [[first, trailer], [second]],
+    );
+    assert.deepEqual(all(byUnit, "inspections"), signed);
   });
 
   it("refuses too many photos", async () => {
@@ -113,5 +175,51 @@ describe("GET /reports", () => {
       }
     }
     await assertTooLarge(fleet, WEEK, /500 photos/);
+    // One driver's one day cannot be split, so it is not refused.
+    assert.equal(all(await partsOf(fleet, WEEK), "inspections").length, 2);
+  });
+});
+
+describe("GET /reports/parts", () => {
+  it("splits any range by driver, and holds each record once", async () => {
+    const fleet = await server.createFleet({ drivers: 8 });
+    const { admin, drivers } = fleet;
+    await admin.client.must("PATCH", "/fleet", { handOver: true });
+    await employedSince(fleet, "01-01");
+    const signed = [];
+    for (const driver of drivers)
+      signed.push(
+        await inspect(fleet, {
+          driver,
+          signedAt: noon("03-04"),
+          defects: [{ itemCode: 1, defectId: "2-minor-a" }],
+        }),
+      );
+    await upload(drivers[6], "/countersignatures", {
+      inspectionId: signed[0].id,
+      signedAt: noon("03-04"),
+      signature: sampleSignature,
+    });
+    const halfYear = "/reports?from=2026-01-01&to=2026-06-30";
+
+    const parts = await partsOf(fleet, halfYear);
+    assert.deepEqual(
+      parts.map((part) => part.drivers.length),
+      [5, 3, 0],
+    );
+    assert.deepEqual(all(parts, "inspections"), idsOf(signed).sort());
+    assert.equal(all(parts, "defects").length, 1);
+    const exceptions = await admin.client.readAll(
+      `${halfYear.replace("reports", "exceptions")}&limit=200`,
+    );
+    assert.deepEqual(all(parts, "exceptions"), idsOf(exceptions).sort());
+
+    const withoutSigner = await partsOf(fleet, `${halfYear}&driverIds=${idsOf(drivers.slice(1))}`);
+    assert.deepEqual(all(withoutSigner, "inspections"), idsOf(signed).sort());
+    const ever = await partsOf(fleet, "/reports?from=1970-01-01&to=8999-12-31");
+    assert.deepEqual(
+      [ever[0].from, all(ever, "inspections")],
+      ["2026-01-01", idsOf(signed).sort()],
+    );
   });
 });

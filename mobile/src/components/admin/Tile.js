@@ -12,13 +12,13 @@ export function Tile({ count, label, icon, tone: alarm, onPress }) {
   const tone = count > 0 ? alarm : "neutral";
   return (
     <Touch
-      aria-label={`${count} ${label}`}
+      aria-label={count === undefined ? label : `${count} ${label}`}
       onPress={onPress}
       style={[styles.tile, count > 0 && { backgroundColor: colors[tone].tint }]}
     >
       <Row spread>
         <Text tone={tone} style={styles.count}>
-          {count}
+          {count ?? "…"}
         </Text>
         <Icon name={icon} size={28} tone={tone} />
       </Row>

@@ -1,7 +1,7 @@
 import { auditHtml, auditPhotos, auditTitle, MINUTE_MS } from "@tih/rules";
 import { useEffect, useRef, useState } from "react";
 import { useCore } from "../../context/CoreContext.js";
-import { sharePdf } from "../../device/index.js";
+import { shareCsv, sharePdf } from "../../device/index.js";
 import { useEditionOf } from "../useInspections.js";
 import { fetchPhoto } from "../usePhotos.js";
 
@@ -10,7 +10,8 @@ const PHOTOS_AT_ONCE = 6;
 
 const idList = (chosen) => chosen.map(({ id }) => id).join(",");
 
-const queryFor = ({ from, to, scope, drivers, vehicles }) => ({
+/** The query for what the admin has picked. */
+export const auditQueryOf = ({ from, to, scope, drivers, vehicles }) => ({
   from,
   to,
   ...(scope === "drivers" && { driverIds: idList(drivers) }),
@@ -19,54 +20,104 @@ const queryFor = ({ from, to, scope, drivers, vehicles }) => ({
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 50));
 
-/** Makes the audit PDF and shares it. `progress` is what is being done, in words, or null. */
-export function useAuditExport() {
-  const { account } = useCore();
-  const editionOf = useEditionOf();
+/** One job at a time. `progress` is what it is doing, in words, or null. */
+function useJob() {
   const [progress, setProgress] = useState(null);
   const running = useRef(null);
 
   function cancel() {
+    running.current?.end();
     running.current = null;
     setProgress(null);
   }
   // The share sheet must not open over some other screen.
   useEffect(() => cancel, []);
 
-  async function prepare(choice, isWanted) {
-    const api = account.api();
-    setProgress("Fetching the records…");
-    const params = queryFor(choice);
-    const report = await api.request({ url: "/reports", params, timeout: RECORDS_TIMEOUT_MS });
+  /**
+   * `work(step)` calls `step(words)` before each stage, and stops if that returns false. A job that
+   * is cancelled ends at once, whatever it still waits for.
+   */
+  async function run(work) {
+    if (running.current) return;
+    const job = {};
+    const cancelled = new Promise((resolve) => (job.end = resolve));
+    running.current = job;
+    function step(words) {
+      if (running.current === job) setProgress(words);
+      return running.current === job;
+    }
+    try {
+      await Promise.race([work(step), cancelled]);
+    } finally {
+      if (running.current === job) cancel();
+    }
+  }
+
+  return { progress, run, cancel };
+}
+
+/**
+ * Makes the audit's PDFs and tables and shares them. A report that needs several PDFs is first
+ * only a `plan`: `{query, parts, made}`, where `made` has the indexes of the parts exported so far.
+ */
+export function useAuditExport() {
+  const { account } = useCore();
+  const editionOf = useEditionOf();
+  const { progress, run, cancel } = useJob();
+  const [plan, setPlan] = useState(null);
+  const get = (url, params, options) =>
+    account.api().request({ url, params, timeout: RECORDS_TIMEOUT_MS, ...options });
+
+  /** Says whether the PDF was handed over. */
+  async function makePdf(step, query, numbering) {
+    const stage = (words) =>
+      step(numbering ? `Part ${numbering.number} of ${numbering.count}. ${words}` : words);
+    if (!stage("Fetching the records…")) return false;
+    const report = await get("/reports", query);
 
     const wanted = auditPhotos(report);
     const photos = {};
-    for (let done = 0; done < wanted.length && isWanted(); done += PHOTOS_AT_ONCE) {
-      setProgress(`Fetching photos: ${done} of ${wanted.length}`);
+    for (let done = 0; done < wanted.length; done += PHOTOS_AT_ONCE) {
+      if (!stage(`Fetching photos: ${done} of ${wanted.length}`)) return false;
       await Promise.all(
         wanted.slice(done, done + PHOTOS_AT_ONCE).map(async ({ defectId, photoId }) => {
-          photos[photoId] = await fetchPhoto(api, defectId, photoId, "thumb");
+          photos[photoId] = await fetchPhoto(account.api(), defectId, photoId, "print");
         }),
       );
     }
 
-    if (!isWanted()) return;
-    setProgress("Laying out the pages…");
-    await letScreenDraw();
-    if (isWanted()) await sharePdf(auditHtml(report, { editionOf, photos }), auditTitle(report));
+    const layingOut = () => stage("Laying out the pages…");
+    if (layingOut()) await letScreenDraw();
+    if (!layingOut()) return false;
+    await sharePdf(
+      auditHtml(report, { editionOf, photos, numbering }),
+      auditTitle(report, numbering),
+    );
+    return true;
   }
 
-  async function start(choice) {
-    if (running.current) return;
-    const run = Symbol("export");
-    const isWanted = () => running.current === run;
-    running.current = run;
-    try {
-      await prepare(choice, isWanted);
-    } finally {
-      if (isWanted()) cancel();
-    }
-  }
+  const exportPdf = (query) =>
+    run(async (step) => {
+      step("Counting the records…");
+      const { items: parts } = await get("/reports/parts", query);
+      if (parts.length === 1) await makePdf(step, parts[0]);
+      else setPlan({ query, parts, made: [] });
+    });
 
-  return { progress, start, cancel };
+  const exportPart = (at) =>
+    run(async (step) => {
+      const { parts, made } = plan;
+      if (await makePdf(step, parts[at], { number: at + 1, count: parts.length })) {
+        setPlan({ ...plan, made: [...made, at] });
+      }
+    });
+
+  const exportTable = (name, query) =>
+    run(async (step) => {
+      step("Fetching the table…");
+      const text = await get(`/exports/${name}.csv`, query, { wantedType: "text/csv" });
+      if (step("Saving the table…")) await shareCsv(text, `${name} ${query.from} to ${query.to}`);
+    });
+
+  return { progress, plan, cancel, exportPdf, exportPart, exportTable };
 }

@@ -14,13 +14,14 @@ const useLive = (wanted = true) => ({
   refetchInterval: MINUTE_MS,
 });
 
-/** With no `path`, nothing is asked. */
-export function useServerQuery(path, params) {
+/** With no `path`, nothing is asked. A new `version` asks again; other options are react-query's. */
+export function useServerQuery(path, params, { version, ...options } = {}) {
   const { account } = useCore();
   return useQuery({
-    queryKey: [SERVER, path, params],
+    queryKey: [SERVER, path, params, version],
     queryFn: () => account.api().get(path, params),
     ...useLive(Boolean(path)),
+    ...options,
   });
 }
 

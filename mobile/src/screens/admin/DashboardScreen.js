@@ -13,6 +13,7 @@ import { SyncBanner } from "../../components/ui/SyncBanner.js";
 import { Text } from "../../components/ui/Text.js";
 import { useDashboard } from "../../hooks/admin/useDashboard.js";
 import { useOpenAlertList } from "../../hooks/admin/useDefects.js";
+import { useExceptionCount } from "../../hooks/admin/useExceptions.js";
 import { usePendingCount, useSync } from "../../hooks/useSync.js";
 import { useVehicles } from "../../hooks/useUnits.js";
 import { RADIUS } from "../../styles/theme.js";
@@ -45,6 +46,20 @@ const TILES = {
     opens: ["Compliance", { tile: "overHours" }],
   },
 };
+
+/** Its count takes longer than the others, and comes after them. */
+function ExceptionsTile({ onPress }) {
+  const count = useExceptionCount().data?.withoutNote;
+  return (
+    <Tile
+      label="Exceptions with no note"
+      icon="flag"
+      tone="caution"
+      count={count}
+      onPress={onPress}
+    />
+  );
+}
 
 function UrgentAlerts() {
   const { items } = useOpenAlertList({});
@@ -83,6 +98,7 @@ export function DashboardScreen({ navigation }) {
                 onPress={() => navigation.navigate(...opens)}
               />
             ))}
+            <ExceptionsTile onPress={() => navigation.navigate("Exceptions")} />
           </View>
         </>
       )}

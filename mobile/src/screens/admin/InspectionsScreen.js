@@ -1,9 +1,8 @@
-import { addDays, dateOf, signersOf, walkAroundTime } from "@tih/rules";
+import { addDays, dateOf } from "@tih/rules";
 import { DateFilter } from "../../components/admin/DateRow.js";
-import { inspectionColumns } from "../../components/admin/inspectionColumns.js";
+import { FleetInspectionRow, inspectionColumns } from "../../components/admin/InspectionRows.js";
 import { PagedList } from "../../components/admin/PagedList.js";
 import { Tabs } from "../../components/admin/Tabs.js";
-import { InspectionRow } from "../../components/record/InspectionRow.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { useDateFilter, useTab } from "../../hooks/admin/useFilter.js";
 import { useInspectionList } from "../../hooks/admin/useFleetInspections.js";
@@ -33,11 +32,7 @@ export function InspectionsScreen({ navigation, route: { params } }) {
         list={useInspectionList({ vehicleId, driverId, ...dates })}
         searchLabel="Search by unit, plate or driver"
         renderRow={(inspection) => (
-          <InspectionRow
-            inspection={inspection}
-            detail={`${signersOf(inspection)} · Walk-around: ${walkAroundTime(inspection)}`}
-            onPress={() => open(inspection)}
-          />
+          <FleetInspectionRow inspection={inspection} onPress={() => open(inspection)} />
         )}
         table={{ label: "Inspections", columns: inspectionColumns(timezone), onOpen: open }}
         empty={{

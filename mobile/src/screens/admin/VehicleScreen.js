@@ -1,10 +1,13 @@
 import { capitalize, DO_NOT_OPERATE, plural, unitName, unitPlate } from "@tih/rules";
 import { useState } from "react";
+import { Actions } from "../../components/admin/Actions.js";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
+import { LatestReports } from "../../components/admin/LatestReports.js";
 import { LoadState } from "../../components/admin/LoadState.js";
+import { SideBySide } from "../../components/admin/SideBySide.js";
 import { VehicleSheet } from "../../components/admin/VehicleSheet.js";
+import { UnitDefects } from "../../components/alert/UnitDefects.js";
 import { EquipmentCard } from "../../components/equipment/EquipmentCard.js";
-import { Button } from "../../components/ui/Button.js";
 import { Card, LabelValue } from "../../components/ui/Card.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
@@ -27,11 +30,10 @@ const returning = (name) => ({
   confirmLabel: "Yes, return it",
 });
 
-function Details({ vehicle, navigation }) {
+function Details({ vehicle }) {
   const { update } = useVehicleActions();
-  const { id, active, openMajorCount } = vehicle;
+  const { id, active, openMajorCount, formerPlates } = vehicle;
   const name = unitName(vehicle);
-  const see = (screen) => () => navigation.navigate(screen, { vehicleId: id, name });
   return (
     <>
       {openMajorCount > 0 && (
@@ -44,25 +46,20 @@ function Details({ vehicle, navigation }) {
         />
       )}
       {!active && <Notice tone="neutral" title="Retired" text="Its records are kept." />}
-      <Card>
-        <LabelValue label="Type" value={capitalize(vehicle.type)} />
-        <LabelValue label="Unit number" value={vehicle.unitNumber} />
-        <LabelValue label="Plate" value={unitPlate(vehicle)} />
-        <LabelValue label="VIN" value={vehicle.vin} />
-      </Card>
-      <EquipmentCard vehicle={vehicle} />
-      <Button
-        label="See defects"
-        icon="build-outline"
-        look="outline"
-        onPress={see("DefectAlerts")}
-      />
-      <Button
-        label="See inspections"
-        icon="clipboard-outline"
-        look="outline"
-        onPress={see("Inspections")}
-      />
+      <SideBySide>
+        <Card>
+          <LabelValue label="Type" value={capitalize(vehicle.type)} />
+          <LabelValue label="Unit number" value={vehicle.unitNumber} />
+          <LabelValue label="Plate" value={unitPlate(vehicle)} />
+          {formerPlates.length > 0 && (
+            <LabelValue label="Former plates" value={formerPlates.join(", ")} />
+          )}
+          <LabelValue label="VIN" value={vehicle.vin} />
+        </Card>
+        <EquipmentCard vehicle={vehicle} />
+      </SideBySide>
+      <UnitDefects vehicleId={id} />
+      <LatestReports whose={{ vehicleId: id }} name={name} />
       <ConfirmButton
         {...(active ? retiring(name) : returning(name))}
         onConfirm={() => update(id, { active: !active })}
@@ -71,18 +68,23 @@ function Details({ vehicle, navigation }) {
   );
 }
 
-export function VehicleScreen({ navigation, route: { params } }) {
+export function VehicleScreen({ route: { params } }) {
   const query = useVehicle(params.id);
   const vehicle = query.data;
   const { update } = useVehicleActions();
   const [editing, setEditing] = useState(false);
   return (
     <Screen
+      wide
       title={vehicle ? unitName(vehicle) : "Vehicle"}
-      footer={vehicle && <Button label="Edit" icon="create" onPress={() => setEditing(true)} />}
+      footer={
+        vehicle && (
+          <Actions buttons={[{ label: "Edit", icon: "create", onPress: () => setEditing(true) }]} />
+        )
+      }
     >
       <LoadState query={query} />
-      {vehicle && <Details vehicle={vehicle} navigation={navigation} />}
+      {vehicle && <Details vehicle={vehicle} />}
       {editing && (
         <VehicleSheet
           title={`Edit ${unitName(vehicle)}`}

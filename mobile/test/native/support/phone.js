@@ -177,6 +177,15 @@ export function runBackgroundTask() {
 export const nativeModules = {
   ExponentImagePicker: imagePicker,
   ExpoImageManipulator: { manipulate },
+  ExpoDocumentPicker: {
+    // It copies the chosen file to its cache under a new name, and gives the old name beside it.
+    async getDocumentAsync() {
+      const [bytes] = phone.picks.splice(0);
+      if (!bytes) return { canceled: true, assets: null };
+      const uri = writeToCache(bytes, "csv", "DocumentPicker");
+      return { canceled: false, assets: [{ uri, name: "roster.csv" }] };
+    },
+  },
   ExpoSecureStore: {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
     async getValueWithKeyAsync(key) {

@@ -1,5 +1,13 @@
 import { formatDateTime, KIND_LABELS, signersOf, unitName, walkAroundTime } from "@tih/rules";
-import { DefectSummaryBadge } from "../record/InspectionRow.js";
+import { DefectSummaryBadge, InspectionRow } from "../record/InspectionRow.js";
+
+export const FleetInspectionRow = ({ inspection, onPress }) => (
+  <InspectionRow
+    inspection={inspection}
+    detail={`${signersOf(inspection)} · Walk-around: ${walkAroundTime(inspection)}`}
+    onPress={onPress}
+  />
+);
 
 export const inspectionColumns = (timezone) => [
   { title: "Units", share: 3, cell: ({ units }) => units.map(unitName).join(" + ") },
