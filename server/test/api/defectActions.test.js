@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
-import { HOUR_MS, toIso } from "@tih/rules";
+import { auditHtml, HOUR_MS, LATEST_EDITION, toIso } from "@tih/rules";
 import { listDefectHistories } from "../../src/services/defectHistories.js";
 import { sweep } from "../../src/services/retention.js";
 import { makeJpeg } from "../support/index.js";
@@ -200,6 +200,24 @@ describe("shop access", () => {
 });
 
 describe("a period's histories", () => {
+  it("put in a month's audit a defect found and repaired on its 1st, under a report of the 31st", async () => {
+    const fleet = await server.createFleet();
+    const signed = await inspect(fleet, { signedAt: "2025-01-31T20:00:00-05:00" });
+    const found = { inspectionId: signed.id, foundAt: "2025-02-01T06:00:00-05:00", note: "Mute" };
+    const defect = { id: randomUUID(), ...HORN, vehicleId: fleet.truck.id, ...found };
+    await fleet.driver.client.must("POST", "/defects", defect);
+    const repaired = { at: "2025-02-01T09:00:00-05:00", note: "New relay", workOrder: "0072" };
+    await act(fleet.admin, defect.id, "repaired", repaired);
+
+    for (const scope of ["", `&vehicleIds=${fleet.truck.id}`, `&driverIds=${fleet.driver.id}`]) {
+      const month = await fleet.admin.client.read(`/reports?from=2025-02-01&to=2025-02-28${scope}`);
+      const page = auditHtml(month, { editionOf: () => LATEST_EDITION, photos: {} });
+      for (const words of ["Found on the road", "Mute", "New relay", "invoice: 0072"]) {
+        assert.ok(page.includes(words), `${words}${scope}`);
+      }
+    }
+  });
+
   it("hold what was found or acted on in it, whenever its report was signed", async () => {
     const fleet = await server.createFleet();
     const old = { signedAt: hoursAgo(50) };

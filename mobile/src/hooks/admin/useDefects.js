@@ -30,19 +30,18 @@ const wordsOf = (alert) =>
   ].join(" ");
 
 /** Open alerts as PagedList takes them. The first of each run has its `group`. */
-export function useOpenAlertList({ severity, vehicleId, byUnit }) {
+export function useOpenAlertList({ severity, byUnit } = {}) {
   const alerts = useOpenAlerts();
   const { downloaded, refreshError, busy, refresh } = useSync();
   const [search, setSearch] = useState("");
   const items = useMemo(() => {
     const passes = (alert) =>
       (!severity || alert.severity === severity) &&
-      (!vehicleId || alert.vehicleId === vehicleId) &&
       (!search.trim() || matchesWords(wordsOf(alert), search));
     return groupAlerts(alerts.filter(passes), { byUnit }).flatMap((group) =>
       group.alerts.map((alert, index) => (index === 0 ? { ...alert, group } : alert)),
     );
-  }, [alerts, severity, vehicleId, byUnit, search]);
+  }, [alerts, severity, byUnit, search]);
   const query = { error: refreshError, isFetching: busy, refetch: refresh };
   return { query, items: downloaded ? items : undefined, search, setSearch };
 }

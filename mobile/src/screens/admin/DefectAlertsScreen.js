@@ -25,23 +25,22 @@ const TABS = {
 
 const NOTIFY = { text: "Notify me", icon: "notifications-outline" };
 
-/** `params` may give the first `tab`, or a `vehicleId` with its `name`. */
+/** `params` may give the first `tab`. */
 export function DefectAlertsScreen({ navigation, route: { params } }) {
   // The shop works through one unit at a time.
   const usualTab = can(useSession().user, "audit") ? "open" : "units";
   const [tab, setTab] = useFilter("tab", usualTab, (value) => Object.keys(TABS).includes(value));
   const [lead] = useState(params && navigation.canGoBack() ? "back" : "menu");
   const { filters, empty } = TABS[tab];
-  const vehicleId = params?.vehicleId;
-  const openList = useOpenAlertList({ ...filters, vehicleId });
-  const closedList = useClosedAlertList(tab === "repaired" && { vehicleId });
+  const openList = useOpenAlertList(filters);
+  const closedList = useClosedAlertList(tab === "repaired" && {});
   const open = useOpenAlert();
   const askToNotify = useAskToNotify();
   return (
     <Screen
       list
       wide
-      title={params?.name ? `Defects: ${params.name}` : "Defect Alerts"}
+      title="Defect Alerts"
       lead={lead}
       action={askToNotify && { ...NOTIFY, onPress: askToNotify }}
     >
