@@ -27,12 +27,14 @@ test("one lamp out is the minor defect, and both are the major one", () => {
   assert.equal(first("headlight out"), "Headlamps: 18-minor-a");
   assert.equal(first(" headlights out "), "Headlamps: 18-major-a");
   assert.equal(first("no brake lights"), "Rear lamps: 18-major-b-always");
+  assert.equal(first("no tail lights on the trailer"), "Rear lamps: 18-major-b");
   assert.equal(idsFor("marker lights out")[0], "18-minor-a");
 });
 
 test("a misspelt or unfinished word finds what the whole word does", () => {
   for (const [typed, meant] of [
     ["winsheild craked", "windshield cracked"],
+    ["hron dead", "horn dead"],
     ["exaust leek", "exhaust leak"],
     ["fire extingu", "fire extinguisher"],
   ]) {

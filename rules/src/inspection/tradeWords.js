@@ -10,6 +10,11 @@ const FILLER = new Set(words.filler.split(" "));
 const PLURALS = new Set(words.plurals.split(" "));
 const LONGEST_PHRASE = 4;
 
+// The stem of "one" would be "on".
+const stem = (word) => (word.length > 3 ? stemmer(word) : word);
+
+const lettersOf = (word) => [...word].sort().join("");
+
 const split = (text) =>
   searchable(text)
     .replace(/['’‘`]/g, "")
@@ -20,14 +25,14 @@ const split = (text) =>
 export const stemsOf = (text) =>
   split(text)
     .filter((word) => !FILLER.has(word))
-    .map(stemmer);
+    .map(stem);
 
 /** Each phrase of the trade, stemmed, with the parts and faults that it can mean. */
 function readPhrases() {
   const meanings = new Map();
   for (const [name, list] of Object.entries({ ...words.parts, ...words.faults })) {
     for (const phrase of list.split(", ")) {
-      const key = split(phrase).map(stemmer).join(" ");
+      const key = split(phrase).map(stem).join(" ");
       meanings.set(key, new Set(meanings.get(key)).add(name));
     }
   }
@@ -37,19 +42,21 @@ function readPhrases() {
 /** A function that gives the stem of a typed word, or of the known word that was most likely meant. */
 function createSpeller(texts) {
   const known = [...new Set(texts.flatMap(split))];
-  const stems = new Set(known.map(stemmer));
+  const stems = new Set(known.map(stem));
   const index = new MiniSearch({ fields: ["id"] });
   index.addAll(known.map((id) => ({ id })));
   return (word, isUnfinished) => {
-    if (word.length < 3 || FILLER.has(word) || stems.has(stemmer(word))) return stemmer(word);
+    if (word.length < 3 || FILLER.has(word) || stems.has(stem(word))) return stem(word);
+    const isSwap = (other) => lettersOf(other) === lettersOf(word);
     const [meant] = index.search(word, {
-      fuzzy: word.length > 3 && (word.length > 4 ? 2 : 1),
+      // Two swapped letters count as two slips, which is otherwise too many for a short word.
+      fuzzy: word.length > 3 && (word.length > 4 || known.some(isSwap) ? 2 : 1),
       prefix: isUnfinished,
       // A slip seldom hits the first letter, and another real word often differs in it.
       filter: ({ id }) => id[0] === word[0],
-      boostDocument: (id) => ([...id].sort().join() === [...word].sort().join() ? 2 : 1),
+      boostDocument: (id) => (isSwap(id) ? 2 : 1),
     });
-    return stemmer(meant?.id ?? word);
+    return stem(meant?.id ?? word);
   };
 }
 
