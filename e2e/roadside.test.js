@@ -2,18 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { makeJpeg } from "../server/test/support/index.js";
 import { addDefect, beginWalkAround, goToStop, inspect, signAndGoHome } from "./support/driver.js";
+import { hook } from "./support/rig.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
 
 const driverAtHome = (options) =>
   stage.driverAtHome(options, { vehicles: [{}, ...Array(4).fill({ type: "trailer" })] });
-
-async function hook(app, name) {
-  await app.tap("Hook a trailer");
-  await app.tap(new RegExp(`^${name}`));
-  await app.control(`Drop ${name}`).waitFor();
-}
 
 test("one report covers a truck and three trailers, and each defect names its unit", async () => {
   const { fleet, app } = await driverAtHome();
