@@ -5,14 +5,22 @@ import { HOUR_MS } from "@tih/rules";
 import { makeJpeg } from "../server/test/support/index.js";
 import { AIR_LOSS, sendInspection } from "./support/admin.js";
 import { eventually } from "./support/app.js";
-import { addDefect, beginWalkAround, drawSignature, finishWalkAround, goToStop, signAndGoHome, signAndSubmit } from "./support/driver.js";
+import {
+  addDefect,
+  beginWalkAround,
+  drawSignature,
+  finishWalkAround,
+  goToStop,
+  signAndGoHome,
+  signAndSubmit,
+} from "./support/driver.js";
 import { checkLayout, SETTINGS } from "./support/layout.js";
 import { equipFleet, hook, isInView, reportOnRoad, sharedText } from "./support/rig.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
 
-const WIPER = { item: "Wipers and washer", description: "A wiper blade" };
+const WIPER = { item: "Wipers and washer", description: "Wiper blade is damaged" };
 
 /** Trucks 101 and 102, and trailers 103 and 104. `sign(truck, hoursAgo, fields)` sends a report. */
 async function yard() {

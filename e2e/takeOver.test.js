@@ -54,7 +54,7 @@ test("a driver takes over offline in 4 taps, and both names show everywhere", as
   await app.see("Valid until 04:00 tomorrow");
   await app.control("Drop Trailer 103").waitFor();
 
-  const description = "A wiper blade";
+  const description = "Wiper blade is damaged";
   await reportOnRoad(app, { unit: "Truck 101", item: "Wipers and washer", description });
   await app.tap("Done");
   const signatures = ["Signed by Sample Shunter", "Signed by Sample Driver 1", description];

@@ -5,21 +5,14 @@ import { makeJpeg } from "../server/test/support/index.js";
 import { assertIncludes, exportPdf } from "./support/admin.js";
 import { DESK } from "./support/app.js";
 import { addDefect, beginWalkAround, goToStop, signAndGoHome } from "./support/driver.js";
-import {
-  equipFleet,
-  hook,
-  isInView,
-  reportOnRoad,
-  screenText,
-  sharedText,
-} from "./support/rig.js";
+import { equipFleet, hook, isInView, reportOnRoad, screenText, sharedText } from "./support/rig.js";
 import { setUpStage } from "./support/stage.js";
 
 let time = Date.parse("2027-01-11T10:00:00Z");
 const stage = setUpStage({ clock: () => time });
 
 const AIR_LOSS = "Air is lost";
-const WIPER = "A wiper blade";
+const WIPER = "Wiper blade is damaged";
 
 async function pass(app, hours) {
   time += hours * HOUR_MS;
@@ -51,7 +44,7 @@ test("a whole day offline reads the same on screen, in the shared PDF and in the
   await beginWalkAround(app);
   await goToStop(app, "Brakes");
   const found = { unit: "Trailer 102", note: "Gladhand hisses", photo: await makeJpeg() };
-  await addDefect(app, "Air loss", AIR_LOSS, found);
+  await addDefect(app, "Air loss and tractor protection", AIR_LOSS, found);
   await goToStop(app, "Cab");
   await signAndGoHome(app);
   await assertRoadsideSays(app, ["major defect on Trailer 102", found.note], /dropped/);
@@ -72,7 +65,13 @@ test("a whole day offline reads the same on screen, in the shared PDF and in the
   await pass(app, 4);
   await reportOnRoad(app, { unit: "Truck 101", item: "Wipers and washer", description: WIPER });
   await app.restart();
-  const morning = ["Trailer 102 (dropped)", AIR_LOSS, found.note, WIPER, "Found Jan 11, 2027, 10:00"];
+  const morning = [
+    "Trailer 102 (dropped)",
+    AIR_LOSS,
+    found.note,
+    WIPER,
+    "Found Jan 11, 2027, 10:00",
+  ];
   const inUse = ["Valid until Jan 12, 2027, 05:00", "Valid until Jan 12, 2027, 06:00"];
   const untrue = /must not be operated|Inspection required|Trailer 102(?! \(dropped\))/;
   await assertRoadsideSays(app, [...morning, ...inUse], untrue);
@@ -113,7 +112,9 @@ test("a whole day offline reads the same on screen, in the shared PDF and in the
     await app.see("Sent to your fleet.");
     const shown = await app.page.getByRole("main").filter({ visible: true }).last().innerText();
     const lines = shown.slice(shown.indexOf("Daily inspection report")).split("\n");
-    const said = lines.slice(0, lines.lastIndexOf("Share as PDF")).filter((line) => /\w/.test(line));
+    const said = lines
+      .slice(0, lines.lastIndexOf("Share as PDF"))
+      .filter((line) => /\w/.test(line));
     const shared = squeezed(await textOf(desk, (await sharedText(app)).html));
     assert.ok(said.length > 60);
     for (const line of said) {
