@@ -75,7 +75,10 @@ test("a report that was taken over has both names, and runs out when it would ha
   day.now += 3 * HOUR_MS;
   day.takeOver(report, [TRUCK]);
   const text = printed(day);
-  assert.match(text, /Valid until Jan 12, 2027, 05:01 Sample Shunter, taken over by Sample Driver/);
+  assert.match(
+    text,
+    /Valid until Jan 12, 2027, 05:01 Inspected by Sample Shunter, taken over by Sample Driver/,
+  );
   assert.match(text, /Signed by Sample Shunter, .*05:01 .* Signed by Sample Driver, .*08:02/);
 });
 

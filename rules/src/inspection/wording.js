@@ -1,5 +1,5 @@
 import { dateOf, formatDateTime, formatMinutes, formatTime, MINUTE_MS, toMs } from "../time.js";
-import { plural } from "../words.js";
+import { capitalize, plural } from "../words.js";
 import { spotWords } from "./position.js";
 
 // The words of inspections, written once for the screens and the PDFs.
@@ -42,6 +42,9 @@ export function defectSummary(defects) {
 /** "Trailer 5301, axle 2, left outer · Left tires". */
 export const defectPlace = (defect, nameOf) =>
   [spotWords(defect, nameOf), defect.itemTitle].filter(Boolean).join(" · ");
+
+/** The same, under a heading that names the unit: "Axle 2, left outer · Left tires". */
+export const placeOnUnit = (defect) => capitalize(defectPlace({ ...defect, unit: null }));
 
 export function repairLine(defect, timezone) {
   const by = defect.repairedByName ? ` by ${defect.repairedByName}` : "";

@@ -1,5 +1,5 @@
 import { signatureSvg } from "../inspection/signature.js";
-import { defectPlace, SEVERITY_LABELS } from "../inspection/wording.js";
+import { placeOnUnit, SEVERITY_LABELS } from "../inspection/wording.js";
 import { plural } from "../words.js";
 import { defectSpotHtml } from "./defectSpot.js";
 import { html, trusted } from "./html.js";
@@ -61,7 +61,7 @@ const noticeHtml = ({ tone, title, text }) =>
 const openDefectLine = (defect) =>
   html`<div class="${alarmIf(defect.severity === "major")}">
     ${SEVERITY_LABELS[defect.severity]}: ${defect.text}
-    <span class="muted">(${defectPlace({ ...defect, unit: null })})</span>
+    <span class="muted">(${placeOnUnit(defect)})</span>
   </div>`;
 
 const unitRow = ({ name, plate, validity, signers, defects, noDefects }) =>
@@ -71,8 +71,8 @@ const unitRow = ({ name, plate, validity, signers, defects, noDefects }) =>
     <td>${noDefects || defects.map(openDefectLine)}</td>
   </tr>`;
 
-const unitsHtml = (units) =>
-  html`<h2>Units in use</h2>
+const unitsHtml = (units, asOf) =>
+  html`<h2>Units in use on ${asOf}</h2>
     <table>
       <tr>
         <th width="26%">Unit</th>
@@ -90,9 +90,9 @@ const reportHtml = ({ report, title, sections }, index, photos) =>
   </section>`;
 
 /** A model as part of a document. */
-export const modelHtml = ({ notices, units, elsewhere, reports }, photos) => [
+export const modelHtml = ({ notices, asOf, units, elsewhere, reports }, photos) => [
   notices.map(noticeHtml),
-  units.length > 0 && unitsHtml(units),
+  units.length > 0 && unitsHtml(units, asOf),
   elsewhere && sectionHtml(elsewhere, photos),
   reports.map((report, index) => reportHtml(report, index, photos)),
 ];

@@ -2,7 +2,7 @@ import { faultOf } from "../defects/fault.js";
 import { expiresAt } from "../inspection/validity.js";
 import { NO_OPEN_DEFECTS, signersOf } from "../inspection/wording.js";
 import { defectsOn, isSameUnit } from "../defects/units.js";
-import { formatDateTime } from "../time.js";
+import { formatDateTime, formatDateTimeWithZone } from "../time.js";
 import { isPowerUnit, isTrailer, unitName, unitPlate } from "../units.js";
 import { defectSection, historySection, reportSections } from "./content.js";
 import { operatingNotices, rigNotices, standingsOf } from "./standing.js";
@@ -41,7 +41,7 @@ const unitContent = (standing, timezone) => ({
   name: unitName(standing.unit),
   plate: unitPlate(standing.unit),
   validity: validityOf(standing, timezone),
-  signers: standing.report && signersOf(standing.report),
+  signers: standing.report && `Inspected by ${signersOf(standing.report)}`,
   noDefects: standing.defects.length === 0 && NO_OPEN_DEFECTS,
 });
 
@@ -55,7 +55,7 @@ function openElsewhere(openDefects, reports) {
 }
 
 /**
- * All that a record screen, Roadside View or a PDF says: `{notices, units, reports, elsewhere}`.
+ * All that a record screen, Roadside View or a PDF says: `{notices, asOf, units, reports, elsewhere}`.
  *
  * With `unitsInUse`, it tells how each of them stands at `now`, and picks their reports from
  * `inspections`, which are newest first. Without, it gives every one of `inspections` as a record.
@@ -85,6 +85,7 @@ export function reportModel({ inspections, unitsInUse, now, timezone, editionOf,
 
   return {
     notices: unitsInUse ? rigNotices(standings, timezone) : operatingNotices(open),
+    asOf: unitsInUse && formatDateTimeWithZone(now, timezone),
     units: standings.map((standing) => unitContent(standing, timezone)),
     reports: reports.map(contentOf),
     elsewhere: defectSection("Open from other reports", openElsewhere(open, reports), {

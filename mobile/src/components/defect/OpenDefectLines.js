@@ -1,9 +1,9 @@
-import { defectPlace } from "@tih/rules";
+import { placeOnUnit } from "@tih/rules";
 import { SeverityBadge } from "../ui/Badge.js";
 import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 
-const BESIDE_BADGE = { flexBasis: 180 };
+const BESIDE_BADGE = { flexBasis: 210 };
 
 /** One unit's open defects in brief, under its name. `noted` adds their notes, and `Below` a part of its own. */
 export const OpenDefectLines = ({ defects, large, noted, Below }) =>
@@ -12,7 +12,7 @@ export const OpenDefectLines = ({ defects, large, noted, Below }) =>
       <SeverityBadge severity={defect.severity} />
       <Fill style={BESIDE_BADGE}>
         <Text variant={large ? "strong" : "body"}>{defect.text}</Text>
-        <Text variant="detail">{defectPlace({ ...defect, unit: null })}</Text>
+        <Text variant="detail">{placeOnUnit(defect)}</Text>
         {noted && defect.note ? <Text variant="detail">Note: {defect.note}</Text> : null}
         {Below && <Below defect={defect} />}
       </Fill>

@@ -70,7 +70,7 @@ export function RigCard({ canInspect }) {
                 <Button
                   label="Inspect this trailer"
                   aria-label={`Inspect this trailer: ${unitName(trailer)}`}
-                  look={isTrailersTurn && !offerFor(trailer) ? "filled" : "outline"}
+                  look="outline"
                   onPress={() => inspect(trailer)}
                 />
               )}

@@ -5,7 +5,7 @@ import { useReportsToTakeOver } from "../../hooks/useTakeOver.js";
 import { Button } from "../ui/Button.js";
 
 /** Leads to the report that someone else made for this unit, if the driver could rely on it. */
-export function TakeOverButton({ unit, look }) {
+export function TakeOverButton({ unit }) {
   const navigation = useNavigation();
   const timezone = useTimezone();
   const report = useReportsToTakeOver()(unit);
@@ -14,7 +14,7 @@ export function TakeOverButton({ unit, look }) {
     <Button
       label={`Take over ${unitName(unit)}`}
       detail={`Inspected by ${report.driverName}, ${formatDateTime(report.signedAt, timezone)}`}
-      look={look}
+      look="outline"
       onPress={() => navigation.navigate("TakeOver", { unit })}
     />
   );

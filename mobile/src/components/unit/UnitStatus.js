@@ -15,6 +15,7 @@ import { Icon } from "../ui/Icon.js";
 import { Fill, Row, Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 
+const GAP = { columnGap: 8 };
 const NAME = { flexBasis: 130 };
 
 function NothingOpen({ unit, report }) {
@@ -35,12 +36,12 @@ export function UnitStatus({ standing, actions, children }) {
   const { unit, report, minutesLeft, defects } = standing;
   return (
     <Stack gap={6}>
-      <Row wrap style={{ columnGap: 8 }}>
+      <Row wrap style={GAP}>
         <Fill style={NAME}>
           <Text variant="heading">{unitName(unit)}</Text>
           <Text variant="detail">{unitPlate(unit)}</Text>
         </Fill>
-        {actions}
+        {actions && <Row style={GAP}>{actions}</Row>}
       </Row>
       <OpenDefectLines defects={defects} Below={DefectProgress} />
       {defects.length > 0 && <FixedItButton defects={defects} />}

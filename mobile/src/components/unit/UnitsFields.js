@@ -29,7 +29,7 @@ export function UnitsFields({ vehicle, onPick }) {
       />
       {picking && <UnitSheet title="Vehicle" onPick={onPick} onClose={() => setPicking(false)} />}
       {vehicle && defectLines(vehicle)}
-      {vehicle && hasRoom && <TakeOverButton unit={vehicle} look="outline" />}
+      {vehicle && hasRoom && <TakeOverButton unit={vehicle} />}
       {!trailerOnly &&
         trailers.map((trailer) => {
           const { title, detail, badges } = unitOption(trailer);

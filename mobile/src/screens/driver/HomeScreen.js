@@ -2,39 +2,34 @@ import { hasMajor } from "@tih/rules";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { FlagNews } from "../../components/alert/FlagNews.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
-
 import { HoursCard } from "../../components/hours/HoursCard.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
-import { Button, ButtonRow, share } from "../../components/ui/Button.js";
+import { ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { StorageNotice } from "../../components/ui/StorageNotice.js";
 import { SyncBanner, useSyncAction } from "../../components/ui/SyncBanner.js";
+import { NextSteps } from "../../components/unit/NextSteps.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
 import { DrivingWarning, LeftTheRig, ValidUntil } from "../../components/unit/RigNotices.js";
 import { useDraft } from "../../hooks/useDraft.js";
 import { useHoursSummary } from "../../hooks/useHours.js";
 import { useReportPhotos } from "../../hooks/useReportPhotos.js";
-import { useReportsToTakeOver } from "../../hooks/useTakeOver.js";
 import { useRig, useStandings, useVehicles } from "../../hooks/useUnits.js";
 
 /** From the top: what stands against driving, until when the rig is covered, and its units. */
-export function HomeScreen({ navigation }) {
+export function HomeScreen() {
   const hasDraft = useDraft("inspection", () => true);
   const { power, units } = useRig();
   const standings = useStandings(units);
   useReportPhotos(standings.flatMap(({ report }) => report ?? []));
   const hasUnits = useVehicles().length + units.length > 0;
   const hours = useHoursSummary();
-  const offerFor = useReportsToTakeOver();
   const syncAction = useSyncAction();
-  const isPowerCovered = Boolean(power) && standings[0].minutesLeft > 0;
-  const isOffered = power && offerFor(power);
   const isClear =
-    isPowerCovered &&
-    standings.every(({ minutesLeft, defects }) => minutesLeft > 0 && !hasMajor(defects));
+    power && standings.every(({ minutesLeft, defects }) => minutesLeft > 0 && !hasMajor(defects));
   return (
     <Screen
       title="Home"
@@ -46,21 +41,15 @@ export function HomeScreen({ navigation }) {
             <ReportDefectButton />
             <RoadsideButton icon={null} style={share} />
           </ButtonRow>
-          <Button
-            label={hasDraft ? "Resume Inspection" : "Start Inspection"}
-            icon="clipboard"
-            look={hasDraft || !(isPowerCovered || isOffered) ? "filled" : "outline"}
-            style={{ minHeight: 64 }}
-            onPress={() => navigation.navigate(hasDraft ? "Checklist" : "StartInspection")}
-          />
+          <NextSteps hasDraft={hasDraft} standings={standings} />
         </>
       }
     >
-      <SyncBanner onlyTrouble />
       {hasUnits && <DrivingWarning />}
       <FlagNews />
       <HoursNotices notices={hours.notices} />
       {isClear && <ValidUntil standings={standings} />}
+      <SyncBanner onlyTrouble />
       <PunchQuestions summary={hours} />
       <LeftTheRig />
       {hasDraft && <DraftCard />}

@@ -42,8 +42,9 @@ export function RoadsideScreen() {
         </ButtonRow>
       }
     >
-      <Notices notices={model.notices} />
+      <Notices notices={model.notices.filter((notice) => notice.loud)} />
       {model.units.length > 0 && <UnitsInUse units={model.units} />}
+      <Notices notices={model.notices.filter((notice) => !notice.loud)} />
       {inspections.length === 0 && (
         <EmptyState icon="clipboard-outline" title="No signed inspection on this device." />
       )}

@@ -127,6 +127,13 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
     >
       {!amended && <OnDutyPrompt />}
       <Card>
+        <FormField
+          form={form}
+          name="kind"
+          as={ChoiceField}
+          label="Inspection"
+          choices={KIND_LABELS}
+        />
         {!amended && <UnitsFields vehicle={vehicle} onPick={setPicked} />}
         {hasOdometer && (
           <FormField
@@ -143,13 +150,6 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
           <OdometerUnitChoice unit={vehicle} value={odometerUnit} onChange={chooseOdometerUnit} />
         )}
         <PlaceField form={form} />
-        <FormField
-          form={form}
-          name="kind"
-          as={ChoiceField}
-          label="Inspection"
-          choices={KIND_LABELS}
-        />
         <ErrorNotice error={form.error} />
       </Card>
       {asking?.doubt && (
