@@ -23,7 +23,9 @@ async function pass(app, hours) {
 async function assertRoadsideSays(app, phrases, never) {
   await app.tap("Roadside View");
   await app.see("Units in use");
-  for (const text of [await screenText(app), (await sharedText(app)).text]) {
+  // The day's log, below the reports, rightly names every unit of the day.
+  const [shown] = (await screenText(app)).split("Daily log:");
+  for (const text of [shown, (await sharedText(app)).text]) {
     assertIncludes(text, phrases);
     assert.doesNotMatch(text, never);
   }

@@ -21,7 +21,8 @@ const printed = (day) =>
     .replace(/<style>[^]*<\/style>|<[^>]+>/g, " ")
     .replace(/\s+/g, " ");
 
-const outline = ({ sections }) => sections.map(({ title, text }) => title ?? text);
+const outline = ({ sections }) =>
+  sections.map(({ title, text, tone }) => title ?? `${text}: ${tone}`);
 
 test("a dropped trailer's major defect grounds nothing, and the trailer is marked where it is named", () => {
   const day = startDay();
@@ -44,19 +45,22 @@ test("the PDF has someone else's open defect, and a hooked trailer that has no r
   const text = printed(day);
   assert.match(text, /major defect on Truck 101\. Inspection required\. No report for Trailer 201/);
   assert.match(text, /Open from other reports Major Air is lost .* Note: Hisses/);
-  assert.match(text, /No defects found at signing/);
+  assert.match(text, /No defects found At signing, Jan 11, 2027, 05:02/);
 });
 
 test("a defect found on the road leads its clean report, and says if that had run out", () => {
   const day = startDay();
   const report = day.sign([TRUCK]);
-  assert.deepEqual(outline(day.model().reports[0]).slice(0, 2), ["Inspection", "No defects found"]);
+  assert.deepEqual(outline(day.model().reports[0]).slice(0, 2), [
+    "Inspection",
+    "No defects found: good",
+  ]);
   day.now += 25 * HOUR_MS;
   day.findOnRoad(report, TRUCK, MAJOR);
   assert.deepEqual(outline(day.model().reports[0]).slice(0, 3), [
     "Found after signing",
     "Inspection",
-    "No defects found at signing",
+    "No defects found: neutral",
   ]);
   assert.match(printed(day), /Inspection required\. .* This report had run out by then/);
   assert.equal(day.model().elsewhere, false);

@@ -91,10 +91,12 @@ const itemAnswers = ({ results, units }, items) =>
     });
 
 /** With defects open on its units since, a clean report is a fact about the past, not good news. */
-const cleanFinding = (isOvertaken) =>
-  isOvertaken
-    ? { kind: "finding", tone: "neutral", text: `${NO_DEFECTS} at signing` }
-    : { kind: "finding", tone: "good", text: NO_DEFECTS };
+const cleanFinding = (report, timezone, isOvertaken) => ({
+  kind: "finding",
+  tone: isOvertaken ? "neutral" : "good",
+  text: NO_DEFECTS,
+  detail: `At signing, ${formatDateTime(report.signedAt, timezone)}`,
+});
 
 /**
  * A report's sections. Each has a `kind`: "defects", "fields" (`[label, value]` pairs), "finding",
@@ -107,7 +109,7 @@ export function reportSections(report, { timezone, edition, nameOf, hasOpenDefec
     defectSection("Found after signing", laterDefects, { ...options, timed: true }),
     { kind: "fields", title: "Inspection", fields: legalFields(report, options) },
     defectSection("Defects", defects, options) ||
-      cleanFinding(hasOpenDefects || laterDefects.length > 0),
+      cleanFinding(report, timezone, hasOpenDefects || laterDefects.length > 0),
     report.airTest && { kind: "fields", title: "Air-brake test", fields: airTestLines(report) },
     signatureSection("Signed statement", SIGNED_STATEMENT, report, timezone),
     ...countersignatures.map((it) =>

@@ -33,7 +33,7 @@ const itemLine = ({ code, title, ok, answer }) =>
 
 const LAYOUTS = {
   fields: ({ fields }) => fieldTable(fields),
-  finding: ({ text }) => html`<p><b>${text}</b></p>`,
+  finding: ({ text, detail }) => html`<p><b>${text}</b><br />${detail}</p>`,
   defects: ({ defects }, photos) =>
     html`<table>
       ${defects.map((defect) => defectRow(defect, photos))}

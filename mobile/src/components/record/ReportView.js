@@ -15,8 +15,8 @@ const Fields = ({ section: { title, fields }, large }) => (
   </Card>
 );
 
-const Finding = ({ section: { tone, text }, large }) => (
-  <Notice tone={tone} loud={large && tone === "good"} title={text} />
+const Finding = ({ section: { tone, text, detail }, large }) => (
+  <Notice tone={tone} loud={large && tone === "good"} title={text} text={detail} />
 );
 
 const Signature = ({ section: { title, statement, signature, name, caption }, large }) => (
