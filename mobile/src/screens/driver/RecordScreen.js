@@ -1,3 +1,4 @@
+import { defectsOfReport } from "@tih/rules";
 import { FlagNews } from "../../components/alert/FlagNews.js";
 import { Notices, ReportNowNotice } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
@@ -13,8 +14,9 @@ import { useReportModel } from "../../hooks/useReportModel.js";
 
 function SignedReport({ inspection, just, onDone }) {
   const model = useReportModel({ inspections: [inspection], openDefects: useOpenDefects() });
-  const { status, defects, laterDefects } = inspection;
+  const { status, laterDefects } = inspection;
   const reported = just === "reported" && laterDefects[laterDefects.length - 1];
+  const toPhoneIn = reported ? [reported] : just ? defectsOfReport(inspection) : [];
   const whereabouts =
     status === "synced" ? "Sent to your fleet." : "Saved on this device, and waiting to send.";
   return (
@@ -30,9 +32,7 @@ function SignedReport({ inspection, just, onDone }) {
       <Notices notices={model.notices} />
       {just && <FlagNews />}
       {reported && <InspectionRequired unit={reported.unit} />}
-      {(reported || (just && defects.length > 0)) && (
-        <ReportNowNotice defects={reported ? [reported] : defects} />
-      )}
+      {toPhoneIn.length > 0 && <ReportNowNotice defects={toPhoneIn} />}
       {reported ? (
         <Notice icon="lock-closed" title="Defect recorded" />
       ) : (
