@@ -12,7 +12,6 @@ import { Notices } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
 import { ClockNotice } from "../../components/sending/ClockNotice.js";
-import { ClockNotice } from "../../components/sending/ClockNotice.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
@@ -73,7 +72,6 @@ function Offer({ report, unit, signing, afresh }) {
         title={`Valid until ${formatSoon(expiresAt(report), now, timezone)}`}
         text="Read the report, then sign at its end. Your signature does not extend it."
       />
-      <ClockNotice />
       <ReportView foldItems model={model} />
       <Card title="Your signature">
         <Text>{TAKE_OVER_STATEMENT}</Text>
