@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from "@tih/rules";
 import { logOut, requestTokens } from "../api/client.js";
 import { request } from "../api/request.js";
 import { isOutOfDate } from "../storage/access.js";
@@ -52,16 +53,17 @@ export function createAbsentUsers({ store, account, keyring, tidyPhotos, clock }
     for (const absent of away) await checkStanding(absent);
   }
 
-  /** All that a closed account has here, but for what is still to be sent. */
+  /** All that a closed account has here, but for the records that can still be sent. */
   function erase(closed) {
     const state = store.getState();
-    const removals = belongingsOf(state, closed)
-      .filter(([table, id]) => table !== "records" || state.records[id].outbox.length === 0)
-      .concat(
-        isPresent(state, closed) && state.accounts[ownerOf(closed)]
-          ? [["accounts", ownerOf(closed)]]
-          : [],
-      );
+    const isToSend = (row) => row.outbox.length > 0 && RECORD_KINDS[row.entity].schema;
+    const removals = belongingsOf(state, closed).filter(
+      ([table, id]) => table !== "records" || !isToSend(state.records[id]),
+    );
+    // The signed-in user's row in `accounts` is a copy from an earlier turn.
+    if (isPresent(state, closed) && state.accounts[ownerOf(closed)]) {
+      removals.push(["accounts", ownerOf(closed)]);
+    }
     if (removals.length > 0) store.stage(removals).then(tidyPhotos);
     const { id, role, email } = closed.user;
     if (email) account.changeAccount(closed, { user: { id, role, name: "" } });

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
-import { addDays, toIso } from "@tih/rules";
+import { kindsWith, localIdOf } from "@tih/rules";
+import { authorOf } from "../../../server/src/data/records.js";
 
-const keyOf = (entity, { id, outAt }) => `${entity} ${id}${outAt ? " out" : ""}`;
+const keyOf = (entity, payload) => `${entity} ${localIdOf({ entity, payload })}`;
 
 /** `actual`, cut down to the fields that `expected` has. */
 function shapedLike(expected, actual) {
@@ -11,34 +12,54 @@ function shapedLike(expected, actual) {
   return Object.fromEntries(fields);
 }
 
-/** Every record that the fleet's audit report holds, as `[key, record]`. */
-async function readServer({ admin }) {
-  const today = toIso(Date.now()).slice(0, 10);
-  const report = await admin.client.read(
-    `/reports?from=${addDays(today, -45)}&to=${addDays(today, 2)}`,
-  );
-  const ofDrivers = (list) => report.drivers.flatMap((driver) => driver[list]);
-  const records = {
-    inspection: report.inspections,
-    defect: report.inspections.flatMap((inspection) => inspection.laterDefects),
-    dutyEvent: ofDrivers("dutyEvents"),
-    dayCertification: ofDrivers("dayCertifications"),
-    // A closed punch stands for its In as well.
-    shiftPunch: ofDrivers("shiftPunches").flatMap(({ outAt, ...punch }) =>
-      outAt ? [punch, { ...punch, outAt }] : [punch],
-    ),
-  };
-  return Object.entries(records).flatMap(([entity, list]) =>
-    list.map((record) => [keyOf(entity, record), record]),
-  );
+/** With a lasting name in place of each id that a restore can change. */
+const named = (value, names) =>
+  JSON.parse(JSON.stringify(value).replace(/[\da-f-]{36}/g, (id) => names.get(id) ?? id));
+
+function toRecord(row, author) {
+  const { content = "{}", signature, ...columns } = row;
+  const signed = signature && { signature: JSON.parse(signature) };
+  return { ...columns, ...JSON.parse(content), ...signed, author };
 }
 
-async function checkPhotos({ admin }, record, photos) {
-  const arrived = (record.defects ?? [record]).flatMap((defect) => defect.photoUris ?? []);
-  assert.deepEqual(arrived, [...photos.keys()], "a photo was lost or doubled");
-  for (const [path, bytes] of photos) {
-    assert.ok(bytes.equals(await admin.client.read(path)), "a photo was changed");
+/** Every record in the database that one of the fleet's people made, by its key. */
+async function readServer(db, { people }) {
+  const stored = new Map();
+  for (const [entity, kind] of kindsWith("table")) {
+    const rows = await db
+      .selectFrom(kind.table)
+      .selectAll()
+      .where(
+        authorOf(kind),
+        "in",
+        people.map(({ id }) => id),
+      )
+      .execute();
+    for (const row of rows) {
+      const record = toRecord(row, row[authorOf(kind)]);
+      if (entity === "defect" && !record.onRoad) {
+        stored.get(`inspection ${record.inspectionId}`).defects[row.position] = record;
+        continue;
+      }
+      stored.set(
+        keyOf(entity, record),
+        entity === "inspection" ? { ...record, defects: [] } : record,
+      );
+      // A closed punch stands for its In as well.
+      if (record.outAt && !record.editedFrom) stored.set(`${entity} ${record.id}`, record);
+    }
   }
+  return stored;
+}
+
+async function readPhotos(db, { fleet }) {
+  const rows = await db
+    .selectFrom("photos")
+    .innerJoin("defects", "defects.id", "photos.defectId")
+    .select(["photos.id", "photos.defectId", "image"])
+    .where("fleetId", "=", fleet.id)
+    .execute();
+  return new Map(rows.map(({ id, defectId, image }) => [`${defectId} ${id}`, image]));
 }
 
 /**
@@ -57,29 +78,35 @@ export function createLedger() {
       const entry = { key, expected, photos: new Map(), told: "nothing" };
       entries.push(entry);
       return {
-        addPhoto: (defectId, id, bytes) =>
-          entry.photos.set(`/defects/${defectId}/photos/${id}`, bytes),
+        addPhoto: (defectId, id, bytes) => entry.photos.set(`${defectId} ${id}`, bytes),
         end: (wasSaved) => (entry.told = wasSaved ? "saved" : "not saved"),
       };
     },
 
-    /** Resolves to the number of records and photos that arrived. */
-    async checkAgainst(fleet) {
-      const list = await readServer(fleet);
-      const stored = new Map(list);
-      assert.equal(stored.size, list.length, "a record was doubled");
+    /** Resolves to the number of photos that arrived, and of records of each kind. */
+    async checkAgainst(db, world) {
+      const stored = await readServer(db, world);
+      const photos = await readPhotos(db, world);
+      const counts = { photos: photos.size };
       for (const { key, told } of entries) {
         assert.ok(told !== "saved" || stored.has(key), `${key} was lost`);
       }
-      let photos = 0;
       for (const [key, record] of stored) {
         const entry = entries.findLast((it) => it.key === key && it.told !== "not saved");
         assert.ok(entry, `${key} arrived though the driver was told that it was not saved`);
-        assert.deepEqual(shapedLike(entry.expected, record), entry.expected, `${key} was changed`);
-        await checkPhotos(fleet, record, entry.photos);
-        photos += entry.photos.size;
+        const [actual, expected] = named([record, entry.expected], world.names);
+        assert.equal(actual.author, expected.author, `${key} arrived as someone else's`);
+        assert.deepEqual(shapedLike(expected, actual), expected, `${key} was changed`);
+        for (const [name, bytes] of entry.photos) {
+          assert.ok(photos.has(name), "a photo was lost");
+          assert.ok(bytes.equals(photos.get(name)), "a photo was changed");
+          photos.delete(name);
+        }
+        const [entity] = key.split(" ");
+        counts[entity] = (counts[entity] ?? 0) + 1;
       }
-      return { records: stored.size, photos };
+      assert.equal(photos.size, 0, "a photo was doubled");
+      return counts;
     },
   };
 }

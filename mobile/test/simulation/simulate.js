@@ -1,22 +1,65 @@
 import assert from "node:assert/strict";
-import { DAY_MS } from "@tih/rules";
+import { RECORD_KINDS } from "@tih/rules";
 import * as fc from "fast-check";
 import { makeJpeg, startServer } from "../../../server/test/support/index.js";
+import { addAddress } from "../support/addresses.js";
 import { createPhone } from "../support/phone.js";
+import { checkUpToDate } from "./freshness.js";
 import { createLedger } from "./ledger.js";
-import { schedules } from "./schedules.js";
+import { schedulesOf, STEP_NAMES } from "./schedules.js";
+import { createSigningSteps } from "./signing.js";
 import { createSteps } from "./steps.js";
+import { createWorld } from "./world.js";
 
-const SIGNING_STEPS = ["inspect", "roadDefect", "dutyEvent", "punch", "certify"];
+// A backup copies the whole database, so it is kept small.
+const SCHEDULES_PER_SERVER = 25;
 
-/** Plays one schedule, then gives each driver a good network, and checks what the server holds. */
-async function play({ platform, daysAgo, steps: schedule }, { server, nextPhoto, plant }) {
-  const fleet = await server.createFleet({ vehicles: 1 });
-  const startsAt = Date.now() - daysAgo * DAY_MS;
-  const phone = createPhone(server, { platform, startsAt, ...plant });
+// After one of these, a record may have to wait for its author to sign in.
+const LOSE_A_TOKEN = ["restore", "move", "monthPasses", "killAtWrite", "fillStorage"];
+
+async function openStage() {
+  const stage = { now: Date.now(), played: 0 };
+  // No two moments on the server are the same, as on a real one.
+  stage.server = await startServer({ clock: () => (stage.now += 1) });
+  stage.addresses = [await addAddress(stage.server), await addAddress(stage.server)];
+  stage.close = () => {
+    for (const address of stage.addresses) address.close();
+    return stage.server.close();
+  };
+  return stage;
+}
+
+/** With nobody signing in, whatever the server does not refuse goes by itself. */
+function checkNothingIsStranded(phone) {
+  const waiting = Object.values(phone.state().records).filter((row) => row.outbox.length > 0);
+  const isRefused = (row) => row.outbox.some((send) => send.refused);
+  const held = new Set(waiting.filter(isRefused).map((row) => row.owner));
+  const stranded = waiting.filter((row) => !held.has(row.owner) && RECORD_KINDS[row.entity].schema);
+  assert.deepEqual(stranded, [], "a record is stranded");
+}
+
+/** Everyone signs in, and again while that helps: one person's record may wait for another's. */
+async function signEveryoneIn(phone, world, afterEach) {
+  for (const person of world.people) {
+    if (phone.isSignedIn()) await phone.core.account.switchDriver();
+    await phone.signIn(person, world.address);
+    await afterEach?.();
+  }
+}
+
+/** Plays one schedule, then mends the world, and checks what the server and the phone hold. */
+async function play({ platform, firstPerson, steps: schedule }, stage, { nextPhoto, plant }) {
+  const { server, addresses } = stage;
+  const names = schedule.map((step) => step.name);
+  const world = await createWorld(server, addresses);
+  if (names.includes("restore")) await world.backUp();
+  await world.fillRoster();
+  const phone = createPhone(world.address, { platform, startsAt: stage.now, ...plant });
+  const time = { pass: (ms) => (stage.now += ms) && phone.clock.jump(ms) };
   const ledger = createLedger();
-  const steps = createSteps({ server, fleet, phone, ledger, nextPhoto });
-  let driver = 0;
+  const signing = createSigningSteps({ world, phone, ledger, nextPhoto });
+  const steps = { ...signing, ...createSteps({ server, world, phone, time }) };
+  let person = firstPerson;
 
   async function revive() {
     while (phone.app.isDead) {
@@ -27,14 +70,14 @@ async function play({ platform, daysAgo, steps: schedule }, { server, nextPhoto,
 
   try {
     await phone.restart();
-    await phone.signIn(fleet.driver);
+    await phone.signIn(world.people[person]);
     for (const step of schedule) {
-      driver = step.driver ?? driver;
-      phone.clock.jump(1000);
+      person = step.person ?? person;
+      time.pass(1000);
       await revive();
-      const needsDriver = SIGNING_STEPS.includes(step.name);
-      if (needsDriver && !phone.isSignedIn()) await phone.whileAlive(steps.changeUser({ driver }));
-      if (phone.app.isDead || (needsDriver && !phone.isSignedIn())) continue;
+      const needsUser = step.name in signing;
+      if (needsUser && !phone.isSignedIn()) await phone.whileAlive(steps.changeUser({ person }));
+      if (phone.app.isDead || (needsUser && !phone.isSignedIn())) continue;
       await phone.whileAlive(steps[step.name](step));
       if (!step.hurry) await phone.settle();
     }
@@ -44,12 +87,21 @@ async function play({ platform, daysAgo, steps: schedule }, { server, nextPhoto,
     server.faults.clear();
     phone.disk.heal();
     await phone.restart();
-    for (const each of fleet.drivers) {
-      if (phone.isSignedIn()) await phone.core.account.signOut();
-      await phone.signIn(each);
+    if (!names.some((name) => LOSE_A_TOKEN.includes(name))) checkNothingIsStranded(phone);
+
+    await world.fillRoster();
+    if (names.includes("deactivate")) {
+      for (const each of world.people) await world.setActive(each, true);
     }
-    const arrived = await ledger.checkAgainst(fleet);
-    assert.equal(phone.pendingOnDevice(), 0, "a record is stuck on the phone");
+    for (let pending = Infinity; phone.pendingOnDevice() < pending;) {
+      pending = phone.pendingOnDevice();
+      if (pending > 0 || names.includes("restore")) await signEveryoneIn(phone, world);
+      if (phone.pendingOnDevice() > pending) pending = Infinity;
+    }
+    const arrived = await ledger.checkAgainst(server.db, world);
+    await signEveryoneIn(phone, world, () => checkUpToDate(phone, server.context));
+    const stuck = Object.values(phone.state().records).flatMap((row) => row.outbox);
+    assert.deepEqual(stuck, [], "a record is stuck on the phone");
     assert.deepEqual(phone.state().damaged, {}, "a stored row was damaged");
     const notSaved = ledger.entries.filter((entry) => entry.told === "not saved").length;
     return { schedules: 1, steps: schedule.length, ...arrived, ...phone.disk.counts, notSaved };
@@ -61,22 +113,27 @@ async function play({ platform, daysAgo, steps: schedule }, { server, nextPhoto,
 
 /**
  * Runs seeded schedules and resolves to their totals, or rejects with the one that failed. `plant`
- * holds a phone's `alterDevice` or `alterCore`; the other options are fast-check's.
+ * holds a phone's `alterDevice` or `alterCore`, and `only` names the steps to draw from. The other
+ * options are fast-check's.
  */
-export async function simulate({ plant, ...options }) {
-  const server = await startServer();
+export async function simulate({ plant, only = STEP_NAMES, ...options }) {
   const photos = await Promise.all(Array.from({ length: 64 }, (_, seed) => makeJpeg({ seed })));
   let taken = 0;
   const nextPhoto = () => photos[taken++ % photos.length];
   const totals = {};
-  const property = fc.asyncProperty(schedules, async (schedule) => {
-    const counts = await play(schedule, { server, nextPhoto, plant });
+  let stage = await openStage();
+  const property = fc.asyncProperty(schedulesOf(only), async (schedule) => {
+    if ((stage.played += 1) > SCHEDULES_PER_SERVER) {
+      await stage.close();
+      stage = await openStage();
+    }
+    const counts = await play(schedule, stage, { nextPhoto, plant });
     for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
   });
   try {
     await fc.assert(property, { includeErrorInReport: true, ...options });
   } finally {
-    await server.close();
+    await stage.close();
   }
   return totals;
 }

@@ -64,7 +64,7 @@ export const RECORD_KINDS = {
     route: "/countersignatures",
     summary: "Store a driver's signature on another person's report",
     schema: () => countersignatureSchema,
-    body: ({ report, ...signed }) => signed,
+    body: ({ report, ...signed }) => ({ ...signed, units: report.units }),
     table: "countersignatures",
     list: "countersignatures",
     retention: "inspections",

@@ -4,8 +4,9 @@ import { errors } from "../errors.js";
 import { findMissing } from "./missing.js";
 
 /** Refuses a record that was made after its sender's session ended. A fast clock is allowed for. */
-export function checkDatedInTime({ datedBefore, active, clockAheadMs = 0 }, time) {
-  if (!datedBefore || toMs(time) - Math.max(clockAheadMs, 0) <= toMs(datedBefore)) return;
+export function checkDatedInTime({ datedBefore, active, clockAheadMs = 0 }, times) {
+  const isInTime = (time) => toMs(time) - Math.max(clockAheadMs, 0) <= toMs(datedBefore);
+  if (!datedBefore || times.filter(Boolean).every(isInTime)) return;
   const end = active ? "signed out" : "was deactivated";
   throw errors.forbidden(`This record is dated after its author ${end}.`);
 }

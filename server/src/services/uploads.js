@@ -70,7 +70,7 @@ export async function receiveRecord(context, kind, caller, json, params) {
     if ((record.driverId ?? caller.id) !== caller.id) {
       throw errors.invalid("driverId", "This is another driver's record.");
     }
-    checkDatedInTime(caller, RECORD_KINDS[kind].time(record));
+    checkDatedInTime(caller, [RECORD_KINDS[kind].time(record), record.recordedAt]);
     await noteArrival(context.db, caller, kind, record);
     const reply = await add(context, caller, record, hash, params);
     if (!reply) throw errors.idConflict();
