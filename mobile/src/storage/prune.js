@@ -1,4 +1,5 @@
 import { DAY_MS, LIMITS, parentsOf, timeOf, toMs } from "@tih/rules";
+import { accountsOf } from "./accounts.js";
 import { recordKey } from "./records.js";
 import { fleetOf, ownerOf } from "./tables.js";
 
@@ -43,9 +44,13 @@ function withRelatives(kept, rows) {
 /**
  * Removals for what is old, and what the server has just said that it holds (`checked`). The
  * signed-in user keeps whatever a bootstrap still `listed`, such as the duty status in force.
+ * Someone who has only handed the device over may need theirs with no signal, and prunes their own.
  */
-export function pruneChanges(records, { session, listed, checked, serverTime }) {
-  const rows = Object.values(records).filter((row) => row.fleet === fleetOf(session));
+export function pruneChanges(state, { session, listed, checked, serverTime }) {
+  const away = accountsOf(state).filter(({ ended }) => ended === "switched");
+  const rows = Object.values(state.records).filter(
+    (row) => row.fleet === fleetOf(session) && !away.some((it) => ownerOf(it) === row.owner),
+  );
   const needed = new Set([...listed, ...othersLatestReports(rows, session)].map((row) => row.key));
   const held = new Set(checked.map((row) => row.key));
   const mayGo = (row) =>

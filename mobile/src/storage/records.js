@@ -65,6 +65,7 @@ export function createRecords(store, { onQueued }) {
     changeRow(key, (row) => ({
       outbox: row.outbox.filter((send) => send.id !== id),
       sentSeq: photoOf ? row.sentSeq : nextSeq(),
+      ...(row.serverCopy && { payload: row.serverCopy, serverCopy: undefined }),
       // The next download asks whether the server still has it.
       toCheck: true,
     }));

@@ -46,13 +46,14 @@ const downloadedRows = (reply, session) =>
     ]),
   );
 
-/** The server's copy replaces a record only once that record was sent. */
+/** The server's copy replaces a record only once that record was sent, and waits beside it till then. */
 const recordChanges = (rows, records) =>
   rows.flatMap((fresh) => {
     const { payload } = fresh;
     const held = records[fresh.key];
     if (!held) return [["records", fresh.key, fresh]];
-    if (isUnsent(held) || JSON.stringify(held.payload) === JSON.stringify(payload)) return [];
+    if (isUnsent(held)) return [["records", fresh.key, { ...held, serverCopy: payload }]];
+    if (JSON.stringify(held.payload) === JSON.stringify(payload)) return [];
     return [["records", fresh.key, { ...held, payload }]];
   });
 
@@ -85,7 +86,7 @@ function apply({ store, records, account }, { reply, isWhole, seq }, checked) {
   const changes = [
     ...editionChanges(reply, session),
     ...recordChanges(listed, state.records),
-    ...(isWhole ? pruneChanges(state.records, { session, listed, checked, serverTime }) : []),
+    ...(isWhole ? pruneChanges(state, { session, listed, checked, serverTime }) : []),
     ...fleetChanges(reply, state, fleetOf(session), seq),
   ];
   const saving = changes.length > 0 && store.stage(changes);

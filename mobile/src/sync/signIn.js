@@ -30,6 +30,8 @@ export function createSignIn({ store, account, keyring, passwords, clock }) {
     const signedIn = {
       ...known,
       ...{ server, owner, fleetKey, originId, fleet, formerIds, knowsPassword: true },
+      // Others may have pruned what a user left behind. The cursor still tells of a restore.
+      sync: known?.ended === "switched" ? known.sync : known?.sync && { cursor: known.sync.cursor },
       // A download gives more of a user than a sign-in does.
       user: { ...(isSameId && known.user), ...user },
       access: checkedAccess({ status: fleet.subscriptionStatus, checkedAt: clock.now() }),
