@@ -30,7 +30,7 @@ const STEPS = {
     5,
     {
       fault: fc.constantFrom("dropRequest", "dropReply", "dropReply", "fail", "loginPage"),
-      method: fc.constantFrom("POST", undefined),
+      hits: fc.constantFrom("uploads", "posts", "all"),
       times: fc.constantFrom(1, 2, 5, 50),
     },
   ],

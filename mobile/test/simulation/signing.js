@@ -127,7 +127,9 @@ export function createSigningSteps({ world, phone, ledger, nextPhoto }) {
       );
     },
 
-    takeOver() {
+    async takeOver() {
+      await phone.core.refresh();
+      if (!phone.isSignedIn()) return undefined;
       const { currentReports = [] } = fleetData(phone.state().fleets, phone.session());
       const isOthers = ({ report }) => world.names.get(report.driverId) !== user().email;
       const { report, vehicleId } = currentReports.find(isOthers) ?? {};

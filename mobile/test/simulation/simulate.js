@@ -70,6 +70,9 @@ async function play({ platform, firstPerson, steps: schedule }, stage, { nextPho
 
   try {
     await phone.restart();
+    // The next in line has used the device before, and can get in with no signal.
+    await phone.signIn(world.people[(person + 1) % world.people.length]);
+    await phone.core.account.switchDriver();
     await phone.signIn(world.people[person]);
     for (const step of schedule) {
       person = step.person ?? person;

@@ -1,13 +1,19 @@
 import assert from "node:assert/strict";
 import { DAY_MS, HOUR_MS } from "@tih/rules";
 
+const REQUESTS = {
+  uploads: { method: "POST", path: /^\/(?!auth|sync)/ },
+  posts: { method: "POST" },
+  all: {},
+};
+
 /** The steps that make no record, by name. `time.pass` moves both the server's clock and the phone's. */
 export function createSteps({ server, world, phone, time }) {
   let clockErrorMs = 0;
   let wasRestored = false;
 
   return {
-    network: ({ fault, method, times }) => void server.faults[fault]({ method, times }),
+    network: ({ fault, hits, times }) => void server.faults[fault]({ ...REQUESTS[hits], times }),
     networkBack: () => server.faults.clear(),
     killAtWrite: ({ after }) => phone.disk.killAfter(after),
     restart: () => phone.kill(),

@@ -67,15 +67,33 @@ const ownRecords = (table, on = ["insert"]) => ({
 
 const ofReport = (column) => `(select "${column}" from inspections where id = row."inspectionId")`;
 
-const ofLastTakeOver = (column) => `(select "${column}" from countersignatures
-  where "inspectionId" = row."inspectionId" order by "orderedAt" desc, id limit 1)`;
-
 const handsOver = (fleet) => `(select "handOver" from fleets where id = ${fleet}) = 1`;
+
+/** A table whose rows are part of the report with this id, and so of every copy that phones hold. */
+function partOfReport(table, on, id) {
+  const ofIt = (column) => `(select "${column}" from inspections where id = ${id})`;
+  const watch = { table, on, fleet: ofIt("fleetId") };
+  const units = `(select ${ofIt("vehicleId")} as id
+    union all select "trailerId" from "inspectionTrailers" where "inspectionId" = ${id}) as unit`;
+  const signers = `(select id, "driverId" from countersignatures where "inspectionId" = ${id}) as signer`;
+  return [
+    { ...watch, list: "inspections", key: id, user: ofIt("driverId") },
+    { ...watch, list: "currentReports", each: units, key: "unit.id", when: handsOver(watch.fleet) },
+    {
+      ...watch,
+      list: "countersignatures",
+      each: signers,
+      key: "signer.id",
+      user: 'signer."driverId"',
+    },
+  ];
+}
 
 const ANY = ["insert", "update", "delete"];
 
 // A write `on` a `table` changes the rows of a download's `list` that have this `key`, for one
 // `user` or for the whole `fleet`. `key`, `user`, `fleet` and `when` are SQL about the written `row`.
+// With `each`, a subquery, there is a change for each of its rows.
 // prettier-ignore
 const WATCHED = [
   { table: "fleets", on: ["update"], list: "fleet", key: "row.id", fleet: "row.id" },
@@ -90,15 +108,12 @@ const WATCHED = [
   { table: "defects", on: ANY, list: "repairs", key: 'row."unitId"', when: 'row."isNews" = 1' },
   { table: "defectActionReports", on: ["insert", "delete"], list: "alerts", key: OPEN_ALERT_OF_FAULT, fleet: ofDefect("fleetId") },
   { table: "defectActions", on: ["insert"], list: "defectActions", key: "row.id", user: 'row."authorId"' },
-  { table: "defects", on: ["insert", "update"], list: "inspections", key: 'row."inspectionId"', user: DRIVER },
-  { table: "photos", on: ["insert"], list: "inspections", key: ofDefect("inspectionId"), user: ofDefect("driverId"), fleet: ofDefect("fleetId") },
   { table: "unitEquipment", on: ["insert"], list: "equipment", key: 'row."vehicleId"' },
   { table: "inspections", on: ["insert"], list: "currentReports", key: 'row."vehicleId"', when: handsOver(FLEET) },
   { table: "inspectionTrailers", on: ["insert"], list: "currentReports", key: 'row."trailerId"', fleet: ofReport("fleetId"), when: handsOver(ofReport("fleetId")) },
-  { table: "defects", on: ["insert", "update"], list: "currentReports", key: 'row."vehicleId"', when: handsOver(FLEET) },
-  { table: "defects", on: ["insert", "update"], list: "countersignatures", key: ofLastTakeOver("id"), user: ofLastTakeOver("driverId") },
-  { table: "countersignatures", on: ["insert"], list: "inspections", key: 'row."inspectionId"', user: ofReport("driverId") },
-  ownRecords("countersignatures"),
+  ...partOfReport("defects", ["insert", "update"], 'row."inspectionId"'),
+  ...partOfReport("photos", ["insert"], ofDefect("inspectionId")),
+  ...partOfReport("countersignatures", ["insert"], 'row."inspectionId"'),
   ownRecords("unitEquipment"),
   ownRecords("dutyEvents"),
   ownRecords("shiftPunches", ["insert", "update"]),
@@ -112,10 +127,12 @@ const RANDOM_TAG = {
 };
 
 /** The statement that logs a change, about the `old` or the `new` row. */
-function logging(engine, { list, key, user = "null", fleet = FLEET, when = "true" }, row) {
+function logging(engine, watch, row) {
+  const { list, key, each, user = "null", fleet = FLEET, when = "true" } = watch;
+  const place = each ? "row_number() over ()" : 1;
   const statement = `insert into changes ("fleetId", seq, tag, list, key, "userId")
-    select ${fleet}, (select coalesce(max(seq), 0) + 1 from changes where "fleetId" = ${fleet}),
-      ${RANDOM_TAG[engine]}, '${list}', ${key}, ${user}
+    select ${fleet}, (select coalesce(max(seq), 0) from changes where "fleetId" = ${fleet}) + ${place},
+      ${RANDOM_TAG[engine]}, '${list}', ${key}, ${user} ${each ? `from ${each}` : ""}
     where ${fleet} is not null and ${key} is not null and (${when});`;
   return statement.replaceAll(/\brow\./g, `${row}.`);
 }
