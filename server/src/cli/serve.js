@@ -52,7 +52,7 @@ export async function serve(settings, { demo }) {
   const { trustProxy, webRoot = DEFAULT_WEB_ROOT } = settings;
   const app = buildApp(context, { trustProxy, webRoot, log: process.stderr });
 
-  await app.ready();
+  await Promise.all([app.ready(), context.intake.start?.()]);
 
   // One transaction, so that a start that finds its port busy leaves the sample passwords alone.
   const { lines, url } = await transact(context.db, async (db) => ({

@@ -22,11 +22,12 @@ const slots = new Proxy({}, { get: (_, name) => new Slot(name) });
  * `build(db, slots)` uses `slots.x` for a value; the result is called as `(db, {x})` and gives rows.
  */
 export function precompiled(build) {
-  const byDatabase = new WeakMap();
+  const byEngine = new Map();
   return async (db, values) => {
-    const { adapter } = db.getExecutor();
-    if (!byDatabase.has(adapter)) byDatabase.set(adapter, build(db, slots).compile());
-    const query = byDatabase.get(adapter);
+    // Each engine has its own SQL, and its own class of introspector.
+    const engine = db.introspection.constructor;
+    if (!byEngine.has(engine)) byEngine.set(engine, build(db, slots).compile());
+    const query = byEngine.get(engine);
     const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
     const { rows } = await db.executeQuery({ ...query, parameters });
     return rows;

@@ -6,13 +6,13 @@ const revive = ({ statusCode, code, message, details, stack }) =>
     ? new ApiError(statusCode, code, message, details)
     : Object.assign(new Error(message), { code, stack });
 
-/** `{call, close}` for a script that uses `answerCalls`. Its thread starts at the first call. */
+/** `{start, call, close}` for a script that uses `answerCalls`. A call starts its thread if need be. */
 export function onThread(script, workerData) {
   const pending = new Map();
   let nextTicket = 0;
   let worker;
 
-  const start = () =>
+  const spawn = () =>
     new Worker(script, { workerData, execArgv: [] })
       .on("message", ({ ticket, result, failure }) => {
         const waiting = pending.get(ticket);
@@ -26,23 +26,26 @@ export function onThread(script, workerData) {
         pending.clear();
       });
 
+  const ask = (method) => (argument) =>
+    new Promise((resolve, reject) => {
+      const ticket = nextTicket++;
+      pending.set(ticket, { resolve, reject });
+      (worker ??= spawn()).postMessage({ ticket, method, argument });
+    });
+
   return {
-    call: (argument) =>
-      new Promise((resolve, reject) => {
-        const ticket = nextTicket++;
-        pending.set(ticket, { resolve, reject });
-        (worker ??= start()).postMessage({ ticket, argument });
-      }),
+    start: ask("start"),
+    call: ask("call"),
     close: () =>
       worker && new Promise((resolve) => worker.once("exit", resolve).postMessage("close")),
   };
 }
 
 /** The thread's side of `onThread`. */
-export function answerCalls({ call, close }) {
-  async function answer({ ticket, argument }) {
+export function answerCalls({ close, ...methods }) {
+  async function answer({ ticket, method, argument }) {
     try {
-      parentPort.postMessage({ ticket, result: await call(argument) });
+      parentPort.postMessage({ ticket, result: await methods[method](argument) });
     } catch ({ statusCode, code, message, details, stack }) {
       parentPort.postMessage({ ticket, failure: { statusCode, code, message, details, stack } });
     }
