@@ -19,6 +19,9 @@ export async function exportWeb(project, folder) {
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     clientsClaim: true,
     skipWaiting: true,
+    // The cache of 0.1.0 has the default name, by which reloadOldTabs.js knows it.
+    cacheId: "tih",
+    importScripts: ["/reloadOldTabs.js"],
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 

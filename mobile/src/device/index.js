@@ -18,6 +18,7 @@ export {
   scalable,
 } from "./host";
 export { keyValue } from "./keyValue";
+export { followNewBuilds } from "./newBuild";
 export { attention, repeat } from "./notify";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";

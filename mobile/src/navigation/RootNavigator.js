@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { followBackButton } from "../device/index.js";
 import { useGate, useMayShowRoadside } from "../hooks/useAccount.js";
+import { useNewBuild } from "../hooks/useNewBuild.js";
 import { useScreenToResume } from "../hooks/useScreenToResume.js";
 import { useSession } from "../hooks/useSession.js";
 import { BlockedScreen } from "../screens/account/BlockedScreen.js";
@@ -38,6 +39,7 @@ function stateToResume(name) {
 export function RootNavigator() {
   const screenToResume = useScreenToResume();
   const navigation = useNavigationContainerRef();
+  useNewBuild(navigation);
   const colors = useColors();
   const gate = useGate();
   const { user } = useSession();

@@ -1,0 +1,2 @@
+/** A phone gets a new build from its store. */
+export const followNewBuilds = () => undefined;
