@@ -1,127 +1,26 @@
-import {
-  act,
-  configure,
-  fireEventAsync,
-  render,
-  screen,
-  waitFor,
-  within,
-} from "@testing-library/react-native";
-import { timeoutManager } from "@tanstack/react-query";
-import { LATEST_EDITION } from "@tih/rules";
-import { Platform, ScrollView } from "react-native";
-import { GestureDetector, State } from "react-native-gesture-handler";
-import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import sharp from "sharp";
 import { makeJpeg } from "../../../server/test/support/jpeg.js";
-import { App } from "../../src/App.js";
-import { PhotoViewer } from "../../src/components/defect/PhotoViewer.js";
-import { SignaturePad } from "../../src/components/record/SignaturePad.js";
-import { createCore } from "../../src/core.js";
 import * as device from "../../src/device/index.js";
 import { fetchPhoto } from "../../src/hooks/usePhotos.js";
 import { DrawerMenu } from "../../src/navigation/DrawerMenu.js";
 import { routesFor } from "../../src/navigation/routes.js";
-import { ChecklistScreen } from "../../src/screens/driver/ChecklistScreen.js";
+import {
+  expectNoBareText,
+  finishAndSign,
+  launch,
+  openPhoto,
+  see,
+  settled,
+  signInAs,
+  startDefect,
+  tap,
+} from "./support/app.js";
 import { phone, readFile, relaunch } from "./support/phone.js";
 import { withRealServer } from "./support/realServer.js";
 
 const newFleet = withRealServer();
-configure({ asyncUtilTimeout: 30_000 });
-
-// The server answers in its own time, outside any act().
-beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-
-// The query cache's five-minute timers must not keep jest waiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
-  setInterval: (task, ms) => setInterval(task, ms).unref(),
-  clearTimeout,
-  clearInterval,
-});
-
-/** Text directly in a View shows in a browser, and is an error on a phone. */
-function expectNoBareText() {
-  const children = screen.UNSAFE_queryAllByType("View").flatMap((view) => view.children);
-  expect(children.filter((child) => typeof child === "string")).toEqual([]);
-}
-
-async function see(text) {
-  const [first] = await screen.findAllByText(text);
-  expectNoBareText();
-  return first;
-}
-
-const control = (name) => screen.findByRole(/button|checkbox|radio/, { name, disabled: false });
-const tap = async (name) => fireEventAsync.press(await control(name));
-const fill = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
-
-function launch() {
-  const core = createCore(device);
-  render(<App core={core} opening={core.open()} />);
-  return core;
-}
-
-const settled = (core) => act(() => core.sync().then(core.store.save));
-
-async function signInAs({ email, password, server }) {
-  await fill("E-mail", email);
-  await fill("Password", password);
-  await fill("Server", server);
-  await tap("Sign in");
-}
-
-/** From a fresh install to the open sheet of a defect on the first item. */
-async function startDefect({ signIn }) {
-  const core = launch();
-  await signInAs(signIn);
-  await see(/Truck 101/);
-  await tap("Start Inspection");
-  await fill("Odometer (km)", "412,330");
-  await tap("Begin walk-around");
-  await tap(/^Tractor/);
-  await tap("Save equipment");
-  await waitFor(() => expect(screen.queryByText("Save equipment")).toBeNull());
-  const [item] = LATEST_EDITION.checklist;
-  await tap(`${item.title}: Defect`);
-  await fireEventAsync.press(await see(item.defects[0].text));
-  await fill(/^Note/, "Seen at the gate");
-  return core;
-}
-
-/** Reports the sizes that a phone would: 56 for each row, in a view of this height. */
-async function layOutStop(viewHeight) {
-  const layout = (height) => ({ nativeEvent: { layout: { height } } });
-  const view = screen.UNSAFE_getByType(ChecklistScreen).findByType(ScrollView);
-  await act(async () => {
-    view.props.onLayout(layout(viewHeight));
-    for (const row of screen.getAllByTestId("row")) row.props.onLayout(layout(56));
-  });
-  return view;
-}
-
-async function finishAndSign() {
-  await tap("Save defect");
-  while (!screen.queryByLabelText("Signature pad")) {
-    await layOutStop(700);
-    await tap(/^(Mark \d+|Next: )/);
-  }
-  const pad = screen.getByLabelText("Signature pad");
-  await fireEventAsync(pad, "layout", { nativeEvent: { layout: { width: 320, height: 170 } } });
-  const { gesture } = screen.UNSAFE_getByType(SignaturePad).findByType(GestureDetector).props;
-  await act(async () =>
-    fireGestureHandler(gesture, [
-      { state: State.BEGAN, x: 20, y: 90 },
-      { state: State.ACTIVE, x: 20, y: 90 },
-      { x: 90, y: 30 },
-      { x: 200, y: 120 },
-      { state: State.END, x: 200, y: 120 },
-    ]),
-  );
-  await tap("Submit");
-  await see("Signed and locked");
-}
 
 test("a driver signs in, inspects with a defect photo, and shows and shares the report", async () => {
   const fleet = await newFleet();
@@ -129,10 +28,7 @@ test("a driver signs in, inspects with a defect photo, and shows and shares the 
   phone.picks = [await makeJpeg({ width: 2000, height: 1500, orientation: 6 })];
   await tap("Take photo");
   await see("Photos (1 of 5)");
-  await tap("Photo 1 of 1");
-  const stage = screen.UNSAFE_getByType(PhotoViewer).find((node) => node.props.onLayout);
-  await fireEventAsync(stage, "layout", { nativeEvent: { layout: { width: 390, height: 700 } } });
-  await waitFor(() => screen.UNSAFE_getByType(device.Zoomable));
+  await openPhoto("Photo 1 of 1");
   await tap("Zoom");
   await fireEventAsync.press(await see("Close"));
   await finishAndSign();

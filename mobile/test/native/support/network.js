@@ -49,6 +49,9 @@ export const networking = {
     const headers = { ...given };
     const body = encode(convert(data), headers);
     onStart(id);
+    if (require("./phone.js").phone.hasNoSignal) {
+      return void setImmediate(emit, "didCompleteNetworkResponse", "Unable to resolve host", false);
+    }
     const request = http.request(url, { method, headers, agent: false }, async (response) => {
       emit("didReceiveNetworkResponse", response.statusCode, response.headers, url);
       const bytes = Buffer.concat(await response.toArray());

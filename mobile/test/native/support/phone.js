@@ -47,6 +47,7 @@ export function resetPhone() {
     /** What the user does in the camera or library: JPEG bytes, or none to back out. */
     picks: [],
     staysInPicker: false,
+    hasNoSignal: false,
     pickerOptions: null,
     /** The error of "picker", "keychain", "print" or "share". */
     failures: {},
@@ -159,18 +160,21 @@ function manipulate(uri) {
 
 const BACKGROUND_AVAILABLE = 2;
 
-const taskManager = Object.assign(new globalThis.expo.EventEmitter(), {
+const taskManager = {
   __expo_module_name__: "ExpoTaskManager",
   EVENT_NAME: "TaskManager.executeTask",
   isTaskRegisteredAsync: async (name) => phone.tasks.has(name),
-});
+  notifyTaskFinishedAsync: async (_name, { result }) => phone.finishTask(result),
+};
 
 /** The system runs the registered task. Resolves to the task's result. */
 export function runBackgroundTask() {
   const [taskName] = phone.tasks.keys();
+  // jest-expo gives the library an emitter of its own, with the fake's members.
+  const emitter = require("expo-task-manager/build/ExpoTaskManager").default;
   return new Promise((resolve) => {
-    taskManager.notifyTaskFinishedAsync = async (_name, { result }) => resolve(result);
-    taskManager.emit(taskManager.EVENT_NAME, { executionInfo: { eventId: "1", taskName } });
+    phone.finishTask = resolve;
+    emitter.emit(taskManager.EVENT_NAME, { executionInfo: { eventId: "1", taskName } });
   });
 }
 
