@@ -2,13 +2,16 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { chromium } from "playwright-core";
 
-export const findChromium = () =>
-  process.env.CHROMIUM_PATH ??
+/** The path of a program with one of these names. */
+export const findProgram = (...names) =>
   process.env.PATH.split(delimiter)
-    .flatMap((folder) =>
-      ["chromium", "chromium-browser", "google-chrome"].map((name) => join(folder, name)),
-    )
+    .flatMap((folder) => names.map((name) => join(folder, name)))
     .find((path) => existsSync(path));
+
+export const findChromium = () =>
+  process.env.CHROMIUM_PATH ?? findProgram("chromium", "chromium-browser", "google-chrome");
+
+export const findFirefox = () => findProgram("firefox-esr", "firefox");
 
 function launchOptions() {
   const executablePath = findChromium();
