@@ -4,7 +4,7 @@ const HINTS = {
   Doors: "Open and close securely",
   "Doors and emergency exits": "Open, latch; alarms sound",
   "Seat and seat belt": "Seat holds; belt latches",
-  "Pedals and gauges": "Warning lamps, buzzers too",
+  "Pedals and gauges": "Warning lamps, buzzers",
   Steering: "Secure; normal free play",
   "Glass and mirrors": "Clear view; sound mounts",
   "Wipers and washer": "Work, and clear the glass",

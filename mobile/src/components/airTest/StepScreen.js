@@ -43,16 +43,18 @@ export function StepScreen({ step, timer, instructions, value, action, onNext, c
     >
       <Notice icon="speedometer" title={limit(trailers)} />
       {timer}
-      <Card style={{ gap: 6 }}>
-        {instructions.map((instruction, index) => (
-          <Row key={instruction} style={{ alignItems: "flex-start" }}>
-            <Text variant="strong" tone="primary">{`${index + 1}.`}</Text>
-            <Fill>
-              <Text>{instruction}</Text>
-            </Fill>
-          </Row>
-        ))}
-      </Card>
+      {instructions && (
+        <Card style={{ gap: 6 }}>
+          {instructions.map((instruction, index) => (
+            <Row key={instruction} style={{ alignItems: "flex-start" }}>
+              <Text variant="strong" tone="primary">{`${index + 1}.`}</Text>
+              <Fill>
+                <Text>{instruction}</Text>
+              </Fill>
+            </Row>
+          ))}
+        </Card>
+      )}
       {children && <Card>{children}</Card>}
       {kept !== undefined && (
         <Notice tone="neutral" title={`On your report: ${words(kept)}`}>

@@ -92,11 +92,14 @@ function AirLoss({ step }) {
   return (
     <StepScreen
       step={step}
-      instructions={[
-        "With full pressure and the wheels chocked, release the spring brakes and stop the engine.",
-        "Hold the pedal fully down. When the needle settles, read the gauge and start the timer.",
-        "Read the gauge again when the minute is up.",
-      ]}
+      // Once the minute has begun, the gauge boxes need the room.
+      instructions={
+        watch.state === "ready" && [
+          "With full pressure and the wheels chocked, release the spring brakes and stop the engine.",
+          "Hold the pedal fully down. When the needle settles, read the gauge and start the timer.",
+          "Read the gauge again when the minute is up.",
+        ]
+      }
       value={value}
       action={value === undefined && actions[watch.state]}
       onNext={() => (problem ? setTried(true) : step.onDone(value))}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { airTestSummary, formatOdometer, KIND_LABELS, unitName } from "@tih/rules";
+import { airTestSummary, formatOdometer, KIND_LABELS, openDefectsOf, unitName } from "@tih/rules";
 import { DefectSummaryBadge } from "../record/InspectionRow.js";
 import { Badge } from "../ui/Badge.js";
 import { Button } from "../ui/Button.js";
@@ -31,7 +31,11 @@ export function DraftSummary({ draft, defects }) {
       <Row wrap>
         <Badge quiet label={`${count("ok")} OK`} />
         {count("absent") > 0 && <Badge quiet label={`${count("absent")} not fitted or carried`} />}
-        <DefectSummaryBadge defects={defects} />
+        {defects.length === 0 && openDefectsOf(draft).length > 0 ? (
+          <Badge quiet label="No new defects" />
+        ) : (
+          <DefectSummaryBadge defects={defects} />
+        )}
       </Row>
       {readings ? <Text variant="detail">{`Air-brake test: ${readings}`}</Text> : null}
     </Card>
