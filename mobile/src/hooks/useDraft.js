@@ -12,23 +12,37 @@ import {
   removeDefect,
 } from "@tih/rules";
 import { useEffect, useMemo } from "react";
+import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { useCore, useLocal } from "../context/CoreContext.js";
+import { useCore } from "../context/CoreContext.js";
 import { tick } from "../device/index.js";
 import { draftKey } from "../storage/drafts.js";
 import { currentSession } from "../storage/tables.js";
 
-/**
- * A part of the draft in a slot, or undefined with no draft. Parts are compared one level deep, so
- * that a tap on one row redraws no other.
- */
-export const useDraft = (slot, select = (draft) => draft) =>
-  useLocal(
+const usePart = (store, slot, select) =>
+  useStore(
+    store,
     useShallow((state) => {
       const draft = state.drafts[draftKey(currentSession(state), slot)];
       return draft && select(draft);
     }),
   );
+
+/**
+ * A part of the draft in a slot, or undefined with no draft. Parts are compared one level deep, so
+ * that a tap on one row redraws no other.
+ */
+export const useDraft = (slot, select = (draft) => draft) => usePart(useCore().store, slot, select);
+
+/** The same for a total or a summary, which follows a frame later so that the tapped mark paints first. */
+export function useDraftSummary(slot, select) {
+  const { store } = useCore();
+  const afterPaint = useMemo(() => {
+    const later = (listener) => () => requestAnimationFrame(() => requestAnimationFrame(listener));
+    return { ...store, subscribe: (listener) => store.subscribe(later(listener)) };
+  }, [store]);
+  return usePart(afterPaint, slot, select);
+}
 
 /** The named changes to the draft in a slot. Each is saved as it is made. */
 export function useDraftActions(slot) {

@@ -1,10 +1,10 @@
 import { draftProgress } from "@tih/rules";
 import { Text, View } from "react-native";
-import { useDraft } from "../../hooks/useDraft.js";
+import { useDraftSummary } from "../../hooks/useDraft.js";
 import { themed } from "../../styles/theme.js";
 
 const useProgress = (items) =>
-  useDraft("inspection", (draft) => draftProgress(draft, items)) ?? { marked: 0, total: 1 };
+  useDraftSummary("inspection", (draft) => draftProgress(draft, items)) ?? { marked: 0, total: 1 };
 
 /** The bar's figures. They sit in a corner of the drawing, and so keep their size. */
 export function ProgressCount({ items }) {

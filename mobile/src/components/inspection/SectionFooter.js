@@ -5,6 +5,7 @@ import {
   isItemDone,
   isLoad,
   isSectionDone,
+  lacksItsBrakes,
   markRemaining,
   NO_BRAKES_MESSAGE,
   plural,
@@ -13,7 +14,7 @@ import {
 } from "@tih/rules";
 import { useSyncExternalStore } from "react";
 import { StyleSheet } from "react-native";
-import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
+import { useDraft, useDraftActions, useDraftSummary } from "../../hooks/useDraft.js";
 import { Button, ButtonRow } from "../ui/Button.js";
 import { Text } from "../ui/Text.js";
 
@@ -78,11 +79,12 @@ export function SectionFooter({ items, sections, rows, seen, scrollTo, onAskEqui
   const navigation = useNavigation();
   const actions = useDraftActions("inspection");
   const unseen = useSyncExternalStore(seen.subscribe, seen.unseen);
-  const { canSign, noBrakes, ...plan } =
-    useDraft("inspection", (draft) => {
-      const { canSign, noBrakes } = draftProgress(draft, items);
-      return { canSign, noBrakes, ...planFor(draft, sections, rows, unseen ?? []) };
-    }) ?? {};
+  const canSign = useDraft("inspection", (draft) => draftProgress(draft, items).canSign);
+  const { noBrakes, ...plan } =
+    useDraftSummary("inspection", (draft) => ({
+      noBrakes: lacksItsBrakes(draft, items),
+      ...planFor(draft, sections, rows, unseen ?? []),
+    })) ?? {};
 
   function markAndGoOn() {
     // For a moment after the stop changes, nothing of it is on screen yet.

@@ -1,7 +1,7 @@
 import { describeDefect, hasMajor, isSectionDone, openDefectsOf } from "@tih/rules";
 import { memo, useMemo } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { useDraft, useDraftActions } from "../../hooks/useDraft.js";
+import { useDraft, useDraftActions, useDraftSummary } from "../../hooks/useDraft.js";
 import { TARGET, useColors } from "../../styles/theme.js";
 import { Icon } from "../ui/Icon.js";
 import { Touch } from "../ui/Touch.js";
@@ -26,7 +26,7 @@ const STOPS = {
 const Stop = memo(function Stop({ section, index, current, defects }) {
   const colors = useColors();
   const actions = useDraftActions("inspection");
-  const done = useDraft("inspection", (draft) => isSectionDone(draft, section));
+  const done = useDraftSummary("inspection", (draft) => isSectionDone(draft, section));
   const { label, at, edge } = STOPS[section.name];
   const own = defects.filter(({ itemCode }) => section.items.some(({ code }) => code === itemCode));
   const faultTone = own.length > 0 && (hasMajor(own) ? "danger" : "caution");
