@@ -24,13 +24,13 @@ const VIN_LOOKALIKES = { o: "[o0]", 0: "[o0]", i: "[i1]", 1: "[i1]" };
 // "Unit 7" and "plate AB 1234" say what the number is, and nothing stores that word.
 const LABEL = /(^|\s)(?:(?:unit|vehicle|tractor|plate|vin|number|no)[\s.:#]*)+(?=[a-z]{0,4}\W?\d)/g;
 
+const lookalikes = (word, character) => word.length === VIN_CHARS && VIN_LOOKALIKES[character];
+
 const literal = (character) => character.replace(/[$*+?[\\\]^{|}]/, "\\$&");
 
 /** The word's characters, with any spaces and punctuation between them. */
 const spelledOut = (word) =>
-  [...word]
-    .map((it) => (word.length === VIN_CHARS && VIN_LOOKALIKES[it]) || literal(it))
-    .join(`${MARK}*`);
+  [...word].map((it) => lookalikes(word, it) || literal(it)).join(`${MARK}*`);
 
 // One or two characters occur inside nearly every plate and VIN. They count only where a word or
 // a unit's number begins, or straight after the word that was typed before them.
@@ -44,16 +44,19 @@ function patternOf(word, before) {
 }
 
 /**
- * What was typed, as regular expressions that JavaScript and PostgreSQL read alike. A `searchable`
- * text is found when it matches them all.
+ * Each word that was typed, as a `pattern` that JavaScript and PostgreSQL read alike. A `searchable`
+ * text is found when it matches them all. It then has each word's `characters` in their order.
  */
-export const searchPatterns = (typed) =>
+export const searchTerms = (typed) =>
   searchable(typed)
     .replace(LABEL, " ")
     .split(/[\s,;#/]+/)
     .map((word) => word.replace(MARKS, ""))
     .filter(Boolean)
-    .map((word, at, words) => patternOf(word, words[at - 1]));
+    .map((word, at, words) => ({
+      pattern: patternOf(word, words[at - 1]),
+      characters: [...word].filter((it) => !lookalikes(word, it)),
+    }));
 
 let last = { typed: "", patterns: [] };
 
@@ -61,7 +64,7 @@ let last = { typed: "", patterns: [] };
 export function matchesWords(text, typed) {
   // A list asks once for each of its rows.
   if (typed !== last.typed) {
-    last = { typed, patterns: searchPatterns(typed).map((source) => new RegExp(source)) };
+    last = { typed, patterns: searchTerms(typed).map(({ pattern }) => new RegExp(pattern)) };
   }
   const haystack = searchable(text);
   return last.patterns.every((pattern) => pattern.test(haystack));

@@ -8,21 +8,23 @@ import { matching as matchingInspections, SUMMARY, toInspections } from "./inspe
 
 const ROWS_PER_BATCH = 200;
 
-async function* batchesOf(query, keys) {
-  for (let after; after !== null;) {
-    const { rows, next } = await readPage(
-      query,
-      { keys, direction: "asc" },
-      { after, limit: ROWS_PER_BATCH },
-    );
+/** `queryFrom(time)` selects rows from that time on, so that no batch steps over those before it. */
+async function* batchesOf(queryFrom) {
+  const order = { keys: ["orderedAt", "id"], direction: "asc" };
+  for (let after, since; after !== null;) {
+    const { rows, next } = await readPage(queryFrom(since), order, {
+      after,
+      limit: ROWS_PER_BATCH,
+    });
     yield rows;
-    after = next;
+    [after, since] = [next, rows.at(-1)?.orderedAt];
   }
 }
 
 export async function* inspectionBatches(db, filter) {
-  const query = matchingInspections(db, filter).select(SUMMARY);
-  for await (const rows of batchesOf(query, ["orderedAt", "id"])) yield toInspections(db, rows);
+  const queryFrom = (from = filter.from) =>
+    matchingInspections(db, { ...filter, from }).select(SUMMARY);
+  for await (const rows of batchesOf(queryFrom)) yield toInspections(db, rows);
 }
 
 const closingOf = (eb) =>
@@ -50,7 +52,7 @@ export async function* defectBatches(db, { fleetId, driverIds, vehicleIds, from,
     .$if(Boolean(vehicleIds), (it) =>
       it.where((eb) => eb.or([eb("unitId", "in", vehicleIds), eb("vehicleId", "in", vehicleIds)])),
     );
-  for await (const rows of batchesOf(query, ["orderedAt", "id"])) {
+  for await (const rows of batchesOf((since = "") => query.where("orderedAt", ">=", since))) {
     const defects = await toDefects(db, rows);
     yield defects.map((defect, at) => ({ ...defect, closing: JSON.parse(rows[at].closing) }));
   }

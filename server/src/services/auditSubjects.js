@@ -3,6 +3,7 @@ import {
   customerTrailerFromId,
   dateOf,
   DAY_MS,
+  LIMITS,
   startOfDate,
   toMs,
   wasDriverBetween,
@@ -17,6 +18,15 @@ import { readAbsences } from "./userSettings.js";
 // Whom an audit is about. A `query` is `{from, to, driverIds?, vehicleIds?}`.
 
 export const daysIn = ({ from, to }) => Math.max(0, (toMs(to) - toMs(from)) / DAY_MS + 1);
+
+/** A range as ranges of nearly equal length: `count` of them, or as few as each fit in a report. */
+export function divided(range, count = Math.ceil(daysIn(range) / LIMITS.reportDays)) {
+  const startOf = (at) => addDays(range.from, Math.floor((at * daysIn(range)) / count));
+  return Array.from({ length: count }, (_, at) => ({
+    from: startOf(at),
+    to: addDays(startOf(at + 1), -1),
+  }));
+}
 
 export async function chosenVehicles(db, fleetId, ids) {
   const vehicles = await findVehicles(db, fleetId, ids);

@@ -1,14 +1,7 @@
 import { setImmediate } from "node:timers/promises";
-import {
-  addDays,
-  defectTable,
-  exceptionTable,
-  hoursTable,
-  inspectionTable,
-  LIMITS,
-} from "@tih/rules";
+import { defectTable, exceptionTable, hoursTable, inspectionTable } from "@tih/rules";
 import { defectBatches, inspectionBatches } from "../data/reports.js";
-import { auditedDrivers, chosenUsers, chosenVehicles } from "./auditSubjects.js";
+import { auditedDrivers, chosenUsers, chosenVehicles, divided } from "./auditSubjects.js";
 import { readDriverDays } from "./driverDays.js";
 import { exceptionsBySubject } from "./exceptions.js";
 import { filterOf } from "./reports.js";
@@ -19,9 +12,8 @@ async function* dayBatches(context, caller, query) {
   if (query.vehicleIds) return;
   const { timezone } = caller;
   for (const { user, ...span } of await auditedDrivers(context, caller, query)) {
-    for (let from = span.from; from <= span.to; from = addDays(from, LIMITS.reportDays)) {
-      const to = [span.to, addDays(from, LIMITS.reportDays - 1)].sort()[0];
-      const days = await readDriverDays(context, user, { timezone, from, to });
+    for (const range of divided(span)) {
+      const days = await readDriverDays(context, user, { ...range, timezone });
       yield days.map((day) => ({ ...day, driver: user }));
     }
   }

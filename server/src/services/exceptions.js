@@ -18,7 +18,7 @@ import {
 import { findUser } from "../data/users.js";
 import { insertIfNew } from "../database/queries.js";
 import { errors } from "../errors.js";
-import { chosenUsers, driverSpan } from "./auditSubjects.js";
+import { chosenUsers, divided, driverSpan } from "./auditSubjects.js";
 import { readDriverDays } from "./driverDays.js";
 import { periodOf } from "./inspections.js";
 
@@ -43,10 +43,14 @@ async function withReadings(db, alert, { before }) {
 }
 
 async function ofDriver(context, user, span, timezone, majors) {
-  const days = await readDriverDays(context, user, { ...span, timezone });
-  const around = periodOf({ from: addDays(span.from, -2), to: addDays(span.to, 1) }, timezone);
-  const signatures = await listSignatures(context.db, user.id, around);
-  return driverExceptions({ driver: user, days, signatures, majors, now: context.now() });
+  const found = [];
+  for (const { from, to } of divided(span).reverse()) {
+    const days = await readDriverDays(context, user, { from, to, timezone });
+    const around = periodOf({ from: addDays(from, -2), to: addDays(to, 1) }, timezone);
+    const signatures = await listSignatures(context.db, user.id, around);
+    found.push(...driverExceptions({ driver: user, days, signatures, majors, now: context.now() }));
+  }
+  return found;
 }
 
 /**

@@ -1,20 +1,11 @@
-import { addDays, customerIdOf, dateOf, LIMITS } from "@tih/rules";
+import { customerIdOf, dateOf, LIMITS } from "@tih/rules";
 import { listRigs } from "../data/reports.js";
-import { auditedDrivers, chosenVehicles, daysIn } from "./auditSubjects.js";
+import { auditedDrivers, chosenVehicles, daysIn, divided } from "./auditSubjects.js";
 import { listAuditExceptions } from "./exceptions.js";
 import { driversOf, filterOf, limitPassed, sizeOf } from "./reports.js";
 
 // A part's ids must fit in an address, also behind a proxy.
 const IDS_PER_PART = 150;
-
-/** A range as `count` ranges of nearly equal length. */
-function divided({ from, to }, count) {
-  const startOf = (at) => addDays(from, Math.floor((at * daysIn({ from, to })) / count));
-  return Array.from({ length: count }, (_, at) => ({
-    from: startOf(at),
-    to: addDays(startOf(at + 1), -1),
-  }));
-}
 
 const sumOf = (a, b) =>
   Object.fromEntries(Object.keys(a).map((measure) => [measure, a[measure] + b[measure]]));
@@ -114,7 +105,7 @@ export async function splitReport(context, caller, query) {
   const range = await trimmed(context, caller, query);
   const split = splitter(context, caller);
   const parts = [];
-  for (const days of divided(range, Math.ceil(daysIn(range) / LIMITS.reportDays))) {
+  for (const days of divided(range)) {
     parts.push(...(await split({ ...query, ...days })));
   }
   return parts.map(asStrings);

@@ -90,7 +90,7 @@ export function PagedList({ list, searchLabel, renderRow, renderAbove, table, em
           />
         </TableFrame>
       )}
-      {query.isFetchNextPageError && more}
+      {more}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useSession, useTimezone } from "../useSession.js";
 import { useServerList, useServerQuery } from "./useServer.js";
 
 // Counting reads every driver's last 6 months, so it is done less often than the other tiles.
-const COUNT_EVERY_MS = 10 * MINUTE_MS;
+const COUNT_EVERY_MS = 5 * MINUTE_MS;
 
 export const useAuditPeriod = () => auditPeriod(dateOf(useNow(), useTimezone()));
 
@@ -52,7 +52,11 @@ export function useException({ id, date, driverId, vehicleId }) {
 /** How many exceptions of the last 6 months have no note. Each note that is sent has it counted anew. */
 export function useExceptionCount() {
   const notesSent = useOwnNotes().filter((row) => !isUnsent(row)).length;
-  const options = { staleTime: MINUTE_MS, refetchInterval: COUNT_EVERY_MS, version: notesSent };
+  const options = {
+    staleTime: COUNT_EVERY_MS,
+    refetchInterval: COUNT_EVERY_MS,
+    version: notesSent,
+  };
   return useServerQuery("/exceptions/count", useAuditPeriod(), options);
 }
 
