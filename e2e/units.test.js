@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { HOUR_MS, positionWords } from "@tih/rules";
 import { sampleEquipment, sampleInspection } from "@tih/rules/samples";
 import { makeJpeg } from "../server/test/support/index.js";
-import { exportPdf } from "./support/admin.js";
+import { exportPdf, sendInspection } from "./support/admin.js";
 import { DESK, eventually } from "./support/app.js";
 import { addPhoto, beginWalkAround, goToStop, signAndGoHome } from "./support/driver.js";
 import { checkLayout, SETTINGS } from "./support/layout.js";
@@ -193,6 +193,22 @@ test("a defect on the road takes its wheel, on either side", async () => {
   await app.tap("Record defect");
   await app.see(/Trailer 5301, axle 2, right inner/);
   await seeAlerts((alert) => alert.itemTitle, ["Right tires"]);
+});
+
+test("a unit that nobody has described can still have a defect on any axle", async () => {
+  const fleet = await stage.createFleet({ vehicles: 1 });
+  await sendInspection(fleet.driver, fleet.truck);
+  const app = await stage.open(fleet.driver);
+  await app.tap("Report a defect");
+  await app.tap(/^Left tires/);
+  await app.tap(/^Tire is flat/);
+  await app.tap("It has another axle");
+  await app.tap("Truck 101, axle 4, left inner");
+  await app.tap("Record defect");
+  await app.page
+    .getByRole("img", { name: /axle 4, left inner/ })
+    .first()
+    .waitFor();
 });
 
 test("the first driver says offline what is fitted and reads miles, and the next is not asked", async () => {

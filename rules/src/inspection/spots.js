@@ -1,6 +1,6 @@
 import { unitsForItem } from "../checklist.js";
-import { drawnEquipment } from "../equipment/choices.js";
 import { capitalize } from "../words.js";
+import { positionKey } from "./position.js";
 
 // Which defects have a spot to tap, and which descriptions fit a lamp. Items are known by their
 // titles without the side, and descriptions by their ids in Schedule 1.
@@ -70,11 +70,11 @@ export function positionFor(item, descriptionId, position) {
 }
 
 /**
- * A unit's axles from the front, each as its spots from left to right. A spot is `{position, tires}`:
+ * Each of a unit's `axles` as its spots from left to right. A spot is `{position, tires}`:
  * a "wheel" is one tire, and a "hub" is all those on one end of the axle.
  */
-export const wheelsOf = (unit, kind) =>
-  drawnEquipment(unit).axles.map((wheels, index) => {
+export const wheelsOf = (axles, kind) =>
+  axles.map((wheels, index) => {
     const at = (side, wheel) => ({ side, axle: index + 1, ...(wheel && { wheel }) });
     const tires = wheels === "dual" ? 2 : 1;
     if (tires === 1 || kind === "hub") {
@@ -89,13 +89,11 @@ export const wheelsOf = (unit, kind) =>
     return four.map((position) => ({ position, tires: 1 }));
   });
 
-/** Those of `defects` that are at this spot. One on a hub is at both of its wheels. */
+/** Those of `defects` that are at this very spot. */
 export const defectsAt = (defects, { vehicleId, position }) =>
   defects.filter(
     (defect) =>
-      defect.vehicleId === vehicleId &&
-      ["side", "axle", "lamp"].every((part) => defect.position?.[part] === position[part]) &&
-      (!position.wheel || (defect.position.wheel ?? position.wheel) === position.wheel),
+      defect.vehicleId === vehicleId && positionKey(defect.position) === positionKey(position),
   );
 
 const LAMP_OUT = ["18-minor-a"];

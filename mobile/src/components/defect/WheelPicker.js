@@ -1,6 +1,8 @@
-import { isPowerUnit, unitName, wheelsOf } from "@tih/rules";
+import { drawnEquipment, isPowerUnit, MOST_AXLES, unitName, wheelsOf } from "@tih/rules";
+import { useState } from "react";
 import { View } from "react-native";
 import { TARGET, themed, useColors } from "../../styles/theme.js";
+import { Button } from "../ui/Button.js";
 import { Icon } from "../ui/Icon.js";
 import { Text } from "../ui/Text.js";
 import { Touch } from "../ui/Touch.js";
@@ -50,27 +52,45 @@ function Axle({ spots, side: ownSide, ...wheel }) {
   );
 }
 
+function Unit({ unit, kind, ...axle }) {
+  const styles = useStyles();
+  // A unit that nobody has described is drawn as the usual one, which may have too few axles.
+  const [added, setAdded] = useState([]);
+  const axles = [...drawnEquipment(unit).axles, ...added];
+  return (
+    <View style={styles.unit}>
+      <View style={[styles.body, isPowerUnit(unit) && styles.nose]} />
+      {isPowerUnit(unit) && <View style={styles.windshield} />}
+      <Text variant="label" style={styles.name}>
+        {unitName(unit)}
+      </Text>
+      {wheelsOf(axles, kind).map((spots, index) => (
+        <Axle key={index} unit={unit} spots={spots} {...axle} />
+      ))}
+      {!unit.equipment && axles.length < MOST_AXLES && (
+        <Button
+          look="plain"
+          icon="add"
+          label="It has another axle"
+          onPress={() => setAdded([...added, "dual"])}
+        />
+      )}
+    </View>
+  );
+}
+
 /**
  * The units from above, nose up, with a target on each wheel or hub. `side` is the one that the
  * driver is on, if any. `onPick` gets `{vehicleId, position}`.
  */
-export function WheelPicker({ units, kind, ...axle }) {
+export function WheelPicker({ units, ...picker }) {
   const styles = useStyles();
   return (
     <View style={styles.rig}>
       {units.map((unit, index) => (
         <View key={unit.id}>
           {index > 0 && <View style={styles.coupling} />}
-          <View style={styles.unit}>
-            <View style={[styles.body, isPowerUnit(unit) && styles.nose]} />
-            {isPowerUnit(unit) && <View style={styles.windshield} />}
-            <Text variant="label" style={styles.name}>
-              {unitName(unit)}
-            </Text>
-            {wheelsOf(unit, kind).map((spots) => (
-              <Axle key={spots[0].position.axle} unit={unit} spots={spots} {...axle} />
-            ))}
-          </View>
+          <Unit unit={unit} {...picker} />
         </View>
       ))}
     </View>
