@@ -5,7 +5,9 @@ import { ACTION_KINDS, doneTime, foundTime, later } from "./actions.js";
 
 // What happened to a defect, written once for the screen and the PDF.
 
-const photosOf = (defectId, { photoIds = [], photoUris }) => ({ defectId, photoIds, photoUris });
+function photosOf(defectId, { photoIds = [], photoUris, photoMarks }) {
+  return { defectId, photoIds, photoUris, photoMarks };
+}
 
 function reportTitle(report, index) {
   if (report.continuesDefectId) return "Still there";
@@ -50,7 +52,7 @@ const actionEntry = (action, timezone) => ({
 
 /**
  * A history's reports and actions, oldest first. Each is `{id, kind, at, title, by, note, fields}`,
- * with its photos as `{defectId, photoIds, photoUris}`. Whatever its clock says, an action comes after
+ * with its photos as `{defectId, photoIds, photoUris, photoMarks}`. Whatever its clock says, an action comes after
  * the reports that it covers and the actions before it.
  */
 export function timelineOf({ reports, actions }, timezone) {

@@ -4,6 +4,7 @@ import { formatDateTime } from "../time.js";
 import { unitPlate } from "../units.js";
 import { plural } from "../words.js";
 import { html } from "./html.js";
+import { photoHtml } from "./photo.js";
 
 // The audit report's repair record. A history is what GET /defects/:id gives.
 
@@ -17,7 +18,8 @@ export const historyPhotos = (histories) =>
     ),
   );
 
-function entryRow({ at, title, by, note, fields, remark, photoIds }, { timezone, photos }) {
+function entryRow(entry, { timezone, photos }) {
+  const { at, title, by, note, fields, remark, photoIds } = entry;
   const shown = photoIds.filter((id) => photos[id]);
   const missing = photoIds.length - shown.length;
   return html`<tr>
@@ -27,7 +29,7 @@ function entryRow({ at, title, by, note, fields, remark, photoIds }, { timezone,
       ${note && html`<div class="typed">${note}</div>`}
       ${fields.map(([label, value]) => html`<div class="typed">${label}: ${value}</div>`)}
       ${remark && html`<div class="muted">${remark}</div>`}
-      ${shown.map((id) => html`<img class="photo" alt="Photo" src="${photos[id]}" />`)}
+      ${shown.map((id) => photoHtml(entry, id, photos[id]))}
       ${missing > 0 && html`<div class="muted">${plural(missing, "photo")} not in this copy</div>`}
     </td>
   </tr>`;

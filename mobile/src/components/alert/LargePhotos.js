@@ -1,10 +1,9 @@
 import { formatDateTime, timelineOf } from "@tih/rules";
-import { Image } from "expo-image";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { usePhoto } from "../../hooks/usePhotos.js";
 import { useTimezone } from "../../hooks/useSession.js";
 import { RADIUS, themed } from "../../styles/theme.js";
+import { MarkedPhoto } from "../defect/MarkedPhoto.js";
 import { PhotoViewer } from "../defect/PhotoViewer.js";
 import { Card } from "../ui/Card.js";
 import { Loading } from "../ui/EmptyState.js";
@@ -16,15 +15,16 @@ import { withPhotosAtHand } from "./Timeline.js";
 // The others are a click away, on the timeline.
 const MOST_SHOWN = 5;
 
-/** The latest photos of a history, oldest first, each as `{defectId, photoId, label}`. */
+/** The latest photos of a history, oldest first, each as `{defectId, photoId, marks, label}`. */
 export function usePhotosOf(history) {
   const timezone = useTimezone();
   return timelineOf(history, timezone)
     .map(withPhotosAtHand)
-    .flatMap(({ defectId, photoIds, title, at }) =>
+    .flatMap(({ defectId, photoIds, photoMarks, title, at }) =>
       photoIds.map((photoId) => ({
         defectId,
         photoId,
+        marks: photoMarks?.[photoId],
         label: `${title}, ${formatDateTime(at, timezone)}`,
       })),
     )
@@ -39,14 +39,7 @@ export function LargePhoto({ photo }) {
   return (
     <Card>
       <Touch aria-label={label} style={styles.frame} onPress={() => setViewing(true)}>
-        {data && (
-          <Image
-            source={data}
-            accessibilityLabel={label}
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {data && <MarkedPhoto source={data} marks={photo.marks} label={label} />}
         {isPending && <Loading />}
         {!isPending && !data && <Icon name="cloud-offline" size={48} />}
       </Touch>

@@ -53,7 +53,7 @@ function Entry({ entry, isLast }) {
           <LabelValue key={label} label={label} value={value} />
         ))}
         {remark ? <Text tone="caution">{remark}</Text> : null}
-        {photoIds.length > 0 && <PhotoStrip defect={{ id: defectId, photoIds }} />}
+        {photoIds.length > 0 && <PhotoStrip defect={{ ...entry, id: defectId }} />}
         {entry.photoUris && <PhotosToCome defect={entry} />}
         {inspectionId && (
           <Touch

@@ -1,4 +1,4 @@
-import { formatDate } from "@tih/rules";
+import { formatDate, majorFirst } from "@tih/rules";
 import { StyleSheet, View } from "react-native";
 import { AlertRow } from "../../components/admin/AlertRow.js";
 import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsButton.js";
@@ -64,11 +64,12 @@ function ExceptionsTile({ onPress }) {
 function UrgentAlerts() {
   const { items } = useOpenAlertList({});
   if (!items?.length) return null;
+  const urgent = [...items].sort(majorFirst).slice(0, ALERTS_SHOWN);
   return (
     <>
       <Text variant="heading">Most urgent defects</Text>
       <View style={styles.rows}>
-        {items.slice(0, ALERTS_SHOWN).map((alert) => (
+        {urgent.map((alert) => (
           <AlertRow key={alert.id} alert={alert} />
         ))}
       </View>
