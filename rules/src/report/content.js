@@ -127,6 +127,7 @@ export function reportSections(report, { timezone, edition, nameOf, hasOpenDefec
 export const historySection = (report, timezone) => ({
   kind: "fields",
   title: "This record",
+  aside: true,
   fields: present([
     ["Walk-around time", walkAroundTime(report)],
     report.receivedAt && ["Received", formatDateTimeWithZone(report.receivedAt, timezone)],

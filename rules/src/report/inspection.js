@@ -50,10 +50,14 @@ const LAYOUTS = {
     </ul>`,
 };
 
-const sectionHtml = (section, photos) => [
-  section.title && html`<h3>${section.title}</h3>`,
-  LAYOUTS[section.kind](section, photos),
-];
+/** On one line, so that it does not push a report onto another sheet. */
+const asideHtml = ({ title, fields }) =>
+  html`<p class="muted">${title}. ${fields.map(([label, value]) => `${label}: ${value}. `)}</p>`;
+
+const sectionHtml = (section, photos) =>
+  section.aside
+    ? asideHtml(section)
+    : [section.title && html`<h3>${section.title}</h3>`, LAYOUTS[section.kind](section, photos)];
 
 const noticeHtml = ({ tone, title, text }) =>
   html`<p class="notice ${alarmIf(tone === "danger")}"><b>${title}.</b> ${text}</p>`;

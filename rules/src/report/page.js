@@ -15,6 +15,7 @@ const STYLE = `
   th { background: #f4f6f9; }
   tr, .together { break-inside: avoid; }
   .fields th { width: 28%; }
+  .fields th, .fields td { padding-block: 1.5pt; }
   .new-page { break-before: page; }
   .muted { color: #55606b; }
   .typed { white-space: pre-wrap; }

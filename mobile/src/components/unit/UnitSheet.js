@@ -11,9 +11,10 @@ import {
   unitName,
   unitPlate,
 } from "@tih/rules";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
+import { useSync } from "../../hooks/useSync.js";
 import { useVehicles } from "../../hooks/useUnits.js";
 import { FormField } from "../form/FormField.js";
 import { FormFooter } from "../form/FormFooter.js";
@@ -54,6 +55,9 @@ export function UnitSheet({ title, only, except = [], onPick, onClose }) {
   const vehicles = useVehicles();
   const unitOption = useUnitOption();
   const [typingPlate, setTypingPlate] = useState(false);
+  const { refresh } = useSync();
+  // Someone may have flagged or inspected a unit since the last download.
+  useEffect(() => void refresh(), [refresh]);
   const isTaken = ({ id }) => except.some((unit) => unit.id === id);
   const pick = (unit) => {
     onClose();

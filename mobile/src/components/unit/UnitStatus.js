@@ -43,9 +43,6 @@ export function UnitStatus({ standing, actions, children }) {
         </Fill>
         {actions && <Row style={GAP}>{actions}</Row>}
       </Row>
-      <OpenDefectLines defects={defects} Below={DefectProgress} />
-      {defects.length > 0 && <FixedItButton defects={defects} />}
-      {minutesLeft > 0 && defects.length === 0 && <NothingOpen unit={unit} report={report} />}
       {report && (
         <Text variant="detail">
           {`${KIND_LABELS[report.kind]} signed ${formatDateTime(report.signedAt, timezone)}`}
@@ -53,6 +50,9 @@ export function UnitStatus({ standing, actions, children }) {
           {report.status === "signed" ? " · waiting to send" : " · sent"}
         </Text>
       )}
+      <OpenDefectLines defects={defects} Below={DefectProgress} />
+      {defects.length > 0 && <FixedItButton defects={defects} />}
+      {minutesLeft > 0 && defects.length === 0 && <NothingOpen unit={unit} report={report} />}
       {children}
     </Stack>
   );

@@ -4,21 +4,24 @@ import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useRig } from "../../hooks/useUnits.js";
 import { OpenDefectLines } from "../defect/OpenDefectLines.js";
 import { PickerButton } from "../form/PickerField.js";
+import { Card } from "../ui/Card.js";
 import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { DropButton, HookButton } from "./HookButton.js";
 import { TakeOverButton } from "./TakeOverButton.js";
 import { UnitSheet, useUnitOption } from "./UnitSheet.js";
 
-/** The vehicle of a new inspection and, behind a truck or bus, the trailers that are hooked. */
-export function UnitsFields({ vehicle, onPick }) {
-  const { trailers, hook, drop } = useRig();
+const OpenOn = ({ unit }) => (
+  <OpenDefectLines noted defects={defectsOn(useOpenDefects(), [unit])} />
+);
+
+/** The vehicle of a new inspection. */
+export function VehicleField({ vehicle, onPick }) {
+  const { trailers } = useRig();
   const unitOption = useUnitOption();
-  const openDefects = useOpenDefects();
   const [picking, setPicking] = useState(false);
   const trailerOnly = vehicle && isTrailer(vehicle);
   const hasRoom = !trailerOnly || trailers.length < LIMITS.trailers;
-  const defectLines = (unit) => <OpenDefectLines noted defects={defectsOn(openDefects, [unit])} />;
   return (
     <>
       <PickerButton
@@ -28,26 +31,35 @@ export function UnitsFields({ vehicle, onPick }) {
         onPress={() => setPicking(true)}
       />
       {picking && <UnitSheet title="Vehicle" onPick={onPick} onClose={() => setPicking(false)} />}
-      {vehicle && defectLines(vehicle)}
+      {vehicle && <OpenOn unit={vehicle} />}
       {vehicle && hasRoom && <TakeOverButton unit={vehicle} />}
-      {!trailerOnly &&
-        trailers.map((trailer) => {
-          const { title, detail, badges } = unitOption(trailer);
-          return (
-            <Fragment key={trailer.id}>
-              <Row>
-                <Fill>
-                  <Text variant="strong">{title}</Text>
-                  <Text variant="detail">{detail}</Text>
-                  {badges}
-                </Fill>
-                <DropButton trailer={trailer} onPress={() => drop(trailer)} />
-              </Row>
-              {defectLines(trailer)}
-            </Fragment>
-          );
-        })}
-      {!trailerOnly && <HookButton trailers={trailers} onHook={hook} />}
     </>
+  );
+}
+
+/** The trailers that a truck's or a bus's inspection takes in. */
+export function TrailersCard() {
+  const { trailers, hook, drop } = useRig();
+  const unitOption = useUnitOption();
+  return (
+    <Card>
+      {trailers.map((trailer) => {
+        const { title, detail, badges } = unitOption(trailer);
+        return (
+          <Fragment key={trailer.id}>
+            <Row>
+              <Fill>
+                <Text variant="strong">{title}</Text>
+                <Text variant="detail">{detail}</Text>
+                {badges}
+              </Fill>
+              <DropButton trailer={trailer} onPress={() => drop(trailer)} />
+            </Row>
+            <OpenOn unit={trailer} />
+          </Fragment>
+        );
+      })}
+      <HookButton trailers={trailers} onHook={hook} />
+    </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { hasMajor } from "@tih/rules";
+import { useEffect, useRef } from "react";
 import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { FlagNews } from "../../components/alert/FlagNews.js";
 import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
@@ -28,13 +29,21 @@ export function HomeScreen() {
   const hasUnits = useVehicles().length + units.length > 0;
   const hours = useHoursSummary();
   const syncAction = useSyncAction();
-  const isClear =
-    power && standings.every(({ minutesLeft, defects }) => minutesLeft > 0 && !hasMajor(defects));
+  const isGrounded = standings.some(({ defects }) => hasMajor(defects));
+  const isClear = power && !isGrounded && standings.every(({ minutesLeft }) => minutesLeft > 0);
+
+  // A flagged trailer is hooked further down, out of sight of its warning.
+  const scroll = useRef(null);
+  useEffect(() => {
+    if (isGrounded) scroll.current?.scrollTo({ y: 0 });
+  }, [isGrounded]);
+
   return (
     <Screen
       title="Home"
       lead="menu"
       action={syncAction}
+      scrollRef={scroll}
       footer={
         <>
           <ButtonRow>

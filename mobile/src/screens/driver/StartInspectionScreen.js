@@ -23,7 +23,7 @@ import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { PlaceField } from "../../components/unit/PlaceField.js";
-import { UnitsFields } from "../../components/unit/UnitsFields.js";
+import { TrailersCard, VehicleField } from "../../components/unit/UnitsFields.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useStartForm } from "../../hooks/useStartForm.js";
@@ -75,6 +75,7 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
   const odometerUnit = amended ? (amended.odometerUnit ?? "km") : chosenUnit;
   const standsInYard =
     !amended && !hasOdometer && !rig.trailers.some(({ id }) => id === vehicle.id);
+  const units = vehicle ? [vehicle, ...(hasOdometer ? rig.trailers : [])] : [];
   const readings = vehicle
     ? odometerReadings(inspections, vehicles.find(({ id }) => id === vehicle.id) ?? vehicle)
     : [];
@@ -85,7 +86,7 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
       actions.set(details);
       navigation.goBack();
     } else {
-      startInspection({ units: [vehicle, ...(hasOdometer ? rig.trailers : [])], ...details });
+      startInspection({ units, ...details });
       navigation.replace("Checklist");
     }
   }
@@ -116,6 +117,7 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
   return (
     <Screen
       title={amended ? unitName(vehicle) : "Start Inspection"}
+      detail={!amended && units.length > 1 && units.map(unitName).join(" + ")}
       footer={
         <Button
           label={amended ? "Save" : vehicle ? "Begin walk-around" : "Choose a vehicle first"}
@@ -127,14 +129,7 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
     >
       {!amended && <OnDutyPrompt />}
       <Card>
-        <FormField
-          form={form}
-          name="kind"
-          as={ChoiceField}
-          label="Inspection"
-          choices={KIND_LABELS}
-        />
-        {!amended && <UnitsFields vehicle={vehicle} onPick={setPicked} />}
+        {!amended && <VehicleField vehicle={vehicle} onPick={setPicked} />}
         {hasOdometer && (
           <FormField
             form={form}
@@ -150,8 +145,16 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
           <OdometerUnitChoice unit={vehicle} value={odometerUnit} onChange={chooseOdometerUnit} />
         )}
         <PlaceField form={form} />
+        <FormField
+          form={form}
+          name="kind"
+          as={ChoiceField}
+          label="Inspection"
+          choices={KIND_LABELS}
+        />
         <ErrorNotice error={form.error} />
       </Card>
+      {!amended && hasOdometer && <TrailersCard />}
       {asking?.doubt && (
         <ConfirmSheet
           title="Check the odometer"
