@@ -103,7 +103,7 @@ test("a whole day offline reads the same on screen, in the shared PDF and in the
   await desk.menu("Reports");
   const audit = await exportPdf(desk);
   assertIncludes(audit.text, [...evening, "major defect on Trailer 102"]);
-  assert.ok(audit.images >= 1);
+  assert.ok(audit.images.length >= 1);
 
   // Each line of each signed report, as the driver's phone shows it, is in both PDFs.
   await app.menu("Inspections");

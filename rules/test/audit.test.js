@@ -78,10 +78,7 @@ test("what people typed stays text on the cover, in the index and in exceptions"
 });
 
 test("times are in the fleet's zone", () => {
-  assert.match(
-    print({ inspections: [inspection()] }),
-    /Received<\/th>\s*<td[^>]*>Jan 12, 2027, 11:00 CST/,
-  );
+  assert.match(print({ inspections: [inspection()] }), /Received: Jan 12, 2027, 11:00 CST/);
 });
 
 test("a defect found after signing counts in the index", () => {
