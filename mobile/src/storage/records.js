@@ -89,14 +89,13 @@ export function createRecords(store, { onQueued }) {
     if (sends.length > 0) onQueued();
   }
 
-  /** The server has these rows, as they stood when it was asked, but for the `lost` sends. */
-  function noteChecked(rows, lost, heldAt) {
+  /** The server had these rows when it was asked. One that has been sent or queued since is left. */
+  function markHeld(rows, heldAt) {
     const { records } = store.getState();
-    const confirmed = rows.filter((row) => row.toCheck && records[row.key] === row);
-    if (confirmed.length > 0) {
-      store.stage(confirmed.map(({ toCheck, ...row }) => ["records", row.key, { ...row, heldAt }]));
-    }
-    queueAgain(lost);
+    const changes = rows
+      .filter((row) => row.toCheck && records[row.key]?.outbox === row.outbox)
+      .map(({ key }) => ["records", key, { ...records[key], toCheck: undefined, heldAt }]);
+    return changes.length > 0 && store.stage(changes);
   }
 
   /** Gives a fleet's refused sends another try: all of them, or those that `mayPass` now. */
@@ -110,5 +109,5 @@ export function createRecords(store, { onQueued }) {
     if (rows.length > 0) onQueued();
   }
 
-  return { add, markSent, changeSend, noteChecked, retryRefused, nextSeq };
+  return { add, markSent, changeSend, queueAgain, markHeld, retryRefused, nextSeq };
 }

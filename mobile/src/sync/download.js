@@ -122,12 +122,18 @@ export async function download(parts) {
   });
   if (!isStillWanted()) return;
   // First, so that a defect which the server has lost goes on flagging its unit.
-  records.noteChecked(checked, lost, serverTime);
+  records.queueAgain(lost);
   await apply(parts, answer, checked);
 
-  // The cursor moves on only once all that it covers is on disk.
-  if (store.getState().saveError || !isStillWanted()) return;
-  if (cursor === session.sync?.cursor && !isWhole) return;
-  const since = isWhole ? { bootstrapAt: serverTime, damaged: countDamaged(before) } : session.sync;
-  await account.change({ sync: { ...since, cursor } });
+  // Each of these waits until what came before it is on disk.
+  const mayGoOn = () => !store.getState().saveError && isStillWanted();
+  if (mayGoOn() && (isWhole || cursor !== session.sync.cursor)) {
+    const since = isWhole
+      ? { bootstrapAt: serverTime, damaged: countDamaged(before) }
+      : session.sync;
+    await account.change({ sync: { ...since, cursor } });
+  }
+  // This cursor now stands for the user's own records. Others' wait for theirs, unless they are old.
+  const isCovered = (row) => row.owner === ownerOf(session) || isOld(row, serverTime);
+  if (mayGoOn()) await records.markHeld(checked.filter(isCovered), serverTime);
 }

@@ -6,13 +6,13 @@ import { fleetOf, ownerOf } from "../storage/tables.js";
 // after a download, whether the server has what it was sent. From then on the cursor stands for
 // the answer: a server that loses the record cannot honour the cursor either.
 
-/** The fleet's rows to ask about: those just sent, those that are due, or at first all one's own. */
+/** The fleet's rows to ask about: those that are due, and one's own that are new to the cursor. */
 export const rowsToCheck = (records, session, { isDue, serverTime }) =>
   Object.values(records).filter((row) => {
     if (row.fleet !== fleetOf(session)) return false;
     if (row.owner === ownerOf(session)) return row.toCheck || !session.sync || isDue(row);
     // Another driver's account may have been closed, and their oldest records rightly erased.
-    return (row.toCheck || isDue(row)) && keptUntil("inspections", timeOf(row)) > serverTime;
+    return isDue(row) && keptUntil("inspections", timeOf(row)) > serverTime;
   });
 
 /** The sends of these rows that the server acknowledged and now lacks, each with its row's `key`. */

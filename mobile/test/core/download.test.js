@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, LATEST_EDITION } from "@tih/rules";
+import { setTimeout as sleep } from "node:timers/promises";
+import { DAY_MS, LATEST_EDITION, MINUTE_MS } from "@tih/rules";
 import { makeJpeg } from "../../../server/test/support/index.js";
 import { editionOf, knownEditions } from "../../src/storage/views.js";
 import { inspect, logHours, reportRoadDefect, sign, walkAround } from "../support/driver.js";
@@ -63,6 +64,45 @@ test("a download that is asked for during another sees what changed in between",
   await phone.core.refresh();
   await second;
   assert.ok(idsOf(Object.values(phone.state().fleets)[0].vehicles).includes(added.id));
+});
+
+test("a download may take any time while bytes keep coming, and is given up after 20 s of silence", async (t) => {
+  const { phone, driver, server, addVehicle } = await scene(t);
+  const added = await addVehicle();
+  const body = JSON.stringify(await driver.client.read("/sync/bootstrap"));
+  const { faults } = server;
+  const intercept = faults.intercept.bind(faults);
+  let reply;
+  t.mock.method(faults, "intercept", (request, response, pass) => {
+    if (!request.url.startsWith("/sync/changes")) return intercept(request, response, pass);
+    return (reply = response.writeHead(200, { "content-type": "application/json" }));
+  });
+  async function trickle(pausesMs) {
+    reply = undefined;
+    const refreshing = phone.core.refresh();
+    while (!reply) await sleep(5);
+    for (const [at, ms] of pausesMs.entries()) {
+      reply.write(body[at]);
+      // axios reports progress three times a second.
+      await sleep(700);
+      await phone.clock.advance(ms);
+    }
+    reply.end(body.slice(pausesMs.length));
+    await refreshing;
+    return idsOf(Object.values(phone.state().fleets)[0].vehicles).includes(added.id);
+  }
+  assert.equal(await trickle([20_000]), false);
+  assert.equal(await trickle([19_000, 19_000]), true);
+});
+
+test("a phone asks only for changes, and takes a bootstrap when its cursor is gone", async (t) => {
+  const { phone, server, faults, fleet } = await scene(t);
+  const asked = () => faults.requests.splice(0).map(({ url }) => url.split("?")[0]);
+  await phone.wait(10 * MINUTE_MS);
+  assert.deepEqual(asked(), ["/sync/changes"]);
+  await server.db.deleteFrom("changes").where("fleetId", "=", fleet.id).execute();
+  await phone.wait(20 * MINUTE_MS);
+  assert.deepEqual(asked(), ["/sync/changes", "/sync/bootstrap", "/sync/changes"]);
 });
 
 test("a new phone gets the last 30 days back, signatures included, and sends none of it", async (t) => {

@@ -52,7 +52,7 @@ const FAULTS = {
     caughtAs: /a photo was changed/,
   },
   "a phone that does not give a restored server what it lacks": {
-    plant: alterCore(({ records }) => (records.noteChecked = () => {})),
+    plant: alterCore(({ records }) => (records.queueAgain = () => {})),
     only: ["dutyEvent", "restore"],
     caughtAs: /was lost/,
   },

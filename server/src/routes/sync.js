@@ -35,6 +35,8 @@ export async function syncRoutes(app, { context }) {
     "/sync/changes",
     {
       config,
+      // Most replies that hold anything are a vehicle or two, which is under the usual threshold.
+      compress: { threshold: 256 },
       schema: {
         summary: "What has changed for the caller since a cursor",
         querystring: z.object({ since: z.string("Give the cursor of the last download.") }),

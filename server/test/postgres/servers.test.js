@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, describe, it } from "node:test";
 import { sampleInspection } from "@tih/rules/samples";
+import { connect } from "../../src/database/open.js";
 import { createClient } from "../support/index.js";
 import { assertHolds, startLoad } from "../support/load.js";
 import { startPostgres } from "../support/postgres.js";
@@ -48,6 +49,50 @@ describe("two servers on one PostgreSQL", () => {
       alerts.map((alert) => alert.timesReported),
       Array(10).fill(2),
     );
+  });
+
+  it("give a phone every change, even one that began before a change that it has seen", async (t) => {
+    const { driver, admin, vehicles } = await newFleet();
+    const [here, there] = onEach(driver);
+    const { cursor } = await here.read("/sync/bootstrap");
+    const db = connect(postgres.url);
+    t.after(() => db.destroy());
+    const slow = await db.startTransaction().execute();
+    await slow
+      .updateTable("vehicles")
+      .set({ plate: "SLOW1" })
+      .where("id", "=", vehicles[0].id)
+      .execute();
+    await admin.client.must("PATCH", `/vehicles/${vehicles[1].id}`, { plate: "FAST1" });
+    const first = await there.read(`/sync/changes?since=${cursor}`);
+    await slow.commit().execute();
+    const second = await here.read(`/sync/changes?since=${first.cursor}`);
+    assert.deepEqual(
+      [first, second].map((reply) => reply.vehicles.map(({ plate }) => plate)),
+      [["FAST1"], ["SLOW1"]],
+    );
+  });
+
+  it("lose no change while both are written to and read from at once", async () => {
+    const { driver } = await newFleet();
+    const clients = onEach(driver);
+    let { cursor } = await driver.client.read("/sync/bootstrap");
+    const seen = new Set();
+    async function catchUp(client) {
+      const reply = await client.read(`/sync/changes?since=${cursor}`);
+      for (const { id } of reply.dutyEvents ?? []) seen.add(id);
+      cursor = reply.cursor;
+    }
+    const ids = Array.from({ length: 200 }, () => randomUUID());
+    const at = new Date().toISOString();
+    let isWriting = true;
+    const writing = Promise.all(
+      ids.map((id, n) => clients[n % 2].must("POST", "/duty-events", { id, status: "off", at })),
+    ).finally(() => (isWriting = false));
+    for (let turn = 0; isWriting; turn += 1) await catchUp(clients[turn % 2]);
+    await writing;
+    await catchUp(clients[0]);
+    assert.deepEqual([...seen].sort(), ids.sort());
   });
 
   it("honour each other's tokens and deactivations", async () => {
