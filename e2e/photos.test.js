@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import { test } from "node:test";
 import sharp from "sharp";
 import { makeJpeg } from "../server/test/support/index.js";
@@ -34,7 +35,7 @@ async function circle({ page }) {
 const seeMarked = ({ page }) =>
   page.getByRole("img", { name: "Photo 1 of 1, marked up" }).first().waitFor();
 
-test("a photo is marked up offline, and the marks reach Roadside View and the admin, beside the untouched photo", async () => {
+test("a photo is marked up offline, and the marks reach Roadside View, the admin and both PDFs, beside the untouched photo", async () => {
   const { fleet, app } = await defectWithPhoto(await makeJpeg({ width: 800, height: 600 }));
   await app.tap("Photo 1 of 1");
   await app.tap("Mark up");
@@ -73,6 +74,15 @@ test("a photo is marked up offline, and the marks reach Roadside View and the ad
   await admin.menu("Defect Alerts");
   await admin.tap(admin.page.getByText(/^No horn/).last());
   await seeMarked(admin);
+  await admin.page.getByRole("img", { name: /^Large photo.*marked up$/ }).waitFor();
+
+  await admin.menu("Reports");
+  const audit = await admin.printed(() => admin.tap("Export PDF"));
+  const count = (text) => audit.split(text).length - 1;
+  assert.ok(count('<img class="photo"') > 0);
+  assert.equal(count('viewBox="0 0 1000 750"'), count('<img class="photo"'));
+  const input = await admin.page.pdf({ preferCSSPageSize: true });
+  assert.match(`${execFileSync("pdftotext", ["-", "-"], { input })}`, /Page 2 of \d/);
 });
 
 test("Delete asks first, and a double tap on it deletes nothing", async () => {

@@ -4,9 +4,8 @@ import { AppState } from "react-native";
 import { useLocal } from "../context/CoreContext.js";
 import { START_DELAY_MS } from "../core.js";
 import { backgroundWork, finishLaunch, keepsStorage, watchConnection } from "../device/index.js";
-import { countPending } from "../sync/queueItems.js";
 
-const hasPending = (state) => countPending(Object.values(state.records)) > 0;
+const hasSend = (state, test) => Object.values(state.records).some((row) => row.outbox.some(test));
 
 /**
  * Starts the background work, and syncs when the app returns or the connection does. What is still
@@ -27,9 +26,9 @@ export function useLifecycle(core) {
     const waking = AppState.addEventListener("change", (state) => {
       focusManager.setFocused(state === "active");
       if (state === "active") core.sync();
-      // With no screen to tell, and no harm: the queue is sent when the app is next opened.
-      if (state === "background")
-        backgroundWork.want(hasPending(store.getState())).catch(console.warn);
+      if (state !== "background") return;
+      // A failure has no screen to show on, and the queue is sent when the app is next opened.
+      backgroundWork.want(hasSend(store.getState(), (send) => !send.refused)).catch(console.warn);
     });
     return () => {
       clearTimeout(starting);
@@ -40,11 +39,9 @@ export function useLifecycle(core) {
   }, [core]);
 }
 
-const hasFailedSend = (state) =>
-  Object.values(state.records).some((row) => row.outbox.some((send) => send.attempts > 0));
-
 /** Records are held up in a browser that has not promised to keep them. */
 export const useRecordsAtRisk = () =>
   useLocal(
-    (state) => Boolean(state.storageAtRisk) && (state.online ? hasFailedSend : hasPending)(state),
+    (state) =>
+      Boolean(state.storageAtRisk) && hasSend(state, (send) => !state.online || send.attempts > 0),
   );

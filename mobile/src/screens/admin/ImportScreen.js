@@ -121,6 +121,7 @@ function ImportScreen({ kind, navigation }) {
             placeholder={example}
             autoCapitalize="none"
             autoCorrect={false}
+            scrollEnabled
             style={{ height: 240 }}
             value={text}
             onChange={setText}

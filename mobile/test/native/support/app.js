@@ -124,6 +124,8 @@ export async function finishAndSign() {
   }
   const pad = screen.getByLabelText("Signature pad");
   await fireEventAsync(pad, "layout", { nativeEvent: { layout: { width: 320, height: 170 } } });
+  // Or iOS could take the stroke for a swipe back.
+  expect(screen.UNSAFE_getAllByType("RNSScreen").at(-1).props.gestureEnabled).toBe(false);
   await drawStroke();
   await tap("Submit");
   await see("Signed and locked");
