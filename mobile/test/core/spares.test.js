@@ -82,7 +82,9 @@ test("a photo that nothing names any more is freed without a restart", async (t)
   await walkAround(phone.core, truck, withPhoto);
   await phone.core.drafts.discard("inspection");
   assert.equal(phone.disk.photos.size, 2);
-  jumpServer(7 * DAY_MS);
+  await phone.sendNow();
+  assert.equal(phone.disk.photos.size, 1);
+  jumpServer(32 * DAY_MS);
   await phone.sendNow();
   assert.equal(phone.disk.photos.size, 0);
 });
