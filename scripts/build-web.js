@@ -20,5 +20,7 @@ const SOURCES = [
 
 await unlessFresh(join(folder, ".built"), SOURCES, () => {
   announce("Building the browser app");
-  return exportWeb(join(ROOT, "mobile"), folder);
+  // The cache of 0.1.0 has the default name, by which reloadOldTabs.js knows it.
+  const worker = { cacheId: "tih", importScripts: ["/reloadOldTabs.js"] };
+  return exportWeb(join(ROOT, "mobile"), folder, worker);
 });

@@ -5,7 +5,7 @@ import { generateSW } from "workbox-build";
 import { filesUnder, run } from "./run.js";
 
 /** Builds an Expo project for the browser, with a service worker that starts it offline. */
-export async function exportWeb(project, folder) {
+export async function exportWeb(project, folder, workerOptions) {
   run("npx", ["expo", "export", "--platform", "web", "--output-dir", folder], { cwd: project });
   const { warnings } = await generateSW({
     globDirectory: folder,
@@ -19,9 +19,7 @@ export async function exportWeb(project, folder) {
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     clientsClaim: true,
     skipWaiting: true,
-    // The cache of 0.1.0 has the default name, by which reloadOldTabs.js knows it.
-    cacheId: "tih",
-    importScripts: ["/reloadOldTabs.js"],
+    ...workerOptions,
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
 
