@@ -76,6 +76,7 @@ test("all 76 Schedule 1 defects are on offer in the sheets, each with its class"
     }
     await app.tap(`${item.title}: Defect`);
     await app.page.getByRole("dialog", { name: item.title }).waitFor();
+    if (await app.count("Which lamp?")) await app.tap(/^Skip/);
     lines.push(...(await app.page.getByRole("dialog").getByRole("button").allInnerTexts()));
     await app.tap("Close");
   }

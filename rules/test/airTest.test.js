@@ -17,6 +17,7 @@ import {
   recordAirReading,
   removeDefect,
 } from "../src/index.js";
+import { airTestSchema } from "../src/schemas/airTest.js";
 import { bus, described, items, NOW, sign, start, trailer, truck } from "./support/drafts.js";
 
 const read = (draft, name, value, trailers = 0) =>
@@ -92,4 +93,10 @@ test("a gauge is read as it is typed, or the cause is named", () => {
   assert.deepEqual(parseAirLoss({ start: "", end: " " }), {});
   assert.match(parseAirLoss({ start: "100", end: "" }).problem, /both readings/);
   assert.match(parseAirLoss({ start: "90", end: "95" }).problem, /above the first/);
+});
+
+test("an upload's readings are refused if there are none, or if no gauge could show them", () => {
+  const refusal = (airTest) => airTestSchema.safeParse(airTest).error.issues[0].message;
+  assert.match(refusal({ trailers: 1 }), /at least one reading/);
+  for (const lossPsi of [-1, 690, "3"]) assert.match(refusal({ lossPsi }), /0 to 200 psi/);
 });

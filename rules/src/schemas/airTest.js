@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { MOST_GAUGE_PSI, MOST_TEST_SECONDS } from "../inspection/airTest.js";
+import { AIR_TEST, MOST_GAUGE_PSI, MOST_TEST_SECONDS } from "../inspection/airTest.js";
 import { LIMITS } from "../limits.js";
 
 const IN_PSI = `A gauge reading must be a number from 0 to ${MOST_GAUGE_PSI} psi.`;
@@ -12,4 +12,8 @@ export const airTestSchema = z
     lossPsi: psi,
     trailers: z.int().min(0).max(LIMITS.trailers),
   })
-  .partial();
+  .partial()
+  .refine(
+    (airTest) => Object.keys(AIR_TEST).some((name) => airTest[name] !== undefined),
+    "An air-brake test needs at least one reading. Leave it out if there is none.",
+  );

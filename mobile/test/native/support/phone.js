@@ -48,6 +48,8 @@ export function resetPhone() {
     picks: [],
     staysInPicker: false,
     hasNoSignal: false,
+    /** The screen stays on while any tag is held. */
+    awakeTags: new Set(),
     pickerOptions: null,
     /** The error of "picker", "keychain", "print" or "share". */
     failures: {},
@@ -181,6 +183,10 @@ export function runBackgroundTask() {
 export const nativeModules = {
   ExponentImagePicker: imagePicker,
   ExpoImageManipulator: { manipulate },
+  ExpoKeepAwake: {
+    activate: async (tag) => void phone.awakeTags.add(tag),
+    deactivate: async (tag) => void phone.awakeTags.delete(tag),
+  },
   ExpoDocumentPicker: {
     // It copies the chosen file to its cache under a new name, and gives the old name beside it.
     async getDocumentAsync() {
