@@ -1,14 +1,17 @@
 import { formatDateTime, unitName } from "@tih/rules";
 import { useRef, useState } from "react";
+import { Actions } from "../../components/admin/Actions.js";
 import { ConfirmButton } from "../../components/admin/ConfirmButton.js";
 import { UserDeletion } from "../../components/admin/DeletionRequestCard.js";
+import { LatestReports } from "../../components/admin/LatestReports.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { Profile, ROLE_LABELS } from "../../components/admin/Profile.js";
+import { SideBySide } from "../../components/admin/SideBySide.js";
 import { SlipsButton } from "../../components/admin/SlipsButton.js";
 import { UserSheet } from "../../components/admin/UserSheet.js";
 import { DriverHoursButtons } from "../../components/hours/DriverHoursButtons.js";
-import { Button } from "../../components/ui/Button.js";
 import { Notice } from "../../components/ui/Notice.js";
+import { Stack } from "../../components/ui/Row.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
 import { useVehicle } from "../../hooks/admin/useFleetVehicles.js";
@@ -94,7 +97,7 @@ function AccessButtons({ user: { id, name, active }, onNewPassword }) {
   );
 }
 
-export function UserScreen({ navigation, route: { params } }) {
+export function UserScreen({ route: { params } }) {
   const query = useUser(params.id);
   const user = query.data;
   const vehicle = useVehicle(user?.assignedVehicleId).data;
@@ -113,29 +116,33 @@ export function UserScreen({ navigation, route: { params } }) {
 
   return (
     <Screen
+      wide
       title={ROLE_LABELS[user?.role ?? "driver"]}
       scrollRef={scrollRef}
-      footer={canChange && <Button label="Edit" icon="create" onPress={() => setEditing(true)} />}
+      footer={
+        canChange && (
+          <Actions buttons={[{ label: "Edit", icon: "create", onPress: () => setEditing(true) }]} />
+        )
+      }
     >
       {issued?.temporaryPassword && <TemporaryPassword issued={issued} />}
       <LoadState query={query} />
       {user && (
         <>
           <Standing user={user} />
-          <Profile user={user} extraFields={isDriver ? [["Assigned vehicle", assigned]] : []} />
+          <SideBySide>
+            <Stack gap={12}>
+              <Profile user={user} extraFields={isDriver ? [["Assigned vehicle", assigned]] : []} />
+            </Stack>
+            <Stack gap={12}>
+              {isDriver && <DriverHoursButtons user={user} />}
+              {canChange && <AccessButtons user={user} onNewPassword={showPassword} />}
+              {!user.active && <UserDeletion user={user} />}
+            </Stack>
+          </SideBySide>
+          {isDriver && <LatestReports whose={{ driverId: user.id }} name={user.name} />}
         </>
       )}
-      {isDriver && (
-        <Button
-          label="See inspections"
-          icon="clipboard-outline"
-          look="outline"
-          onPress={() => navigation.navigate("Inspections", { driverId: user.id, name: user.name })}
-        />
-      )}
-      {isDriver && <DriverHoursButtons user={user} />}
-      {canChange && <AccessButtons user={user} onNewPassword={showPassword} />}
-      {user && !user.active && <UserDeletion user={user} />}
       {editing && (
         <UserSheet
           title={`Edit ${user.role}`}
