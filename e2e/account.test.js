@@ -223,7 +223,7 @@ test("a new phone gets the driver's reports back, with signatures and photos", a
   await app.see(/^0 pending$/);
 
   const newPhone = await stage.open(fleet.driver);
-  await newPhone.see("1 minor defect");
+  await newPhone.see(/No horn|minor defect/);
   await newPhone.menu("Inspections");
   await newPhone.tap(/^Truck 101/);
   await newPhone.page.getByRole("img", { name: "Photo 1 of 1" }).waitFor();

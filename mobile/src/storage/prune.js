@@ -54,7 +54,10 @@ export function pruneChanges(state, { session, listed, checked, serverTime }) {
   const needed = new Set([...listed, ...othersLatestReports(rows, session)].map((row) => row.key));
   const held = new Set(checked.map((row) => row.key));
   const mayGo = (row) =>
-    held.has(row.key) && !row.toCheck && row.outbox.length === 0 && isOld(row, serverTime);
+    held.has(row.key) &&
+    (row.heldAt || !row.toCheck) &&
+    row.outbox.length === 0 &&
+    isOld(row, serverTime);
   const kept = withRelatives(
     rows.filter((row) => needed.has(row.key) || !mayGo(row)),
     rows,

@@ -66,8 +66,9 @@ export function createRecords(store, { onQueued }) {
       outbox: row.outbox.filter((send) => send.id !== id),
       sentSeq: photoOf ? row.sentSeq : nextSeq(),
       ...(row.serverCopy && { payload: row.serverCopy, serverCopy: undefined }),
-      // The next download asks whether the server still has it.
+      // Its author's next download asks whether the server still has it.
       toCheck: true,
+      heldAt: undefined,
     }));
 
   const changeSend = ({ key, id }, fields) =>
@@ -89,12 +90,17 @@ export function createRecords(store, { onQueued }) {
     if (sends.length > 0) onQueued();
   }
 
-  /** The server had these rows when it was asked. One that has been sent or queued since is left. */
-  function markHeld(rows, heldAt) {
+  /**
+   * The server had these rows when `owner` asked. One that has been sent or queued since is left,
+   * and another's is still for them to check, since only their own cursor can stand for it.
+   */
+  function markHeld(rows, owner, heldAt) {
     const { records } = store.getState();
     const changes = rows
       .filter((row) => row.toCheck && records[row.key]?.outbox === row.outbox)
-      .map(({ key }) => ["records", key, { ...records[key], toCheck: undefined, heldAt }]);
+      .map(({ key }) => records[key])
+      .map((row) => ({ ...row, toCheck: row.owner !== owner, heldAt: row.heldAt ?? heldAt }))
+      .map((row) => ["records", row.key, row]);
     return changes.length > 0 && store.stage(changes);
   }
 

@@ -133,7 +133,5 @@ export async function download(parts) {
       : session.sync;
     await account.change({ sync: { ...since, cursor } });
   }
-  // This cursor now stands for the user's own records. Others' wait for theirs, unless they are old.
-  const isCovered = (row) => row.owner === ownerOf(session) || isOld(row, serverTime);
-  if (mayGoOn()) await records.markHeld(checked.filter(isCovered), serverTime);
+  if (mayGoOn()) await records.markHeld(checked, ownerOf(session), serverTime);
 }

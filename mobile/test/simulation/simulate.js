@@ -14,6 +14,8 @@ import { createWorld } from "./world.js";
 // A backup copies the whole database, so it is kept small.
 const SCHEDULES_PER_SERVER = 25;
 
+const ROUNDS = 3;
+
 // After one of these, a record may have to wait for its author to sign in.
 const LOSE_A_TOKEN = ["restore", "move", "monthPasses", "killAtWrite", "fillStorage"];
 
@@ -38,7 +40,8 @@ function checkNothingIsStranded(phone) {
   assert.deepEqual(stranded, [], "a record is stranded");
 }
 
-/** Everyone signs in, and again while that helps: one person's record may wait for another's. */
+const sendsLeft = (phone) => Object.values(phone.state().records).flatMap((row) => row.outbox);
+
 async function signEveryoneIn(phone, world, afterEach) {
   for (const person of world.people) {
     if (phone.isSignedIn()) await phone.core.account.switchDriver();
@@ -96,15 +99,15 @@ async function play({ platform, firstPerson, steps: schedule }, stage, { nextPho
     if (names.includes("deactivate")) {
       for (const each of world.people) await world.setActive(each, true);
     }
-    for (let pending = Infinity; phone.pendingOnDevice() < pending;) {
-      pending = phone.pendingOnDevice();
-      if (pending > 0 || names.includes("restore")) await signEveryoneIn(phone, world);
-      if (phone.pendingOnDevice() > pending) pending = Infinity;
+    // A sign-in can find records that a restore lost, and one person's can wait for another's.
+    if (names.includes("restore")) await signEveryoneIn(phone, world);
+    for (let round = 0; round < ROUNDS && sendsLeft(phone).length > 0; round += 1) {
+      await signEveryoneIn(phone, world);
     }
+    assert.deepEqual(sendsLeft(phone), [], "a record is stuck on the phone");
     const arrived = await ledger.checkAgainst(server.db, world);
     await signEveryoneIn(phone, world, () => checkUpToDate(phone, server.context));
-    const stuck = Object.values(phone.state().records).flatMap((row) => row.outbox);
-    assert.deepEqual(stuck, [], "a record is stuck on the phone");
+    assert.deepEqual(sendsLeft(phone), [], "a record is sent again and again");
     assert.deepEqual(phone.state().damaged, {}, "a stored row was damaged");
     const notSaved = ledger.entries.filter((entry) => entry.told === "not saved").length;
     return { schedules: 1, steps: schedule.length, ...arrived, ...phone.disk.counts, notSaved };
