@@ -48,7 +48,7 @@ export * from "./report/content.js";
 export * from "./report/inspection.js";
 export * from "./report/model.js";
 export * from "./report/standing.js";
-export * from "./report/refused.js";
+export { refusedRecordHtml } from "./report/refused.js";
 export * from "./retention.js";
 export * from "./rig.js";
 export * from "./roster/register.js";

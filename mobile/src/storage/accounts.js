@@ -41,22 +41,37 @@ export const belongingsOf = (state, account) =>
   );
 
 /**
+ * As much of an account as its records tell, where they have outlasted its row: 0.1.0 kept only the
+ * last user's, and a write can fail. A record that 0.1.0 or a download stored has no `author`.
+ */
+function lostAccounts(state) {
+  const rows = Object.values(state.records);
+  const owners = [...new Set(rows.map((row) => row.owner))].filter((it) => !accountOf(state, it));
+  return owners.map((owner) => {
+    const own = rows.filter((row) => row.owner === owner).sort((a, b) => b.seq - a.seq);
+    const { originId, ...user } = own[0].author ?? { id: owner.split("|").pop() };
+    const formerIds = [...new Set(own.flatMap((row) => row.author?.id ?? []))];
+    return { owner, fleetKey: own[0].fleet, originId, user, formerIds };
+  });
+}
+
+/** Everyone of whom this device holds anything. */
+export const everyoneKnown = (state) => [...accountsOf(state), ...lostAccounts(state)];
+
+/**
  * Who has signed in, given the server's reply: the account that they had here, if any, and the keys
  * of their records. `originId` tells a server from any other, at whatever address. Someone whom a
  * restore lost and an admin added again is known by their e-mail, once their old id is gone.
  */
 export function recognise(state, server, { user, fleet, originId, unknownIds = [] }) {
-  const accounts = accountsOf(state);
+  const accounts = everyoneKnown(state);
   const ofOrigin = accounts.filter((it) => it.originId && it.originId === originId);
   const known =
     accounts.find((it) => it.user.id === user.id && (!it.originId || ofOrigin.includes(it))) ??
     ofOrigin.find((it) => it.user.email === user.email && unknownIds.includes(it.user.id));
-  if (known) return { known, owner: ownerOf(known), fleetKey: fleetOf(known) };
-
-  // Records can outlast their account's row: 0.1.0 kept only the last, and storage can be wiped.
-  const record = Object.values(state.records).find(
-    ({ owner }) => owner.endsWith(`|${user.id}`) && !accountOf(state, owner),
-  );
-  if (record) return { owner: record.owner, fleetKey: record.fleet };
-  return { owner: ownerOf({ server, user }), fleetKey: fleetOf(ofOrigin[0] ?? { server, fleet }) };
+  return {
+    known,
+    owner: ownerOf(known ?? { server, user }),
+    fleetKey: fleetOf(known ?? ofOrigin[0] ?? { server, fleet }),
+  };
 }

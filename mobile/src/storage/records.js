@@ -50,7 +50,8 @@ export function createRecords(store, { onQueued }) {
   async function add(entity, payload, otherChanges = []) {
     const session = currentSession(store.getState());
     const row = newRow(session, entity, payload);
-    const queued = () => ({ ...row, seq: nextSeq(), outbox: outboxFor(row) });
+    const author = { id: session.user.id, email: session.user.email, originId: session.originId };
+    const queued = () => ({ ...row, author, seq: nextSeq(), outbox: outboxFor(row) });
     await store.insert("records", row.key, queued, otherChanges);
     onQueued();
   }

@@ -1,6 +1,6 @@
 import { requestTokens } from "../api/client.js";
 import { checkedAccess } from "../storage/access.js";
-import { accountOf, accountsOf, mayEnterOffline, recognise } from "../storage/accounts.js";
+import { accountOf, everyoneKnown, mayEnterOffline, recognise } from "../storage/accounts.js";
 import { ownerOf } from "../storage/tables.js";
 
 // Someone whom the device can let in by itself does not wait long for a weak signal.
@@ -54,7 +54,7 @@ export function createSignIn({ store, account, keyring, passwords, clock }) {
   return async function signIn({ server, email, password }) {
     account.countOfflineTime();
     const address = email.trim().toLowerCase();
-    const namesakes = accountsOf(store.getState()).filter(({ user }) => user.email === address);
+    const namesakes = everyoneKnown(store.getState()).filter(({ user }) => user.email === address);
     const known = namesakes.find((it) => it.server === server && mayEnterOffline(it));
     const knownAs = namesakes.filter((it) => it.originId).map(({ user }) => user.id);
     const options = { clock, timeout: known && BRIEF_SILENCE_MS };

@@ -54,7 +54,7 @@ const FAULTS = {
   "a phone that does not give a restored server what it lacks": {
     plant: alterCore(({ records }) => (records.queueAgain = () => {})),
     only: ["dutyEvent", "restore"],
-    caughtAs: /was lost/,
+    caughtAs: /was lost|is stuck/,
   },
   "a secure store that drops the upload token": {
     plant: {

@@ -1,15 +1,8 @@
 import * as z from "zod";
 import { defectSummary, KIND_LABELS, signersOf } from "../inspection/wording.js";
-import { arrivalWords } from "../records/arrival.js";
+import { arrivalWords, formatGap } from "../records/arrival.js";
 import * as field from "../schemas/fields.js";
-import {
-  formatDate,
-  formatDateTime,
-  formatDateTimeWithZone,
-  formatMinutes,
-  MINUTE_MS,
-  toMs,
-} from "../time.js";
+import { formatDate, formatDateTime, formatDateTimeWithZone, MINUTE_MS, toMs } from "../time.js";
 import { unitName, unitPlate } from "../units.js";
 import { plural } from "../words.js";
 import { defectHistoriesHtml, historyPhotos } from "./defects.js";
@@ -54,9 +47,6 @@ export const auditFormSchema = z
     if (form[form.scope]?.length !== 0) return;
     context.addIssue({ code: "custom", path: [form.scope], message: "Choose at least one." });
   });
-
-const formatGap = (minutes) =>
-  minutes < 2 * DAY_MIN ? formatMinutes(minutes) : plural(Math.round(minutes / DAY_MIN), "day");
 
 /** Words for a large gap between the phone's time of signing and the server's of receipt. */
 export function clockNote({ signedAt, receivedAt, arrival }) {
