@@ -84,7 +84,9 @@ async function play({ platform, firstPerson, steps: schedule }, stage, { nextPho
       const needsUser = step.name in signing;
       if (needsUser && !phone.isSignedIn()) await phone.whileAlive(steps.changeUser({ person }));
       if (phone.app.isDead || (needsUser && !phone.isSignedIn())) continue;
-      await phone.whileAlive(steps[step.name](step));
+      const playing = steps[step.name](step);
+      // What the user does ends when the app dies. What the office does goes on.
+      await (needsUser || step.name === "changeUser" ? phone.whileAlive(playing) : playing);
       if (!step.hurry) await phone.settle();
     }
 
