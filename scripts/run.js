@@ -5,14 +5,18 @@ import { join, relative } from "node:path";
 
 export const ROOT = join(import.meta.dirname, "..");
 
+export const spawnOptions = ({ cwd = ROOT, env } = {}) => ({
+  cwd,
+  // npm and npx are .cmd files on Windows.
+  shell: process.platform === "win32",
+  env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+});
+
 /** Runs a command in view of the user, and ends this process if it fails. */
-export function run(command, args, { cwd = ROOT, env } = {}) {
+export function run(command, args, options) {
   const { status, error } = spawnSync(command, args, {
-    cwd,
+    ...spawnOptions(options),
     stdio: "inherit",
-    // npm and npx are .cmd files on Windows.
-    shell: process.platform === "win32",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
   });
   if (status === 0) return;
   console.error(`Failed: ${command} ${args.join(" ")}${error ? ` (${error.message})` : ""}`);

@@ -15,10 +15,14 @@ const testsIn = (...folders) =>
 
 async function pass(title, files, postgresUrl = "") {
   console.log(`\nServer tests on ${title}`);
-  const child = spawn(process.execPath, ["--test", "--test-reporter=spec", ...files], {
-    env: { ...process.env, TIH_TEST_POSTGRES: postgresUrl },
-    stdio: "inherit",
-  });
+  const child = spawn(
+    process.execPath,
+    ["--test", "--test-reporter=spec", ...process.argv.slice(2), ...files],
+    {
+      env: { ...process.env, TIH_TEST_POSTGRES: postgresUrl },
+      stdio: "inherit",
+    },
+  );
   const [code] = await once(child, "exit");
   if (code !== 0) process.exitCode = 1;
 }

@@ -37,8 +37,10 @@ describe("two servers on one PostgreSQL", () => {
     const { driver, admin, truck } = await newFleet();
     for (let round = 0; round < 10; round += 1) {
       const id = randomUUID();
+      // Reports of "Something else" are joined by nothing but `continuesDefectId`.
+      const fault = { defectId: "other", note: "A rattle" };
       const records = [{ id }, { continuesDefectId: id }].map((it) =>
-        sampleInspection({ vehicleId: truck.id, defects: [it] }),
+        sampleInspection({ vehicleId: truck.id, defects: [{ ...fault, ...it }] }),
       );
       await Promise.all(
         onEach(driver).map((client, n) => client.must("POST", "/inspections", records[n])),
