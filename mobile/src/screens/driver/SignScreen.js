@@ -17,10 +17,10 @@ import { LeftBehindNotice } from "../../components/inspection/LeftBehindNotice.j
 import { NoDraft } from "../../components/inspection/NoDraft.js";
 import { StaleNotice } from "../../components/inspection/StaleNotice.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
+import { SigningFooter } from "../../components/record/SigningFooter.js";
 import { ClockNotice } from "../../components/sending/ClockNotice.js";
-import { Button, ButtonRow, share } from "../../components/ui/Button.js";
+import { Button } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
-import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
@@ -81,25 +81,15 @@ function SignForm({ draft, signing, onBack }) {
       scrollRef={scroll}
       scrollProps={{ scrollEnabled: !drawing }}
       footer={
-        <>
-          <ErrorNotice error={signing.error} />
-          <ButtonRow>
-            <Button
-              label="Clear"
-              aria-label="Clear signature"
-              look="outline"
-              tone="neutral"
-              onPress={() => pad.current.clear()}
-            />
-            <Button
-              label="Submit"
-              icon="lock-closed"
-              busy={signing.isPending}
-              style={[share, { minHeight: 64 }]}
-              onPress={submit}
-            />
-          </ButtonRow>
-        </>
+        <SigningFooter signing={signing} onSubmit={submit}>
+          <Button
+            label="Clear"
+            aria-label="Clear signature"
+            look="outline"
+            tone="neutral"
+            onPress={() => pad.current.clear()}
+          />
+        </SigningFooter>
       }
     >
       <StaleNotice />

@@ -11,11 +11,12 @@ import { useRef, useState } from "react";
 import { Notices } from "../../components/defect/DefectNotices.js";
 import { ReportView } from "../../components/record/ReportView.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
+import { SigningFooter } from "../../components/record/SigningFooter.js";
 import { ClockNotice } from "../../components/sending/ClockNotice.js";
-import { Button, ButtonRow, share } from "../../components/ui/Button.js";
+import { Button, share } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
-import { ErrorNotice, Notice } from "../../components/ui/Notice.js";
+import { Notice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { Text } from "../../components/ui/Text.js";
 import { useNow } from "../../hooks/useNow.js";
@@ -50,19 +51,9 @@ function Offer({ report, unit, signing, afresh }) {
       scrollRef={scroll}
       scrollProps={{ scrollEnabled: !drawing }}
       footer={
-        <>
-          <ErrorNotice error={signing.error} />
-          <ButtonRow>
-            {afresh}
-            <Button
-              label="Submit"
-              icon="lock-closed"
-              busy={signing.isPending}
-              style={[share, { minHeight: 64 }]}
-              onPress={submit}
-            />
-          </ButtonRow>
-        </>
+        <SigningFooter signing={signing} onSubmit={submit}>
+          {afresh}
+        </SigningFooter>
       }
     >
       <Notices notices={model.notices} />
