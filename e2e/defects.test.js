@@ -158,7 +158,7 @@ test("photos are upright, at most 1600 px, never enlarged, free of location data
 
 test('an open major defect shows "Do not operate" on Home, in the picker and on Sign, with every mark OK', async () => {
   const { app } = await driverAtHome({ openDefect: true });
-  await app.see(/^Do not operate$/);
+  await app.see("Do not operate: major defect on Truck 101.");
   await app.tap("Start Inspection");
   await app.see("Note: Hisses");
   await app.tap(/^Vehicle: Truck 101 .* Do not operate/);
