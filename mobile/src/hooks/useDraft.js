@@ -18,6 +18,7 @@ import { useCore } from "../context/CoreContext.js";
 import { tick } from "../device/index.js";
 import { draftKey } from "../storage/drafts.js";
 import { currentSession } from "../storage/tables.js";
+import { afterPaint } from "./afterPaint.js";
 
 const usePart = (store, slot, select) =>
   useStore(
@@ -34,15 +35,8 @@ const usePart = (store, slot, select) =>
  */
 export const useDraft = (slot, select = (draft) => draft) => usePart(useCore().store, slot, select);
 
-/** The same for a total or a summary, which follows a frame later so that the tapped mark paints first. */
-export function useDraftSummary(slot, select) {
-  const { store } = useCore();
-  const afterPaint = useMemo(() => {
-    const later = (listener) => () => requestAnimationFrame(() => requestAnimationFrame(listener));
-    return { ...store, subscribe: (listener) => store.subscribe(later(listener)) };
-  }, [store]);
-  return usePart(afterPaint, slot, select);
-}
+/** The same for a total or a summary, which follows a moment later so that the tapped mark paints first. */
+export const useDraftSummary = (slot, select) => usePart(afterPaint(useCore().store), slot, select);
 
 /** The named changes to the draft in a slot. Each is saved as it is made. */
 export function useDraftActions(slot) {
