@@ -26,3 +26,17 @@ export const defectsOn = (defects, units) =>
     if (!unit) return [];
     return unit.id === defect.vehicleId ? defect : { ...defect, vehicleId: unit.id };
   });
+
+/** A function that says whether a unit has any of these defects, quick enough for a whole fleet. */
+export function hasAnyOf(defects) {
+  const byId = new Map();
+  for (const defect of defects) {
+    const { vehicleId, unit } = defect;
+    for (const id of new Set([vehicleId, unit?.id, unit && customerIdOf(unit)].filter(Boolean))) {
+      if (!byId.has(id)) byId.set(id, []);
+      byId.get(id).push(defect);
+    }
+  }
+  return (unit) =>
+    [unit.id, customerIdOf(unit)].some((id) => byId.get(id)?.some((it) => isOn(it, unit)));
+}

@@ -1,8 +1,8 @@
 import {
   customerTrailer,
   customerTrailerSchema,
-  defectsOn,
   DO_NOT_OPERATE,
+  hasAnyOf,
   isPowerUnit,
   isTrailer,
   RuleError,
@@ -28,13 +28,13 @@ export const NO_VEHICLES = "Ask your admin to add a vehicle.";
 
 /** A function that makes a unit's line in a picker, with its flag. */
 export function useUnitOption() {
-  const majors = useOpenDefects().filter((defect) => defect.severity === "major");
+  const isFlagged = hasAnyOf(useOpenDefects().filter((defect) => defect.severity === "major"));
   return (unit) => ({
     key: unit.id,
     title: unitName(unit),
     detail: unitPlate(unit),
     keywords: unitKeywords(unit),
-    ...(defectsOn(majors, [unit]).length > 0 && {
+    ...(isFlagged(unit) && {
       badges: <DoNotOperateBadge />,
       badgeText: DO_NOT_OPERATE,
     }),
