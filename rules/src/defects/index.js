@@ -13,5 +13,5 @@ export { historyOf } from "./history.js";
 export { toSharedDefect, toSharedRepair } from "./shared.js";
 export { defectState } from "./state.js";
 export { secondClosingNote, timelineOf } from "./timeline.js";
-export { customerIdOf, defectsOn, isSameUnit, onRosterUnit } from "./units.js";
+export { customerIdOf, defectsOn, hasAnyOf, isSameUnit, onRosterUnit } from "./units.js";
 export { dispatchText, progressLine } from "./wording.js";
