@@ -25,7 +25,8 @@ export function accountOf(state, owner) {
 /** The change that gives an account these fields, wherever it is kept. */
 export function accountChange(state, account, fields) {
   const owner = ownerOf(account);
-  const row = { ...accountOf(state, owner), ...fields };
+  // The row may have been tidied away while the server was being asked about it.
+  const row = { ...(accountOf(state, owner) ?? account), ...fields };
   return isPresent(state, account) ? ["session", "current", row] : ["accounts", owner, row];
 }
 
