@@ -89,7 +89,11 @@ test("a trailer inspected in the yard is hooked only if the driver says so", asy
   }
   await app.tap("Roadside View");
   await app.see("Daily inspection report: Trailer 104");
-  assert.equal(await app.count("Trailer 103"), 0);
+  // The day's log, further down, names every unit that was inspected.
+  const shown = await app.page.getByRole("main").last().innerText();
+  const [inUse] = shown.split("Daily inspection report");
+  assert.deepEqual(inUse.match(/Trailer \d+/g), ["Trailer 104"]);
+  assert.equal(await app.count(/^Daily inspection report.*Trailer 103/), 0);
 });
 
 test("a trailer swap with its inspection takes at most 10 taps", async () => {

@@ -43,6 +43,12 @@ export const holdStill = ({ page }) =>
     }
   });
 
+/** Whether the stop's button is there, once it has caught up with the last tap. */
+export async function canGoOnward(app) {
+  await holdStill(app);
+  return (await app.control(STOP_BUTTON).count()) > 0;
+}
+
 /** One tap toward the end of the stop: its button, or the answer that the button asks for. */
 export async function tapOnward(app, { openDefects = "Not there now" } = {}) {
   await holdStill(app);
@@ -63,7 +69,7 @@ export async function tapOnward(app, { openDefects = "Not there now" } = {}) {
  */
 export async function finishWalkAround(app, options) {
   await describeUnits(app);
-  while (await app.control(STOP_BUTTON).count()) {
+  while (await canGoOnward(app)) {
     if (/Then review/.test(await tapOnward(app, options))) return app.see(STATEMENT);
   }
   await app.tap("Sign");
