@@ -214,6 +214,7 @@ test("whoever carried dangerous goods last time answers for them, and the button
   await beginWalkAround(app, "412400");
   await goToStop(app, "Rear");
   assert.match(await tapOnward(app), /Then: Dangerous goods/);
+  await app.see("Answer if carried");
   assert.equal(await app.control(STOP_BUTTON).isDisabled(), true);
 });
 
