@@ -1,8 +1,8 @@
 import preset from "jest-expo/jest-preset.js";
 
-// stemmer comes only as an ES module, so it is compiled along with the preset's own packages.
+// Two packages come only as ES modules, so they are compiled along with the preset's own packages.
 const transformIgnorePatterns = preset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace("(?!(", "(?!(stemmer|"),
+  pattern.replace("(?!(", "(?!(stemmer|@noble|"),
 );
 
 // The phone's native halves, under each platform's preset. The core's own tests run in plain Node.

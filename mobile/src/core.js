@@ -32,8 +32,8 @@ const systemClock = {
  * reaches the device only through `device`, so tests run it as it is against a real server.
  */
 export function createCore(device, options = {}) {
-  const { clock = systemClock, makeGate = serverGate, passwordCost } = options;
-  const { keyValue, photoFiles, secrets, camera, newId } = device;
+  const { clock = systemClock, makeGate = serverGate } = options;
+  const { keyValue, photoFiles, secrets, camera, newId, passwordCost } = device;
   const store = createLocalStore(keyValue);
   const records = createRecords(store, { onQueued: () => queue.flush() });
   const keyring = createKeyring(secrets);

@@ -1,9 +1,17 @@
 import { createCore } from "./core.js";
-import { backgroundWork, camera, keyValue, newId, photoFiles, secrets } from "./device/index.js";
+import {
+  backgroundWork,
+  camera,
+  keyValue,
+  newId,
+  passwordCost,
+  photoFiles,
+  secrets,
+} from "./device/index.js";
 
 /** What each start of the app does, with or without a screen. Returns the props of `App`. */
 export function launch() {
-  const core = createCore({ camera, keyValue, newId, photoFiles, secrets });
+  const core = createCore({ camera, keyValue, newId, passwordCost, photoFiles, secrets });
   const opening = core.open();
   backgroundWork.define(async () => {
     await opening;

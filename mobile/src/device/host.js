@@ -9,6 +9,12 @@ export const defaultServer = process.env.EXPO_PUBLIC_SERVER_URL ?? "";
 
 export const canChangeServer = true;
 
+/**
+ * scrypt's N for an offline password. Hermes compiles nothing, so the browser's cost would hold up
+ * each sign-in for seconds. Here the hash is also behind the Keychain or the Keystore.
+ */
+export const passwordCost = 2 ** 11;
+
 /** A phone scales text to the user's setting by itself. */
 export const scalable = (points) => points;
 

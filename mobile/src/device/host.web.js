@@ -9,6 +9,9 @@ export const defaultServer = window.location.origin;
 // The content security policy lets the page call only the server that served it.
 export const canChangeServer = false;
 
+/** scrypt's N for an offline password: 16 MB, and about a fifth of a second. */
+export const passwordCost = 2 ** 14;
+
 /** In rem, so that text follows the browser's font size. */
 export const scalable = (points) => `${points / 16}rem`;
 

@@ -15,6 +15,7 @@ export {
   holdLaunchScreen,
   keepsStorage,
   newId,
+  passwordCost,
   scalable,
 } from "./host";
 export { keyValue } from "./keyValue";

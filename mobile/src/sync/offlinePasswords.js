@@ -1,18 +1,18 @@
-import { scryptAsync } from "@noble/hashes/scrypt";
-import { bytesToHex } from "@noble/hashes/utils";
+import { scryptAsync } from "@noble/hashes/scrypt.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 import { plural } from "@tih/rules";
 import { ApiError } from "../api/ApiError.js";
 
 const MOST_GUESSES = 5;
 
-// 16 MB and a tenth of a second in a browser. Hermes, which compiles nothing, takes much longer.
-const SCRYPT_N = 2 ** 14;
+// The hash pauses this often, so that the screen can draw. On a phone each pause costs a frame.
+const SLICE_MS = 50;
 
 const hashOf = async (password, { salt, N }) =>
-  bytesToHex(await scryptAsync(password, salt, { N, r: 8, p: 1, dkLen: 32 }));
+  bytesToHex(await scryptAsync(password, salt, { N, r: 8, p: 1, dkLen: 32, asyncTick: SLICE_MS }));
 
 /** Lets a driver of a shared device prove who they are with no signal. */
-export function createOfflinePasswords({ keyring, newId, passwordCost = SCRYPT_N }) {
+export function createOfflinePasswords({ keyring, newId, passwordCost }) {
   /** The fields for the user's keyring. */
   async function keysFor(password) {
     const settings = { salt: newId(), N: passwordCost };

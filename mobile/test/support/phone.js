@@ -36,12 +36,12 @@ export function createPhone(server, options = {}) {
     async open() {
       await phone.kill();
       const app = disk.launch();
-      const device = alterDevice(fakeDevice(platform, disk, app));
+      const device = alterDevice({ ...fakeDevice(platform, disk, app), passwordCost: 16 });
       const ownClock = {
         ...clock,
         setTimeout: (...timer) => app.isDead || clock.setTimeout(...timer),
       };
-      const core = alterCore(createCore(device, { clock: ownClock, makeGate, passwordCost: 16 }));
+      const core = alterCore(createCore(device, { clock: ownClock, makeGate }));
       // A request under way may still reach the server, but a dead app starts no other.
       app.died.then(() => core.store.setState({ tokensUnreadable: new Error("Killed") }));
       Object.assign(phone, { app, device, core });
