@@ -128,6 +128,16 @@ test('"Still there" survives a tap on the other unit and back, for "Something el
   }
 });
 
+test("twins become one defect with the marks on the photos of both", () => {
+  const marks = { width: 1000, height: 750, strokes: [[[5, 5]]] };
+  const marked = (id) => fault(truck, { photoIds: [id], photoMarks: { [id]: marks } });
+  const draft = ["a", "b"].reduce((it, id) => addDefect(it, marked(id), NOW), start());
+  assert.deepEqual(
+    mergeTwins(draft).defects.map((it) => it.photoMarks),
+    [{ a: marks, b: marks }],
+  );
+});
+
 test("twins that one defect cannot hold both stay, and lose nothing", () => {
   const photos = (prefix) => ({ photoIds: [1, 2, 3].map((n) => prefix + n) });
   const draft = ["a", "b"].reduce(

@@ -8,6 +8,7 @@ import {
   openDefectsOf,
   unansweredDefects,
 } from "./draftFaults.js";
+import { keptMarks } from "./photoMarks.js";
 
 // The steps that change a draft's defects.
 
@@ -39,12 +40,13 @@ export function removeDefect(draft, id) {
   return afterLosingDefect({ ...draft, defects }, gone.itemCode);
 }
 
-/** One defect with both notes and all the photos, unless they are too much for one. */
+/** One defect with both notes and all the photos and their marks, unless they are too much for one. */
 function joined(first, second) {
   const note = [...new Set([first.note.trim(), second.note.trim()])].filter(Boolean).join("\n");
   const photoIds = [...first.photoIds, ...second.photoIds];
+  const photoMarks = { ...first.photoMarks, ...second.photoMarks };
   const fits = note.length <= LIMITS.noteChars && photoIds.length <= LIMITS.photosPerDefect;
-  return fits ? { ...first, note, photoIds } : undefined;
+  return fits ? { ...first, note, photoIds, ...keptMarks({ photoIds, photoMarks }) } : undefined;
 }
 
 /** Makes one defect of a fault that was entered twice. It waits until the driver has said where. */
