@@ -24,6 +24,7 @@ export { attention, repeat } from "./notify";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
 export { shareCsv } from "./shareCsv";
+export { forgetSharedFiles } from "./sharedFiles";
 export { sharePdf } from "./sharePdf";
 export { composeText } from "./textMessage.js";
 export { Zoomable } from "./Zoomable";

@@ -1,9 +1,9 @@
-import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { withByteOrderMark } from "./byteOrderMark.js";
+import { fileToShare } from "./sharedFiles.js";
 
 export async function shareCsv(text, name) {
-  const file = new File(Paths.cache, `${name}.csv`);
+  const file = await fileToShare(name, "csv");
   file.write(withByteOrderMark(text));
   await shareAsync(file.uri, {
     mimeType: "text/csv",

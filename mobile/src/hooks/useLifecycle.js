@@ -3,7 +3,13 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useLocal } from "../context/CoreContext.js";
 import { START_DELAY_MS } from "../core.js";
-import { backgroundWork, finishLaunch, keepsStorage, watchConnection } from "../device/index.js";
+import {
+  backgroundWork,
+  finishLaunch,
+  forgetSharedFiles,
+  keepsStorage,
+  watchConnection,
+} from "../device/index.js";
 
 const hasSend = (state, test) => Object.values(state.records).some((row) => row.outbox.some(test));
 
@@ -14,7 +20,11 @@ const hasSend = (state, test) => Object.values(state.records).some((row) => row.
 export function useLifecycle(core) {
   useEffect(() => {
     const { store } = core;
-    const starting = setTimeout(core.start, START_DELAY_MS);
+    const starting = setTimeout(() => {
+      core.start();
+      // A file that stays is tried again at the next start or share.
+      forgetSharedFiles().catch(console.warn);
+    }, START_DELAY_MS);
     Promise.all([
       finishLaunch(),
       keepsStorage().then((isKept) => store.setState({ storageAtRisk: !isKept })),

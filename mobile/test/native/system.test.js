@@ -4,12 +4,13 @@ import {
   call,
   DateTimeInput,
   finishLaunch,
+  forgetSharedFiles,
   holdLaunchScreen,
   sharePdf,
   tick,
   watchConnection,
 } from "../../src/device/index.js";
-import { phone } from "./support/phone.js";
+import { cachedFiles, phone, writeToCache } from "./support/phone.js";
 
 test("a PDF is printed on letter paper and shared under its title, also a second time", async () => {
   await sharePdf("<p>First</p>", "Inspection Truck 1/2 2027-01-06");
@@ -19,6 +20,15 @@ test("a PDF is printed on letter paper and shared under its title, also a second
   const { uri, text, mimeType } = phone.shared[1];
   expect(decodeURI(uri)).toMatch(/cache\/Inspection Truck 1 2 2027-01-06\.pdf$/);
   expect([text, mimeType]).toEqual(["%PDF <p>Second</p>", "application/pdf"]);
+});
+
+test("a shared PDF stays for its receiver, until the next share or start", async () => {
+  const photo = writeToCache("A photo on its way to a defect", "jpg");
+  await sharePdf("<p>First</p>", "Monday");
+  await sharePdf("<p>Second</p>", "Tuesday");
+  expect(cachedFiles().sort()).toEqual([photo, phone.shared[1].uri].sort());
+  await forgetSharedFiles();
+  expect(cachedFiles()).toEqual([photo]);
 });
 
 test("connection changes are reported, and no third party is asked", async () => {

@@ -1,0 +1,2 @@
+/** A page prints and downloads from memory. */
+export const forgetSharedFiles = async () => {};
