@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "@tih/rules";
 import { assertIncludes, exportPdf, sendInspection, STUCK_DOOR } from "./support/admin.js";
-import { DESK } from "./support/app.js";
+import { DESK, eventually } from "./support/app.js";
 import { drawSignature } from "./support/driver.js";
 import { checkLayout, SETTINGS } from "./support/layout.js";
 import { reportOnRoad, screenText, sharedText } from "./support/rig.js";
@@ -76,6 +76,24 @@ test("a driver takes over offline in 4 taps, and both names show everywhere", as
   await desk.see(`Inspected by ${BOTH}`);
   await desk.menu("Reports");
   assertIncludes((await exportPdf(desk)).text, signatures);
+});
+
+test("a trailer that was dropped since the report is not taken over with its truck", async () => {
+  const fleet = await yard();
+  await fleet.admin.client.must("PATCH", "/fleet", { handOver: true });
+  const app = await stage.open(fleet.driver, { time });
+  await pickTruck(app);
+  await app.tap(/^Take over Truck 101 Inspected/);
+  await app.tap("Dropped");
+  await app.see("Daily inspection report: Truck 101, Trailer 103 (dropped)");
+  await drawSignature(app);
+  await app.tap("Submit");
+  await app.see(BOTH);
+  assert.equal(await app.count("Trailer 103"), 0);
+  await eventually(async () => {
+    const [taken] = (await fleet.driver.client.read("/sync/bootstrap")).countersignatures;
+    assert.deepEqual(taken?.unitIds, [fleet.truck.id]);
+  });
 });
 
 test("with hand-over off, a driver sees nothing of another's report", async () => {

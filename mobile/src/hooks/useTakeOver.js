@@ -1,4 +1,4 @@
-import { countersignatureSchema, reportToTakeOver, toIso, unitsTakenWith } from "@tih/rules";
+import { countersignatureSchema, reportToTakeOver, toIso } from "@tih/rules";
 import { useCore, useLocal } from "../context/CoreContext.js";
 import { fleetData } from "../storage/views.js";
 import { useInspections } from "./useInspections.js";
@@ -15,13 +15,12 @@ export function useReportsToTakeOver() {
   return (unit) => reportToTakeOver({ unit, current: current ?? [], inspections, now });
 }
 
-/** A function that signs a report for a unit and puts that unit in use. It resolves once on disk. */
+/** A function that signs a report for some of its units and puts them in use. It resolves once on disk. */
 export function useTakeOver() {
   const { records, clock, newId } = useCore();
   const { user } = useSession();
   const rig = useRig();
-  return async (report, unit, signature) => {
-    const units = unitsTakenWith(unit, report);
+  return async ({ report, units, signature }) => {
     const signed = countersignatureSchema.parse({
       id: newId(),
       inspectionId: report.id,

@@ -9,6 +9,8 @@ import {
 } from "@tih/rules";
 import { useRef, useState } from "react";
 import { Notices } from "../../components/defect/DefectNotices.js";
+import { ChoiceField } from "../../components/form/ChoiceField.js";
+import { OnDutyPrompt } from "../../components/hours/OnDutyPrompt.js";
 import { ReportView } from "../../components/record/ReportView.js";
 import { SignaturePad } from "../../components/record/SignaturePad.js";
 import { SigningFooter } from "../../components/record/SigningFooter.js";
@@ -27,13 +29,33 @@ import { useReportsToTakeOver, useTakeOver } from "../../hooks/useTakeOver.js";
 
 const TITLE = "Take over";
 
+const HOOKED_OR_NOT = { hooked: "Still hooked", dropped: "Dropped" };
+
+/** A truck may have changed trailers since its report. `answers` has a choice by trailer id. */
+const StillHooked = ({ trailers, answers, onChange }) => (
+  <Card>
+    {trailers.map((trailer) => (
+      <ChoiceField
+        key={trailer.id}
+        label={unitName(trailer)}
+        choices={HOOKED_OR_NOT}
+        value={answers[trailer.id] ?? "hooked"}
+        onChange={(answer) => onChange({ ...answers, [trailer.id]: answer })}
+      />
+    ))}
+  </Card>
+);
+
 /** The pad is below the report, so that the driver passes all that they sign for. */
 function Offer({ report, unit, signing, afresh }) {
   const timezone = useTimezone();
   const now = useNow();
+  const [answers, setAnswers] = useState({});
+  const offered = unitsTakenWith(unit, report);
+  const units = offered.filter(({ id }) => answers[id] !== "dropped");
   const model = useReportModel({
     inspections: [report],
-    unitsInUse: unitsTakenWith(unit, report),
+    unitsInUse: units,
     openDefects: useOpenDefects(),
   });
   const pad = useRef(null);
@@ -41,7 +63,7 @@ function Offer({ report, unit, signing, afresh }) {
   const [drawing, setDrawing] = useState(false);
   const submit = () =>
     signing.mutate(
-      { report, signature: pad.current.read() },
+      { report, units, signature: pad.current.read() },
       { onError: () => scroll.current?.scrollToEnd() },
     );
   return (
@@ -56,6 +78,9 @@ function Offer({ report, unit, signing, afresh }) {
         </SigningFooter>
       }
     >
+      {offered.length > 1 && (
+        <StillHooked trailers={offered.slice(1)} answers={answers} onChange={setAnswers} />
+      )}
       <Notices notices={model.notices} />
       <ClockNotice />
       <Notice
@@ -63,6 +88,7 @@ function Offer({ report, unit, signing, afresh }) {
         title={`Valid until ${formatSoon(expiresAt(report), now, timezone)}`}
         text="Read the report, then sign at its end. Your signature does not extend it."
       />
+      <OnDutyPrompt />
       <ReportView foldItems model={model} />
       <Card title="Your signature">
         <Text>{TAKE_OVER_STATEMENT}</Text>
@@ -88,7 +114,7 @@ export function TakeOverScreen({ navigation, route: { params } }) {
       if (!looksSigned(signed.signature.strokes)) {
         throw new Error("Sign in the box at the end of the report.");
       }
-      await takeOver(signed.report, unit, signed.signature);
+      await takeOver(signed);
       navigation.popTo("Home");
     },
   });
