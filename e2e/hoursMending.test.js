@@ -42,6 +42,18 @@ test("a shift closed on the wrong day is confirmed first, and can be corrected",
   await stored("shiftPunches", 2);
 });
 
+test("a driver who punched in late corrects the in time, and stays punched in", async () => {
+  const { app, stored } = await begin("12 09:00", { ...EXEMPT, punches: [["12 08:00"]] });
+  await app.tap("Shift");
+  await app.tap(/^08:00 – Still punched in/);
+  await saveSheet(app, { "In time": "05:00", Reason: "Forgot to punch" });
+  await app.see("05:00 – 09:00: 4 h");
+  await app.see(/^09:00 – Still punched in/);
+  await app.setTime("12 10:00");
+  await seeLabel(app, "On duty left: 9 h");
+  await stored("shiftPunches", 3);
+});
+
 test("a punch in by mistake is withdrawn offline, and stays in view", async () => {
   const { app, stored } = await begin("12 06:00", EXEMPT);
   await app.setOffline(true);

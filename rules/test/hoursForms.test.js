@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import {
   checkCorrection,
+  checkInTime,
   checkLateEntry,
   checkMissedShift,
   checkOutTime,
@@ -133,6 +134,19 @@ test("a punch's correction has both times and a reason, and overlaps only its or
   assert.match(correct(when(11, "16:00"), "").errors.note, /reason/);
   assert.match(correct(when(14, "06:00")).errors["out.time"], /Nothing is changed/);
   assert.match(correct(when(14, "09:00")).errors["out.time"], /overlaps/);
+});
+
+test("a running punch's new in time gives a correction that lasts until now", () => {
+  const original = punch("15 12:00:20");
+  const driver = { ...context, original, shiftPunches: [punch("15 04:00", "15 08:00"), original] };
+  const correct = (time) => checkInTime({ in: when(15, time), note: "Forgot" }, driver);
+  for (const time of ["09:00", "13:00"]) {
+    const { inAt, outAt, editedFrom } = correct(time).record;
+    assert.deepEqual([inAt, outAt, editedFrom], [jan(`15 ${time}`), context.now, original.id]);
+  }
+  assert.match(correct("12:00").errors["in.time"], /Nothing is changed/);
+  assert.match(correct("07:00").errors["in.time"], /overlaps/);
+  assert.match(correct("19:00").errors["in.time"], /future/);
 });
 
 test("a missed shift is past, may cross midnight, and overlaps no other", () => {

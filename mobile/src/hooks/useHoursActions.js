@@ -25,6 +25,13 @@ export function useHoursActions() {
     punchOut: (punch) => closePunch(punchedOut(punch, time())),
     closePunch,
     addPunch,
+
+    /** Takes a withdrawal or the record of `checkInTime`, after which the shift goes on. */
+    async mendRunningPunch(record) {
+      await addPunch(record);
+      if (!record.withdrawn) await addPunch({ inAt: record.outAt, outAt: null });
+    },
+
     pickOutTime: (punch, outAt) => addPunch(pickedOutTime(punch, outAt, time())),
     certify: ({ date, certification: { content } }) =>
       add("dayCertification", { date, content, certifiedAt: time() }),

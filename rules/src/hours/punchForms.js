@@ -23,7 +23,7 @@ function readOut(typed, inAt, context, original) {
 }
 
 /** An error for a shift that overlaps another than the punch with the id `except`. */
-function clashOf({ inAt, outAt }, context, except) {
+function clashOf({ inAt, outAt }, context, except, field = "out.time") {
   const { shifts, now } = driverLogOf(context);
   const inMinutes = (from, to) => ({ start: minuteOf(toMs(from)), end: minuteOf(toMs(to)) });
   const clash = shifts.find(
@@ -33,7 +33,7 @@ function clashOf({ inAt, outAt }, context, except) {
   );
   if (!clash) return {};
   return {
-    "out.time": `This overlaps the shift that began ${formatDateTime(clash.from, context.timezone)}.`,
+    [field]: `This overlaps the shift that began ${formatDateTime(clash.from, context.timezone)}.`,
   };
 }
 
@@ -80,6 +80,24 @@ export function checkPunchCorrection(form, { original, ...context }) {
   const { note, errors } = readReason(form);
   const shift = { inAt, outAt, note, ...replacing(original, context.now) };
   return shiftOutcome(shift, form, { ...errors, ...clashOf(shift, context, original.id) });
+}
+
+/**
+ * Another in time for `original`, the punch that is running. A correction needs both times, so the
+ * record ends now, and a new punch must carry the shift on from its `outAt`.
+ */
+export function checkInTime(form, { original, ...context }) {
+  const { at: inAt, errors: inErrors } = readTime(form.in, context, { original: original.inAt });
+  if (!inAt) return { errors: under("in", inErrors) };
+  if (inAt === original.inAt) {
+    return { errors: { "in.time": "Nothing is changed. Change the in time." } };
+  }
+  const { note, errors } = readReason(form);
+  const shift = { inAt, outAt: toIso(context.now), note, ...replacing(original, context.now) };
+  return shiftOutcome(shift, form, {
+    ...errors,
+    ...clashOf(shift, context, original.id, "in.time"),
+  });
 }
 
 /** The correction that settles a punch which two devices closed at different times. */
