@@ -218,6 +218,7 @@ test("a change that cannot be stored says so, and keeps what was typed", async (
 test("Start Inspection puts an off-duty driver on duty in one tap, and then asks no more", async () => {
   const { app, stored } = await begin("12 06:00:30", { log: MONDAY });
   await app.tap("Start Inspection");
+  await app.see("At Barrie");
   await app.doubleTap("Go on duty");
   await app.gone("Go on duty");
   await app.tap("Back");
@@ -227,6 +228,17 @@ test("Start Inspection puts an off-duty driver on duty in one tap, and then asks
   assert.equal(await app.count("Go on duty"), 0);
   const last = (await stored("dutyEvents", 4))[3];
   assert.deepEqual([last.status, last.location], ["on_not_driving", "Barrie"]);
+});
+
+test("Start Inspection takes a driver off Driving, and offers that place for the report", async () => {
+  const { app, stored } = await begin("12 15:00", { log: [["12 06:00", "driving"]] });
+  await app.tap("Start Inspection");
+  await app.see("Your log says Driving.");
+  await changeStatus(app, "Go on duty", { Location: "Sudbury" });
+  await app.fill("Place", "");
+  await app.control("Use Sudbury").waitFor();
+  const last = (await stored("dutyEvents", 2))[1];
+  assert.deepEqual([last.status, last.location], ["on_not_driving", "Sudbury"]);
 });
 
 test("Roadside View shows today and the previous 14 days, offline and while the app is blocked", async () => {

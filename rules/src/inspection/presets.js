@@ -34,6 +34,6 @@ export function presetPlace({ inspections, unit, odometerKm, homeTerminal, now }
   return now - inspectedAt(last) <= JUST_NOW_MS ? last.location : "";
 }
 
-/** Places that are one tap away: the last one, and the home terminal. */
-export const offeredPlaces = ({ inspections, homeTerminal }) =>
-  [...new Set([inspections[0]?.location, homeTerminal])].filter(Boolean);
+/** Places that are one tap away: that of the last log entry, the last report's, and the home terminal. */
+export const offeredPlaces = ({ lastLocation, inspections, homeTerminal }) =>
+  [...new Set([lastLocation, inspections[0]?.location, homeTerminal])].filter(Boolean);

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { isOnDuty } from "@tih/rules";
+import { useState } from "react";
 import { isExempt, useHoursSummary } from "../../hooks/useHours.js";
 import { useHoursActions } from "../../hooks/useHoursActions.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -8,11 +9,14 @@ import { Button } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
 import { Icon } from "../ui/Icon.js";
 import { ErrorNotice } from "../ui/Notice.js";
-import { Row } from "../ui/Row.js";
+import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
 import { useFirstEntry } from "./FirstEntry.js";
 import { OutTimeButton } from "./ForgottenPunch.js";
 import { PresentState } from "./HoursLeft.js";
+import { StatusSheet } from "./StatusButtons.js";
+
+const BESIDE_BUTTON = { flexBasis: 150, flexGrow: 1 };
 
 const Prompt = ({ error, children }) => (
   <Card style={{ paddingVertical: 8 }}>
@@ -22,6 +26,20 @@ const Prompt = ({ error, children }) => (
     <ErrorNotice error={error} />
   </Card>
 );
+
+/** The truck has moved since the last entry, so this change asks for the location. */
+function StillDriving({ summary }) {
+  const [changing, setChanging] = useState(false);
+  return (
+    <Prompt>
+      <Text variant="label">Your log says Driving.</Text>
+      <Button label="Go on duty" look="outline" onPress={() => setChanging(true)} />
+      {changing && (
+        <StatusSheet status="on_not_driving" summary={summary} onClose={() => setChanging(false)} />
+      )}
+    </Prompt>
+  );
+}
 
 /** Inspecting is on-duty time. The row stays after its tap, so that the form below does not jump. */
 export function OnDutyPrompt() {
@@ -44,10 +62,14 @@ export function OnDutyPrompt() {
       </Prompt>
     );
   }
+  if (!exempt && status === "driving") return <StillDriving summary={summary} />;
   if (exempt ? !openPunch : !isOnDuty(status)) {
     return (
       <Prompt error={starting.error}>
-        <Text variant="label">{exempt ? "You are punched out." : "You are off duty."}</Text>
+        <Fill style={BESIDE_BUTTON}>
+          <Text variant="label">{exempt ? "You are punched out." : "You are off duty."}</Text>
+          {!exempt && location ? <Text variant="detail">{`At ${location}`}</Text> : null}
+        </Fill>
         <Button
           label={exempt ? "Punch In" : "Go on duty"}
           look="outline"
