@@ -92,6 +92,8 @@ test("the search takes a driver from the fault to its item", async () => {
   const { app } = await driverAtHome();
   await beginWalkAround(app);
   await app.tap("Find a defect");
+  await app.fill("Search all defects", "parking brake");
+  await app.see("Hydraulic brakes (not fitted)");
   await app.fill("Search all defects", "flat tyre");
   await app.tap(/^Tire is flat/);
   await app.tap(/^Right tires Right side/);

@@ -26,6 +26,7 @@ test("the search understands a driver's words, and picks the item that they poin
 test("one lamp out is the minor defect, and both are the major one", () => {
   assert.equal(first("headlight out"), "Headlamps: 18-minor-a");
   assert.equal(first(" headlights out "), "Headlamps: 18-major-a");
+  assert.equal(first("brake light out"), "Rear lamps: 18-minor-a");
   assert.equal(first("no brake lights"), "Rear lamps: 18-major-b-always");
   assert.equal(first("no tail lights on the trailer"), "Rear lamps: 18-major-b");
   assert.equal(idsFor("marker lights out")[0], "18-minor-a");

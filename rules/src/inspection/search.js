@@ -1,5 +1,6 @@
 import MiniSearch from "minisearch";
 import { LATEST_EDITION } from "../checklist.js";
+import { spotKind } from "./spots.js";
 import { createReader, describedBy, stemsOf } from "./tradeWords.js";
 
 // The part says most: "cracked" fits a dozen descriptions, and "mirror" two.
@@ -46,11 +47,15 @@ function catalogueOf(items) {
   return catalogues.get(items);
 }
 
-/** The items that offer a description, first the one that the driver's words point to. */
+/**
+ * The items that offer a description, first the one that the driver's words point to. Of two alike,
+ * the one where it has a wheel or a lamp to tap is its home.
+ */
 function likeliestFirst(places, typed) {
   const fit = ({ clues }) => clues.filter((clue) => typed.has(clue)).length;
+  const isHome = ({ item, description }) => Boolean(spotKind(item, description.id));
   return [...places]
-    .sort((a, b) => fit(b) - fit(a))
+    .sort((a, b) => fit(b) - fit(a) || isHome(b) - isHome(a))
     .map(({ item, description }) => ({ item, description }));
 }
 

@@ -1,20 +1,29 @@
-import { capitalize, plural, searchDefects } from "@tih/rules";
+import { capitalize, isFitted, plural, searchDefects } from "@tih/rules";
 import { useState } from "react";
 import { SearchList } from "../sheet/SearchSheet.js";
 import { Sheet } from "../sheet/Sheet.js";
 import { SeverityBadge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
 
-const itemOption = (item) => ({
-  key: String(item.code),
-  title: item.title,
-  detail: capitalize(item.section),
-  places: [{ item }],
+/** Equipment that the units are said to lack comes last, and says so: the answer may be wrong. */
+function fittedFirst(places, units) {
+  const named = places.map((place) => {
+    const lacks = isFitted(place.item, units) === false;
+    return { ...place, lacks, title: place.item.title + (lacks ? " (not fitted)" : "") };
+  });
+  return named.sort((a, b) => a.lacks - b.lacks);
+}
+
+const itemOption = (place) => ({
+  key: String(place.item.code),
+  title: place.title,
+  detail: capitalize(place.item.section),
+  places: [place],
 });
 
 function whereabouts(places) {
   if (places.length > 2) return plural(places.length, "place");
-  return places.map(({ item }) => item.title).join(" or ");
+  return places.map(({ title }) => title).join(" or ");
 }
 
 /** One row for each description, with the `places` that offer it. */
@@ -33,7 +42,7 @@ function defectOptions(pairs) {
 }
 
 /** For a driver who knows the fault but not its item. `onPick` gets `{item, description?}`. */
-export function DefectFinder({ items, onPick }) {
+export function DefectFinder({ items, units, onPick }) {
   const [asking, setAsking] = useState(null);
   function pick(place) {
     setAsking(null);
@@ -43,8 +52,11 @@ export function DefectFinder({ items, onPick }) {
     <>
       <SearchList
         searchLabel="Search all defects"
-        options={items.map(itemOption)}
-        search={(query) => defectOptions(searchDefects(items, query))}
+        options={fittedFirst(
+          items.map((item) => ({ item })),
+          units,
+        ).map(itemOption)}
+        search={(query) => defectOptions(fittedFirst(searchDefects(items, query), units))}
         onPick={(option) => (option.places.length > 1 ? setAsking(option) : pick(option.places[0]))}
       />
       {asking && (
@@ -52,7 +64,7 @@ export function DefectFinder({ items, onPick }) {
           {asking.places.map((place) => (
             <ListRow
               key={place.item.code}
-              title={place.item.title}
+              title={place.title}
               detail={capitalize(place.item.section)}
               icon={null}
               onPress={() => pick(place)}

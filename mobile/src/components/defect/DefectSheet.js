@@ -43,7 +43,11 @@ function OpenSheet({ items }) {
     };
     return (
       <Sheet list title="Find a defect" onClose={actions.stopEditing}>
-        <DefectFinder items={sections.flatMap((section) => section.items)} onPick={goTo} />
+        <DefectFinder
+          items={sections.flatMap((section) => section.items)}
+          units={rig}
+          onPick={goTo}
+        />
       </Sheet>
     );
   }

@@ -67,7 +67,7 @@ function RoadDefect({ draft, recording, onLeave }) {
   if (!defect) {
     return (
       <Screen list title={title}>
-        <DefectFinder items={items} onPick={pick} />
+        <DefectFinder items={items} units={[unit]} onPick={pick} />
         {descriptions}
       </Screen>
     );
