@@ -6,11 +6,11 @@ import { useEquipped } from "../../hooks/useEquipment.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useRig } from "../../hooks/useUnits.js";
 import { Sheet } from "../sheet/Sheet.js";
-import { Button, share } from "../ui/Button.js";
+import { Button } from "../ui/Button.js";
 import { ListRow } from "../ui/ListRow.js";
 
 /** A defect found on the road goes under a signed report. With none, the inspection records it. */
-export function ReportDefectButton() {
+export function ReportDefectButton({ style }) {
   const navigation = useNavigation();
   const inspections = useInspections();
   const { startRoadDefect } = useDraftLifecycle();
@@ -42,7 +42,7 @@ export function ReportDefectButton() {
       <Button
         label="Report a defect"
         detail={unfinished && "Started, not yet recorded"}
-        style={share}
+        style={style}
         look={unfinished ? "filled" : "outline"}
         tone="caution"
         onPress={press}

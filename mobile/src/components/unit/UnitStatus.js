@@ -4,6 +4,7 @@ import {
   formatDateTime,
   KIND_LABELS,
   NO_DEFECTS,
+  NO_OPEN_DEFECTS,
   signersOf,
   unitName,
   unitPlate,
@@ -18,13 +19,19 @@ import { Text } from "../ui/Text.js";
 const GAP = { columnGap: 8 };
 const NAME = { flexBasis: 130 };
 
+function outcomeOf(reported) {
+  if (reported.length === 0) return NO_DEFECTS;
+  const isRepaired = ({ state, closedAs }) =>
+    state === "repaired" && closedAs !== "no_repair_needed";
+  return reported.every(isRepaired) ? "Defects repaired" : NO_OPEN_DEFECTS;
+}
+
 function NothingOpen({ unit, report }) {
-  const hadDefects = defectsOn(defectsOfReport(report), [unit]).length > 0;
   return (
     <Row style={{ columnGap: 6 }}>
       <Icon name="checkmark-circle" size={20} tone="good" />
       <Text variant="label" tone="good">
-        {hadDefects ? "Defects repaired" : NO_DEFECTS}
+        {outcomeOf(defectsOn(defectsOfReport(report), [unit]))}
       </Text>
     </Row>
   );

@@ -1,17 +1,14 @@
 import { hasMajor } from "@tih/rules";
 import { useEffect, useRef } from "react";
-import { RoadsideButton } from "../../components/account/RoadsideButton.js";
 import { FlagNews } from "../../components/alert/FlagNews.js";
-import { ReportDefectButton } from "../../components/defect/ReportDefectButton.js";
 import { HoursCard } from "../../components/hours/HoursCard.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
-import { ButtonRow, share } from "../../components/ui/Button.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { StorageNotice } from "../../components/ui/StorageNotice.js";
 import { SyncBanner, useSyncAction } from "../../components/ui/SyncBanner.js";
-import { NextSteps } from "../../components/unit/NextSteps.js";
+import { HomeButtons } from "../../components/unit/HomeButtons.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
 import { DrivingWarning, LeftTheRig, ValidUntil } from "../../components/unit/RigNotices.js";
@@ -44,15 +41,7 @@ export function HomeScreen() {
       lead="menu"
       action={syncAction}
       scrollRef={scroll}
-      footer={
-        <>
-          <ButtonRow>
-            <ReportDefectButton />
-            <RoadsideButton icon={null} style={share} />
-          </ButtonRow>
-          <NextSteps hasDraft={hasDraft} standings={standings} />
-        </>
-      }
+      footer={<HomeButtons hasDraft={hasDraft} standings={standings} />}
     >
       {hasUnits && <DrivingWarning />}
       <FlagNews />
