@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { HOUR_MS, LATEST_EDITION } from "@tih/rules";
 import { makeJpeg } from "../server/test/support/index.js";
-import { AIR_LOSS, sendInspection } from "./support/admin.js";
+import { AIR_LOSS, sendInspection, STUCK_DOOR } from "./support/admin.js";
 import { eventually } from "./support/app.js";
 import {
   addDefect,
@@ -155,6 +155,41 @@ test("a double tap drops one trailer, and one on Submit leaves the call to phone
   await app.see("Phone it in");
   await app.settled();
   await app.see("Phone it in");
+});
+
+test("with large text on a small phone, Home's four buttons take two rows", async () => {
+  const { a, sign, open } = await yard();
+  await sign(a, 1);
+  const app = await open({ viewport: { width: 360, height: 640 } });
+  await hook(app, "Trailer 103");
+  await app.page.addStyleTag({ content: "html { font-size: 150% }" });
+  await checkLayout(app, "Inspection required");
+  const names = ["Report a defect", "Roadside View", "Start Inspection", "Inspect Trailer 103"];
+  const boxes = await Promise.all(names.map((name) => app.control(name).boundingBox()));
+  assert.equal(new Set(boxes.map(({ y }) => y)).size, 2);
+});
+
+test("a driver says which of two defects they fixed, and Home calls only a repair a repair", async () => {
+  const { fleet, a, sign, open } = await yard();
+  const { defects } = await sign(a, 1, { defects: [AIR_LOSS, STUCK_DOOR] });
+  const app = await open();
+  await app.tap(/^I fixed it/);
+  await app.tap(/^Air is lost/);
+  await app.fill("What was done", "New seal");
+  await app.tap("Send to admin");
+  await app.tap("Roadside View");
+  await app.see(/: New seal\s+An admin has yet to confirm it/);
+  const covers = defects.map(({ id }) => id);
+  const closing = {
+    id: randomUUID(),
+    kind: "no_repair_needed",
+    at: new Date(),
+    note: "Ice",
+    covers,
+  };
+  await fleet.admin.client.must("POST", `/defects/${covers[0]}/actions`, closing);
+  await app.restart();
+  await app.see("No open defects");
 });
 
 test("a retired trailer leaves the rig with a word why", async () => {

@@ -23,10 +23,9 @@ async function pass(app, hours) {
 async function assertRoadsideSays(app, phrases, never) {
   await app.tap("Roadside View");
   await app.see("Units in use");
-  // The day's log, below the reports, rightly names every unit of the day.
-  const [shown] = (await screenText(app)).split("Daily log:");
-  for (const text of [shown, (await sharedText(app)).text]) {
-    assertIncludes(text, phrases);
+  await app.see(/^Daily log:/);
+  for (const text of [await screenText(app), (await sharedText(app)).text]) {
+    assertIncludes(text, [...phrases, "Truck 101, plate AB101 (Ontario): 412,330 km at 05:00"]);
     assert.doesNotMatch(text, never);
   }
 }
@@ -96,7 +95,9 @@ test("a whole day offline reads the same on screen, in the shared PDF and in the
   await app.gone("Offline");
   await app.see(/^0 pending$/);
   const evening = ["Post-trip", "Sudbury", "412,900 km", "Jan 11, 2027, 17:00 EST", WIPER];
-  await assertRoadsideSays(app, [...evening, "Valid until Jan 12, 2027, 17:00"], /Trailer 102/);
+  // Only the day's log still names the first trailer.
+  const gone = /Trailer 102(?! \(dropped\), plate)/;
+  await assertRoadsideSays(app, [...evening, "Valid until Jan 12, 2027, 17:00"], gone);
   await app.tap("Back");
 
   const desk = await stage.open(fleet.admin, { ...DESK, time });

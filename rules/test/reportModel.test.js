@@ -2,22 +2,27 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import {
+  dailyLogs,
   DAY_MS,
+  dayAtRoadside,
   HOUR_MS,
   INSPECTION_REQUIRED,
   MINUTE_MS,
   MUST_NOT_OPERATE,
+  roadsideHoursSection,
   sharedHtml,
   unitName,
+  unitsInspected,
   unitsTakenWith,
 } from "../src/index.js";
 import { MAJOR, MINOR, startDay, TRAILERS, TRUCKS } from "./support/day.js";
+import { entry, FLEET, jan } from "./support/hoursLogs.js";
 
 const [TRUCK] = TRUCKS;
 const [FIRST, , CUSTOMERS] = TRAILERS;
 
-const printed = (day) =>
-  sharedHtml(day.model(), {})
+const printed = (day, hours) =>
+  sharedHtml(day.model(), {}, hours)
     .replace(/<style>[^]*<\/style>|<[^>]+>/g, " ")
     .replace(/\s+/g, " ");
 
@@ -35,6 +40,39 @@ test("a dropped trailer's major defect grounds nothing, and the trailer is marke
   assert.match(text, /Units in use .* Truck 101 AB101 \(Ontario\) Valid until Jan 12, 2027, 05:01/);
   assert.match(text, /Customer trailer RZ9 RZ9 \(Quebec\) Valid until Jan 12, 2027, 05:02/);
   assert.match(text, /Trailer 201 \(dropped\) Plate AB201/);
+});
+
+test("Roadside View's hours mark a dropped trailer, and are the record without the app's flags", () => {
+  const day = startDay();
+  day.sign([TRUCK, FIRST]);
+  day.step("drop", FIRST);
+  const days = dailyLogs({
+    ...FLEET,
+    dutyEvents: [entry("10 04:00", "driving"), entry("10 19:00", "off")],
+    unitsUsed: day.own.map(unitsInspected),
+    from: "2027-01-10",
+    to: "2027-01-11",
+    now: jan("11 09:00"),
+  });
+  assert.ok(days[0].violations.includes("daily_driving"));
+  const shown = days.map((it) => dayAtRoadside(it, day.model().nameOf));
+  const people = { user: { name: "Sample Driver" }, operator: "Sample Haulage" };
+  const text = printed(day, roadsideHoursSection(shown, people));
+  assert.match(
+    text,
+    /Jan 10, 2027: Sample Driver .* On duty 15 h.* Trailer 201 \(dropped\), plate/,
+  );
+  assert.doesNotMatch(text, /violation/i);
+});
+
+test("a unit in use shows a driver's fix as unconfirmed, and stays flagged", () => {
+  const day = startDay();
+  day.sign([TRUCK], { defects: [MAJOR] });
+  day.defects[0].progress = { kind: "fixed_by_driver", at: jan("11 05:30"), note: "New seal" };
+  assert.match(
+    printed(day),
+    /must not be operated.* Fixed by the driver, Jan 11, 2027, 05:30: New seal An admin has yet/,
+  );
 });
 
 test("the PDF has someone else's open defect, and a hooked trailer that has no report", () => {

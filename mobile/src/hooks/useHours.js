@@ -1,7 +1,7 @@
 import { addDays, dailyLogs, dateOf, MINUTE_MS, recordsAhead, summarizeHours } from "@tih/rules";
 import { useMemo } from "react";
 import { shallow } from "zustand/shallow";
-import { useLocal } from "../context/CoreContext.js";
+import { useCore, useLocal } from "../context/CoreContext.js";
 import { ownHours, ownUnitsUsed } from "../storage/hoursRecords.js";
 import { useNow } from "./useNow.js";
 import { useSession } from "./useSession.js";
@@ -37,12 +37,14 @@ const inputOf = shared((records, session, now) => {
   };
 });
 
+// The rules drop seconds and ignore records after `now`, so the minute's end takes in the latest.
+const endOfMinute = (now) => (Math.floor(now / MINUTE_MS) + 1) * MINUTE_MS - 1;
+
 /** All that the hours rules take: the driver's records on this device, their settings and the time. */
 export function useHoursInput() {
   const session = useSession();
   const records = useLocal((state) => state.records);
-  // The rules drop seconds and ignore records after `now`, so the minute's end takes in the latest.
-  return inputOf(records, session, useNow() + MINUTE_MS - 1);
+  return inputOf(records, session, endOfMinute(useNow()));
 }
 
 const summaryOf = shared((input) => {
@@ -64,13 +66,23 @@ const summaryOf = shared((input) => {
  */
 export const useHoursSummary = () => summaryOf(useHoursInput());
 
+function daysUpToToday(input, previous) {
+  const to = dateOf(input.now, input.timezone);
+  return dailyLogs({ ...input, from: addDays(to, -previous), to, everyDay: true });
+}
+
 /** Today and the `previous` days before it, newest first. */
 export function useRecentDays(previous) {
   const input = useHoursInput();
-  return useMemo(() => {
-    const to = dateOf(input.now, input.timezone);
-    return dailyLogs({ ...input, from: addDays(to, -previous), to, everyDay: true }).reverse();
-  }, [input, previous]);
+  return useMemo(() => daysUpToToday(input, previous).reverse(), [input, previous]);
+}
+
+/** A function that gives the same days, oldest first. Nothing is worked out until it is called. */
+export function useDaysReader() {
+  const { store, clock } = useCore();
+  const session = useSession();
+  return (previous) =>
+    daysUpToToday(inputOf(store.getState().records, session, endOfMinute(clock.now())), previous);
 }
 
 /** Undefined for a day that has not begun. */

@@ -14,4 +14,4 @@ export { toSharedDefect, toSharedRepair } from "./shared.js";
 export { defectState } from "./state.js";
 export { secondClosingNote, timelineOf } from "./timeline.js";
 export { customerIdOf, defectsOn, hasAnyOf, isSameUnit, onRosterUnit } from "./units.js";
-export { dispatchText, progressLine } from "./wording.js";
+export { dispatchText, openProgressLine, progressLine } from "./wording.js";

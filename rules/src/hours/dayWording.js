@@ -88,12 +88,22 @@ export const declaredLine = ({ declaredMin, kind }) =>
   declaredMin > 0 && kind !== "declared" ? `${formatHours(declaredMin)} more, as declared` : null;
 
 /** One of a day's `units`, with its odometer readings. */
-export function unitLine({ unit, readings }, day) {
+export function unitLine({ unit, name = unitName(unit), readings }, day) {
   const read = readings.map(
     (reading) => `${formatOdometer(reading)} at ${timeOnDay(reading.at, day)}`,
   );
-  return `${unitName(unit)}, plate ${unitPlate(unit)}${read.length > 0 ? `: ${read.join("; ")}` : ""}`;
+  return `${name}, plate ${unitPlate(unit)}${read.length > 0 ? `: ${read.join("; ")}` : ""}`;
 }
+
+/**
+ * A day as an officer gets it: the record without the app's flags. `nameOf` is that of the
+ * `reportModel` beside it, so that today's log marks a dropped trailer as the reports do.
+ */
+export const dayAtRoadside = (day, nameOf) => ({
+  ...day,
+  breaches: [],
+  units: day.ended ? day.units : day.units.map((it) => ({ ...it, name: nameOf(it.unit) })),
+});
 
 /** What a day's log must name, as `[label, value]` pairs. */
 export const dayParticulars = (day, operator) => [

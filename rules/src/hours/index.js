@@ -1,4 +1,4 @@
-export { hoursSection } from "../report/hours.js";
+export { hoursSection, roadsideHoursSection } from "../report/hours.js";
 export { recordsAhead } from "./clock.js";
 export { unsettledSince } from "./cycleChanges.js";
 export { dailyLogs } from "./dailyLogs.js";

@@ -164,36 +164,58 @@ const settingLines = (days, setting) =>
       }),
   );
 
+const particulars = (days, { user, operator }) => [
+  ["Operator", operator],
+  ["Licence number", user.licenceNumber || NOT_GIVEN],
+  ["Home terminal", settingLines(days, "homeTerminal")],
+  ["Cycle", settingLines(days, "cycle")],
+];
+
+const daysHtml = (days, people) => [
+  lines(
+    [...new Set(days.flatMap((day) => day.backdatings))].map((change) =>
+      backdatingLine(change, days[0].timezone),
+    ),
+    "alarm typed",
+  ),
+  html`<p class="muted">${NOT_AN_ELD}</p>`,
+  runsOf(days).map((run) =>
+    run[0].kind === "log" ? logDay(run[0], people) : timeTable(run, people),
+  ),
+];
+
+const periodOf = (from, to, timezone) => `${formatDate(from)} to ${formatDate(to)} (${timezone})`;
+
+/** The days of Roadside View, oldest first, for its PDF. `people` is `{user, operator}`. */
+export function roadsideHoursSection(days, people) {
+  const period = periodOf(days[0].date, days[days.length - 1].date, days[0].timezone);
+  return html`<section class="new-page">
+    <h2>Hours of service: ${people.user.name}</h2>
+    ${fieldTable([["Period", period], ...particulars(days, people)])}
+    ${daysHtml(days, people)}
+  </section>`;
+}
+
 /** One driver's hours from `from` to `to` (dates), for the audit report. */
 export function hoursSection({ user, ...records }, { timezone, from, to, now, operator }) {
   const { cycle, logMode, homeTerminal } = user;
   const days = dailyLogs({ cycle, logMode, homeTerminal, ...records, timezone, from, to, now });
   const heading = html`<h2>Hours of service: ${user.name}</h2>`;
-  const period = `${formatDate(from)} to ${formatDate(to)} (${timezone})`;
+  const period = periodOf(from, to, timezone);
   if (days.length === 0) {
     return html`<section>${heading}<p>No day as an active driver from ${period}.</p></section>`;
   }
   const inViolation = days.filter((day) => day.violations.length > 0);
-  const backdatings = [...new Set(days.flatMap((day) => day.backdatings))];
-  const people = { user, operator };
   return html`<section>
     ${heading}
     ${fieldTable([
       ["Period", period],
-      ["Operator", operator],
-      ["Licence number", user.licenceNumber || NOT_GIVEN],
-      ["Home terminal", settingLines(days, "homeTerminal")],
-      ["Cycle", settingLines(days, "cycle")],
+      ...particulars(days, { user, operator }),
       [
         "Days with a violation",
         inViolation.map(({ date }) => formatDate(date)).join("; ") || "None",
       ],
     ])}
-    ${lines(
-      backdatings.map((change) => backdatingLine(change, timezone)),
-      "alarm typed",
-    )}
-    <p class="muted">${NOT_AN_ELD}</p>
-    ${runsOf(days).map((run) => (run[0].kind === "log" ? logDay(run[0], people) : timeTable(run, people)))}
+    ${daysHtml(days, { user, operator })}
   </section>`;
 }

@@ -66,6 +66,7 @@ const openDefectLine = (defect) =>
   html`<div class="${alarmIf(defect.severity === "major")}">
     ${SEVERITY_LABELS[defect.severity]}: ${defect.text}
     <span class="muted">(${placeOnUnit(defect)})</span>
+    ${defect.fix && html`<div class="muted typed">${defect.fix}</div>`}
   </div>`;
 
 const unitRow = ({ name, plate, validity, signers, defects, noDefects }) =>
@@ -105,6 +106,6 @@ export const modelHtml = ({ notices, asOf, units, elsewhere, reports }, photos) 
 export const inspectionSection = (inspection, { timezone, edition, photos }) =>
   modelHtml(reportModel({ inspections: [inspection], timezone, editionOf: () => edition }), photos);
 
-/** The document that a driver shares. */
-export const sharedHtml = (model, photos) =>
-  reportPage("Daily inspection report", modelHtml(model, photos));
+/** The document that a driver shares. From Roadside View it ends with a section of `hours`. */
+export const sharedHtml = (model, photos, hours) =>
+  reportPage("Daily inspection report", [modelHtml(model, photos), hours]);

@@ -1,4 +1,6 @@
+import { isDriversFix } from "../defects/actions.js";
 import { faultOf } from "../defects/fault.js";
+import { openProgressLine } from "../defects/wording.js";
 import { expiresAt } from "../inspection/validity.js";
 import { NO_OPEN_DEFECTS, signersOf } from "../inspection/wording.js";
 import { defectsOn, isSameUnit } from "../defects/units.js";
@@ -36,12 +38,19 @@ function validityOf({ report, minutesLeft }, timezone) {
     : { tone: "caution", text: `Ran out ${until}` };
 }
 
+/** An officer who finds a listed defect gone is told why. */
+const withFix = (defect, timezone) =>
+  isDriversFix(defect.progress)
+    ? { ...defect, fix: openProgressLine(defect.progress, timezone) }
+    : defect;
+
 const unitContent = (standing, timezone) => ({
   ...standing,
   name: unitName(standing.unit),
   plate: unitPlate(standing.unit),
   validity: validityOf(standing, timezone),
   signers: standing.report && `Inspected by ${signersOf(standing.report)}`,
+  defects: standing.defects.map((defect) => withFix(defect, timezone)),
   noDefects: standing.defects.length === 0 && NO_OPEN_DEFECTS,
 });
 
@@ -60,7 +69,7 @@ function openElsewhere(openDefects, reports) {
  * With `unitsInUse`, it tells how each of them stands at `now`, and picks their reports from
  * `inspections`, which are newest first. Without, it gives every one of `inspections` as a record.
  * `openDefects` are the fleet's; without them, only the reports' own count.
- * `editionOf` gives a report's checklist version.
+ * `editionOf` gives a report's checklist version. The model's `nameOf` names a unit as it does.
  */
 export function reportModel({ inspections, unitsInUse, now, timezone, editionOf, ...known }) {
   const openDefects = known.openDefects ?? inspections.flatMap(defectsOfReport).filter(isOpen);
@@ -84,6 +93,7 @@ export function reportModel({ inspections, unitsInUse, now, timezone, editionOf,
   });
 
   return {
+    nameOf,
     notices: unitsInUse ? rigNotices(standings, timezone) : operatingNotices(open),
     asOf: unitsInUse && formatDateTimeWithZone(now, timezone),
     units: standings.map((standing) => unitContent(standing, timezone)),

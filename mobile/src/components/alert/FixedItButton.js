@@ -1,4 +1,4 @@
-import { defectPlace, isDriversFix, progressLine, unitName } from "@tih/rules";
+import { defectPlace, isDriversFix, openProgressLine, unitName } from "@tih/rules";
 import { useState } from "react";
 import { useTimezone } from "../../hooks/useSession.js";
 import { Sheet } from "../sheet/Sheet.js";
@@ -13,24 +13,30 @@ export function DefectProgress({ defect: { progress } }) {
   if (!progress) return null;
   return (
     <Text variant="label" tone="primary">
-      {progressLine(progress, timezone)}
-      {isDriversFix(progress) && "\nAn admin has yet to confirm it."}
+      {openProgressLine(progress, timezone)}
     </Text>
   );
 }
 
-const WhichSheet = ({ defects, onChoose, onClose }) => (
-  <Sheet flush title="Which did you fix?" onClose={onClose}>
-    {defects.map((defect) => (
-      <ListRow
-        key={defect.id}
-        title={defect.text}
-        detail={defectPlace(defect)}
-        onPress={() => onChoose([defect])}
-      />
-    ))}
-  </Sheet>
-);
+const FixSheet = (props) => <NoteSheet kind="fixed_by_driver" {...props} />;
+
+// The note opens over the list: iOS cannot present one modal while it dismisses another.
+function WhichSheet({ defects, onClose }) {
+  const [chosen, setChosen] = useState(null);
+  return (
+    <Sheet flush title="Which did you fix?" onClose={onClose}>
+      {defects.map((defect) => (
+        <ListRow
+          key={defect.id}
+          title={defect.text}
+          detail={defectPlace(defect)}
+          onPress={() => setChosen(defect)}
+        />
+      ))}
+      {chosen && <FixSheet defect={chosen} onClose={onClose} />}
+    </Sheet>
+  );
+}
 
 /** Lets a driver say that they fixed one of a unit's open `defects`. */
 export function FixedItButton({ defects, style }) {
@@ -48,10 +54,8 @@ export function FixedItButton({ defects, style }) {
           onPress={() => setChoices(unfixed)}
         />
       )}
-      {choices.length > 1 && <WhichSheet defects={choices} onChoose={setChoices} onClose={close} />}
-      {choices.length === 1 && (
-        <NoteSheet kind="fixed_by_driver" defect={choices[0]} onClose={close} />
-      )}
+      {choices.length > 1 && <WhichSheet defects={choices} onClose={close} />}
+      {choices.length === 1 && <FixSheet defect={choices[0]} onClose={close} />}
     </>
   );
 }

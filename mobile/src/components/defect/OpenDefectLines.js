@@ -14,6 +14,7 @@ export const OpenDefectLines = ({ defects, large, noted, Below }) =>
         <Text variant={large ? "strong" : "body"}>{defect.text}</Text>
         <Text variant="detail">{placeOnUnit(defect)}</Text>
         {noted && defect.note ? <Text variant="detail">Note: {defect.note}</Text> : null}
+        {defect.fix && <Text variant="detail">{defect.fix}</Text>}
         {Below && <Below defect={defect} />}
       </Fill>
     </Row>

@@ -1,4 +1,4 @@
-import { formatDate, PREVIOUS_DAYS } from "@tih/rules";
+import { dayAtRoadside, formatDate, PREVIOUS_DAYS } from "@tih/rules";
 import { useState } from "react";
 import { isExempt, useRecentDays } from "../../hooks/useHours.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -9,10 +9,11 @@ import { NotAnEld } from "./DayParts.js";
 import { DayRecord } from "./DayRecord.js";
 
 /** The earlier days wait for a tap, so that Roadside View opens quickly. */
-export function RoadsideHours() {
+export function RoadsideHours({ nameOf }) {
   const { user, fleet } = useSession();
   const [showAll, setShowAll] = useState(false);
-  const [today, ...previous] = useRecentDays(showAll ? PREVIOUS_DAYS : 0);
+  const days = useRecentDays(showAll ? PREVIOUS_DAYS : 0);
+  const [today, ...previous] = days.map((day) => dayAtRoadside(day, nameOf));
   const exempt = isExempt(today);
   return (
     <>

@@ -3,17 +3,16 @@ import { useInspections } from "../../hooks/useInspections.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useReportModel } from "../../hooks/useReportModel.js";
 import { useTimezone } from "../../hooks/useSession.js";
-import { useShareRefused } from "../../hooks/useShareRefused.js";
+import { useShareRefused, useShareReports } from "../../hooks/useShare.js";
 import { ShareButton } from "../record/ShareButton.js";
 import { Badge } from "../ui/Badge.js";
 import { Button, ButtonRow, share } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
-import { ErrorNotice } from "../ui/Notice.js";
 import { Text } from "../ui/Text.js";
 
 function ShareReport({ report }) {
   const model = useReportModel({ inspections: [report], openDefects: useOpenDefects() });
-  return <ShareButton model={model} />;
+  return <ShareButton sharing={useShareReports(model)} />;
 }
 
 /** A report, a defect found after it and their photos are all shared as that report. */
@@ -22,24 +21,14 @@ function WaysOut({ item, onSendAgain }) {
   const { id, inspectionId = id } = item.payload;
   const report = useInspections().find((inspection) => inspection.id === inspectionId);
   return (
-    <>
-      <ButtonRow>
-        <Button label="Send again" look="outline" style={share} onPress={() => onSendAgain(item)} />
-        {report && RECORD_KINDS[item.entity].defects ? (
-          <ShareReport report={report} />
-        ) : (
-          <Button
-            label="Share as PDF"
-            icon="share-outline"
-            look="outline"
-            style={share}
-            busy={sharing.isPending}
-            onPress={() => sharing.mutate()}
-          />
-        )}
-      </ButtonRow>
-      <ErrorNotice error={sharing.error} />
-    </>
+    <ButtonRow>
+      <Button label="Send again" look="outline" style={share} onPress={() => onSendAgain(item)} />
+      {report && RECORD_KINDS[item.entity].defects ? (
+        <ShareReport report={report} />
+      ) : (
+        <ShareButton sharing={sharing} />
+      )}
+    </ButtonRow>
   );
 }
 

@@ -11,9 +11,11 @@ import { InspectionRequired } from "../../components/unit/RigNotices.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useReportModel } from "../../hooks/useReportModel.js";
+import { useShareReports } from "../../hooks/useShare.js";
 
 function SignedReport({ inspection, just, onDone }) {
   const model = useReportModel({ inspections: [inspection], openDefects: useOpenDefects() });
+  const sharing = useShareReports(model);
   const { status, laterDefects } = inspection;
   const reported = just === "reported" && laterDefects[laterDefects.length - 1];
   const toPhoneIn = reported ? [reported] : just ? defectsOfReport(inspection) : [];
@@ -24,7 +26,7 @@ function SignedReport({ inspection, just, onDone }) {
       title="Signed report"
       footer={
         <ButtonRow>
-          <ShareButton model={model} />
+          <ShareButton sharing={sharing} />
           {just && <Button label="Done" style={share} onPress={onDone} />}
         </ButtonRow>
       }

@@ -11,6 +11,7 @@ import { Screen } from "../../components/ui/Screen.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useReportModel } from "../../hooks/useReportModel.js";
+import { useShareRoadside } from "../../hooks/useShare.js";
 import { useRig } from "../../hooks/useUnits.js";
 import { useWayBack } from "../../navigation/useWayBack.js";
 
@@ -23,6 +24,7 @@ export function RoadsideScreen() {
     unitsInUse: useRig().units,
     openDefects: useOpenDefects(),
   });
+  const sharing = useShareRoadside(model);
   const [showSchedule, setShowSchedule] = useState(false);
   // The hours are far below the report, so they are drawn just after it.
   const reportShown = useDeferredValue(true, false);
@@ -38,7 +40,7 @@ export function RoadsideScreen() {
             style={share}
             onPress={() => setShowSchedule(true)}
           />
-          {model.reports.length > 0 && <ShareButton model={model} />}
+          {model.reports.length > 0 && <ShareButton sharing={sharing} />}
         </ButtonRow>
       }
     >
@@ -49,7 +51,7 @@ export function RoadsideScreen() {
         <EmptyState icon="clipboard-outline" title="No signed inspection on this device." />
       )}
       <ReportView large localOnly foldItems model={model} />
-      {reportShown && <RoadsideHours />}
+      {reportShown && <RoadsideHours nameOf={model.nameOf} />}
       {showSchedule && <ScheduleSheet schedule={schedule} onClose={() => setShowSchedule(false)} />}
     </Screen>
   );
