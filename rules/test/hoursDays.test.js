@@ -173,7 +173,10 @@ test("a day names its operator, terminal and cycle, and its units with their rea
       report: { units: [truck, trailer], odometerKm: 1 },
     }),
   ];
-  const records = { dutyEvents: [entry("11 05:30", "driving")], unitsUsed };
+  const records = {
+    dutyEvents: [entry("11 05:30", "driving"), entry("11 18:00", "off")],
+    unitsUsed,
+  };
   const [first, second] = days({ ...records, homeTerminal: "Sample yard" });
   assert.deepEqual(Object.fromEntries(dayParticulars(first, "Sample Haulage")), {
     Operator: "Sample Haulage",
@@ -187,6 +190,20 @@ test("a day names its operator, terminal and cycle, and its units with their rea
     hoursSection({ user, ...records }, { ...PERIOD, operator: "Sample Haulage" }),
   );
   assert.match(page, /<h3>Mon, Jan 11.*Sample Haulage.*Sample yard.*Cycle 1.*412,330 km.*<h3>Tue/s);
+});
+
+test("a day that is driven under the last evening's report names that truck, unless it is in doubt", () => {
+  const [a, b] = ["101", "102"].map((id) => ({ id, type: "truck", unitNumber: id }));
+  const trailer = { id: "201", type: "trailer" };
+  const used = (when, ...units) => ({ at: jan(when), units, odometerKm: 1000 });
+  const named = (setOff, ...unitsUsed) =>
+    days({ dutyEvents: [entry(setOff, "driving"), entry("12 20:00", "off")], unitsUsed })
+      .slice(1)
+      .map(({ units }) => units.map(({ unit }) => unit.id));
+  assert.deepEqual(named("12 06:00", used("11 17:00", a, trailer)), [["101"], []]);
+  assert.deepEqual(named("12 17:00", used("11 17:00", a)), [[], []]);
+  assert.deepEqual(named("12 06:00", used("11 17:00", a), used("12 05:30", b)), [["102"], []]);
+  assert.deepEqual(named("12 06:00", used("11 16:00", a), used("11 17:00", b)), [[], []]);
 });
 
 test("today cannot be certified, and its line stops at now", () => {
