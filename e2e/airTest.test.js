@@ -87,5 +87,5 @@ test("a slow build-up vibrates at 2 minutes and is a minor defect, and every rea
   await app.tap("Save defect");
   await app.see("At most 3 psi in 1 minute, with no trailer");
   await app.tap("Finish test");
-  await app.see(/^Took 2:\d\d$/);
+  await app.see(/^Pressure build-up: took 2:\d\d$/);
 });

@@ -4,6 +4,7 @@ import {
   airTestLines,
   airTestOf,
   airTestSteps,
+  airTestSummary,
   changeDefect,
   checklistFor,
   countAirTrailers,
@@ -50,6 +51,7 @@ test("the readings go on the signed report, in words and with this rig's limit",
   const draft = read(read(start([truck, trailer]), "warningPsi", 62), "lossPsi", 6, 1);
   const signed = sign(markRemaining(draft, items, NOW));
   const lost = "Lost 6 psi, past the limit (at most 4 psi in 1 minute, with one trailer)";
+  assert.equal(airTestSummary(draft), "Low-air warning: came on at 62 psi · Air loss: lost 6 psi");
   assert.deepEqual(signed.airTest, { warningPsi: 62, lossPsi: 6, trailers: 1 });
   assert.deepEqual(airTestLines(signed), [
     ["Low-air warning", "Came on at 62 psi, within the limit (on by 55 psi, 380 kPa)"],

@@ -131,5 +131,8 @@ export function parseAirLoss(typed) {
 export const airTestSummary = (draft) =>
   Object.keys(AIR_TEST)
     .filter((name) => airTestOf(draft)?.[name] !== undefined)
-    .map((name) => AIR_TEST[name].words(draft.airReadings[name].value))
+    .map((name) => {
+      const { title, words } = AIR_TEST[name];
+      return `${title}: ${words(draft.airReadings[name].value).toLowerCase()}`;
+    })
     .join(" · ");
