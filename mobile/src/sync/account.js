@@ -1,4 +1,3 @@
-import { MINUTE_MS, toMs } from "@tih/rules";
 import { ApiError } from "../api/ApiError.js";
 import { createClient } from "../api/client.js";
 import { agedAccess, checkedAccess } from "../storage/access.js";
@@ -170,13 +169,6 @@ export function createAccount({ store, secrets, keyring, passwords, clock, makeG
     return changes.length > 0 && store.stage(changes);
   }
 
-  /** The server read its clock at some moment between the asking and now. */
-  function compareClock(askedAt, serverTime) {
-    const [least, most] = [askedAt, clock.now()].map((time) => time - toMs(serverTime));
-    const clockAheadMin = Math.round((Math.max(least, 0) + Math.min(most, 0)) / MINUTE_MS);
-    store.setState({ clockAheadMin });
-  }
-
   return {
     api,
     change,
@@ -190,7 +182,6 @@ export function createAccount({ store, secrets, keyring, passwords, clock, makeG
     changePassword,
     checkSubscription,
     countOfflineTime,
-    compareClock,
     isConnected,
     canSend: () => isConnected() && !session().user.mustChangePassword,
   };

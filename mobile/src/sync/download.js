@@ -1,4 +1,12 @@
-import { DAY_MS, findEdition, FLEET_LISTS, kindsWith, replaceRows, toMs } from "@tih/rules";
+import {
+  DAY_MS,
+  findEdition,
+  FLEET_LISTS,
+  kindsWith,
+  MINUTE_MS,
+  replaceRows,
+  toMs,
+} from "@tih/rules";
 import { isOld, pruneChanges } from "../storage/prune.js";
 import { isUnsent, newRow } from "../storage/records.js";
 import { currentSession, fleetOf, ownerOf } from "../storage/tables.js";
@@ -14,6 +22,12 @@ const isEarly = ({ code, field = "" }) =>
   code === "not_found" || /(Ids?|From)(\.\d+)?$/.test(field);
 
 const countDamaged = (state) => Object.keys(state.damaged).length;
+
+/** How far this device's clock is ahead. The server read its own between the asking and the answer. */
+function minutesAhead(askedAt, answeredAt, serverTime) {
+  const [least, most] = [askedAt, answeredAt].map((time) => time - toMs(serverTime));
+  return Math.round((Math.max(least, 0) + Math.min(most, 0)) / MINUTE_MS);
+}
 
 /** The changes since the session's cursor, or else a bootstrap. */
 async function ask(api, state, session) {
@@ -111,7 +125,7 @@ export async function download(parts) {
   const answer = { ...(await ask(api, before, session)), seq };
   const { reply, isWhole, wasForgotten } = answer;
   const { cursor, serverTime } = reply;
-  account.compareClock(askedAt, serverTime);
+  store.setState({ clockAheadMin: minutesAhead(askedAt, clock.now(), serverTime) });
 
   const isDue = (row) => wasForgotten || (isWhole && isOld(row, serverTime));
   const checked = rowsToCheck(before.records, session, { isDue, serverTime });

@@ -33,7 +33,7 @@ export function PickerButton({ label, hint, error, option, placeholder = "Choose
 }
 
 /** One of many, from a searchable sheet. `value` is the `key` of one of `options`. */
-export function PickerField({ options, value, onChange, emptyText, ...button }) {
+export function PickerField({ options, value, onChange, ...button }) {
   const [open, setOpen] = useState(false);
   const pick = (option) => {
     setOpen(false);
@@ -50,7 +50,6 @@ export function PickerField({ options, value, onChange, emptyText, ...button }) 
         <SearchSheet
           title={button.label}
           options={options}
-          emptyText={emptyText}
           onPick={pick}
           onClose={() => setOpen(false)}
         />

@@ -10,8 +10,8 @@ import { useTimezone } from "../../hooks/useSession.js";
 import { Badge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
 
-export function DefectSummaryBadge({ defects, noneLabel = NO_DEFECTS }) {
-  if (defects.length === 0) return <Badge quiet tone="good" label={noneLabel} />;
+export function DefectSummaryBadge({ defects }) {
+  if (defects.length === 0) return <Badge quiet tone="good" label={NO_DEFECTS} />;
   return (
     <Badge quiet tone={hasMajor(defects) ? "danger" : "caution"} label={defectSummary(defects)} />
   );
