@@ -139,6 +139,21 @@ test('a defect under a report that has run out is recorded, with "Inspection req
   await app.see("This report had run out by then.");
 });
 
+test("Home is not green while a major defect is started and not recorded", async () => {
+  const { a, trailerIds, sign, open } = await yard();
+  await sign(a, 1, { trailerIds: trailerIds.slice(0, 1) });
+  const app = await open();
+  await app.tap("Report a defect");
+  await app.tap(/^Trailer 103/);
+  await app.tap(/^Left tires/);
+  await app.tap(/^Tire is flat/);
+  await app.tap("Back");
+  await app.see("Major defect not recorded yet");
+  assert.equal(await app.count("Valid until"), 0);
+  await app.tap("Drop Trailer 103");
+  await app.see("Valid until");
+});
+
 test("a double tap drops one trailer, and one on Submit leaves the call to phone in", async () => {
   const { a, trailerIds, sign, open } = await yard();
   await sign(a, 0, { trailerIds });

@@ -17,6 +17,18 @@ test("a driver who forgot to punch out says when they finished, also under 16 h"
   await app.see("15:00 – 23:00: 8 h");
 });
 
+test("a driver who forgot to go off duty is asked the next morning, and gets their hours back", async () => {
+  const { app, stored } = await begin("12 06:00", { log: [["11 14:30", "on_not_driving"]] });
+  await app.see("Over the limit: do not drive");
+  await app.tap("I finished earlier");
+  await app.tap("Save");
+  await app.see("Enter a time after Jan 11, 2027, 14:30.");
+  await saveSheet(app, { Time: "15:00" });
+  await seeLabel(app, "Driving left: 13 h");
+  const last = (await stored("dutyEvents", 2))[1];
+  assert.deepEqual([last.status, last.at, last.late], ["off", at("11 15:00"), true]);
+});
+
 test("a shift closed on the wrong day is confirmed first, and can be corrected", async () => {
   const { app, stored } = await begin("14 17:00", { ...EXEMPT, punches: [["11 16:00"]] });
   await app.tap("Shift");

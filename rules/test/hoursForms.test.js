@@ -15,9 +15,11 @@ import {
   dutyEventSchema,
   hoursReadings,
   isNewDriver,
+  looksLeftOn,
   priorHoursRows,
   priorHoursSchema,
   punchedOut,
+  summarizeHours,
 } from "../src/index.js";
 import { entry, FLEET, jan, punch, statement } from "./support/hoursLogs.js";
 
@@ -234,4 +236,17 @@ test("a driver is new until a record reaches the first of the previous 14 days",
   assert.equal(isNew({ dutyEvents: [entry("02 00:00", "driving")] }), true);
   assert.equal(isNew({ dutyEvents: [entry("01 23:59", "driving")] }), false);
   assert.equal(isNew({ shiftPunches: [{ inAt: jan("01 06:00") }] }), false);
+});
+
+test("a status looks left on once it has run 8 h and over midnight, and a rest or a punch never does", () => {
+  const isAsked = (now, records) => {
+    const driver = { ...FLEET, ...records, now: Date.parse(jan(now)) };
+    return looksLeftOn(summarizeHours(driver), driver);
+  };
+  const since = (when, status = "driving") => ({ dutyEvents: [entry(when, status)] });
+  assert.equal(isAsked("15 04:00", since("14 20:00")), true);
+  assert.equal(isAsked("15 03:59", since("14 20:00")), false);
+  assert.equal(isAsked("15 18:00", since("15 06:00")), false);
+  assert.equal(isAsked("15 06:00", since("14 20:00", "sleeper")), false);
+  assert.equal(isAsked("15 06:00", { shiftPunches: [punch("14 20:00")] }), false);
 });

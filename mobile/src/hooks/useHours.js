@@ -1,4 +1,12 @@
-import { addDays, dailyLogs, dateOf, MINUTE_MS, recordsAhead, summarizeHours } from "@tih/rules";
+import {
+  addDays,
+  dailyLogs,
+  dateOf,
+  looksLeftOn,
+  MINUTE_MS,
+  recordsAhead,
+  summarizeHours,
+} from "@tih/rules";
 import { useMemo } from "react";
 import { shallow } from "zustand/shallow";
 import { useCore, useLocal } from "../context/CoreContext.js";
@@ -24,10 +32,12 @@ function shared(compute) {
 }
 
 const inputOf = shared((records, session, now) => {
-  const { cycle, logMode, homeTerminal, settingsHistory } = session.user;
+  const { name, licenceNumber, cycle, logMode, homeTerminal, settingsHistory } = session.user;
   return {
     ...ownHours(records, session),
     unitsUsed: ownUnitsUsed(records, session),
+    name,
+    licenceNumber,
     cycle,
     logMode,
     homeTerminal,
@@ -56,13 +66,15 @@ const summaryOf = shared((input) => {
     ahead,
     notices: [...ahead.notices, ...summary.notices],
     location: lastLocation || (input.homeTerminal ?? ""),
+    isStatusLeftOn: !isExempt(input) && looksLeftOn(summary, input),
     runningPunch: openPunch === forgottenPunch ? null : openPunch,
   };
 });
 
 /**
  * The rules' summary, with the records dated `ahead` of now, the `location` that a new entry starts
- * from, and the `runningPunch`: the open one, unless its real out time is being asked for.
+ * from, whether a logbook's status `isStatusLeftOn`, and the `runningPunch`: the open one, unless its
+ * real out time is being asked for.
  */
 export const useHoursSummary = () => summaryOf(useHoursInput());
 

@@ -1,5 +1,6 @@
 import { entryFields } from "../schemas/hours.js";
-import { toIso, toMs } from "../time.js";
+import { formatDateTime, toIso, toMs } from "../time.js";
+import { minuteOf } from "./calendar.js";
 import { outcome, readReason, readTime } from "./formTimes.js";
 
 function entryAt({ at, errors: timeErrors }, form, now) {
@@ -17,9 +18,15 @@ export function checkStatusChange(form, { now }) {
   return outcome(errors, { ...entry, late: false });
 }
 
-/** A forgotten status change. `form` is `{status, date, time, pass, location, note}`. */
-export function checkLateEntry(form, context) {
+/**
+ * A forgotten status change. `form` is `{status, date, time, pass, location, note}`. With `after`,
+ * it is to end the status that began then.
+ */
+export function checkLateEntry(form, { after, ...context }) {
   const { errors, entry } = entryAt(readTime(form, context), form, context.now);
+  if (after && entry.at && minuteOf(toMs(entry.at)) <= minuteOf(toMs(after))) {
+    errors.time = `Enter a time after ${formatDateTime(after, context.timezone)}.`;
+  }
   return outcome(errors, { ...entry, late: true });
 }
 

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, toIso } from "../time.js";
+import { dateOf, HOUR_MS, MINUTE_MS, toIso, toMs } from "../time.js";
 import { dateOfDay } from "./calendar.js";
 import { awaitedCycle } from "./cycleChanges.js";
 import { declaredWork } from "./declared.js";
@@ -6,7 +6,7 @@ import { driverLogOf } from "./driverLog.js";
 import { kindsOf, remainingTime } from "./evaluate.js";
 import { historyFor, JUDGED_DAYS } from "./history.js";
 import { judge } from "./judge.js";
-import { isOnDuty } from "./law.js";
+import { isOnDuty, LAW } from "./law.js";
 import { PUNCHED } from "./timeline.js";
 import { assumptionFor, noticesFor } from "./wording.js";
 
@@ -42,6 +42,14 @@ function openPunches(shifts, now) {
     forgottenPunch: forgotten?.punch ?? null,
   };
 }
+
+/** Whether a summary's on-duty status has run over midnight, for as long as a night's rest. */
+export const looksLeftOn = ({ status, since, date, openPunch }, { now, timezone }) =>
+  isOnDuty(status) &&
+  !openPunch &&
+  since !== null &&
+  now - toMs(since) >= LAW.shiftRest * MINUTE_MS &&
+  dateOf(since, timezone) < date;
 
 /** A driver's hours as they stand at `now`, from their stored records. */
 export function summarizeHours(driver) {

@@ -51,6 +51,7 @@ export function OnDutyPrompt() {
   const starting = useMutation({
     mutationFn: () => (exempt ? punchIn() : changeStatus({ status: "on_not_driving", location })),
   });
+  const [statusAtFirst] = useState(status);
   const { afterAsking, question } = useFirstEntry();
 
   if (question) return <Card>{question}</Card>;
@@ -79,7 +80,7 @@ export function OnDutyPrompt() {
       </Prompt>
     );
   }
-  if (starting.isIdle) return null;
+  if (starting.isIdle && status === statusAtFirst) return null;
   return (
     <Prompt>
       <Icon name="checkmark-circle" tone="good" />

@@ -33,6 +33,16 @@ export function DrivingWarning() {
   return <Notices notices={power || isSaid ? notices : [...notices, NO_VEHICLE]} />;
 }
 
+/** A driver who backs out of a major defect must not be met by a green Home. */
+export const UnrecordedMajor = () => (
+  <Notice
+    tone="danger"
+    icon="hand-left"
+    title="Major defect not recorded yet"
+    text="Do not drive. Finish what you started, so that your fleet gets it."
+  />
+);
+
 /** Shows unless a valid report covers the unit. */
 export const InspectionRequired = ({ unit }) => (
   <Notices notices={inspectionNotices(useStandings([unit]), useTimezone())} />

@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { FlagNews } from "../../components/alert/FlagNews.js";
 import { HoursCard } from "../../components/hours/HoursCard.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
-import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
+import { ShiftQuestions } from "../../components/hours/ShiftQuestions.js";
 import { DraftCard } from "../../components/inspection/DraftCard.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { StorageNotice } from "../../components/ui/StorageNotice.js";
@@ -11,8 +11,14 @@ import { SyncBanner, useSyncAction } from "../../components/ui/SyncBanner.js";
 import { HomeButtons } from "../../components/unit/HomeButtons.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
 import { RigCard } from "../../components/unit/RigCard.js";
-import { DrivingWarning, LeftTheRig, ValidUntil } from "../../components/unit/RigNotices.js";
+import {
+  DrivingWarning,
+  LeftTheRig,
+  UnrecordedMajor,
+  ValidUntil,
+} from "../../components/unit/RigNotices.js";
 import { useDraft } from "../../hooks/useDraft.js";
+import { useDraftedMajor } from "../../hooks/useDraftedMajor.js";
 import { useHoursSummary } from "../../hooks/useHours.js";
 import { useReportPhotos } from "../../hooks/useReportPhotos.js";
 import { useRig, useStandings, useVehicles } from "../../hooks/useUnits.js";
@@ -27,7 +33,8 @@ export function HomeScreen() {
   const hours = useHoursSummary();
   const syncAction = useSyncAction();
   const isGrounded = standings.some(({ defects }) => hasMajor(defects));
-  const isClear = power && !isGrounded && standings.every(({ minutesLeft }) => minutesLeft > 0);
+  const hasDraftedMajor = useDraftedMajor(units);
+  const isCovered = power && standings.every(({ minutesLeft }) => minutesLeft > 0);
 
   // A flagged trailer is hooked further down, out of sight of its warning.
   const scroll = useRef(null);
@@ -44,11 +51,12 @@ export function HomeScreen() {
       footer={<HomeButtons hasDraft={hasDraft} standings={standings} />}
     >
       {hasUnits && <DrivingWarning />}
+      {hasDraftedMajor && !isGrounded && <UnrecordedMajor />}
       <FlagNews />
       <HoursNotices notices={hours.notices} />
-      {isClear && <ValidUntil standings={standings} />}
+      <ShiftQuestions summary={hours} />
+      {isCovered && !isGrounded && !hasDraftedMajor && <ValidUntil standings={standings} />}
       <SyncBanner onlyTrouble />
-      <PunchQuestions summary={hours} />
       <LeftTheRig />
       {hasDraft && <DraftCard />}
       {hasUnits ? <RigCard canInspect={!hasDraft} /> : <NoVehicles />}

@@ -5,7 +5,7 @@ import { Entries } from "../../components/hours/Entries.js";
 import { HoursLeft } from "../../components/hours/HoursLeft.js";
 import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { PriorHours } from "../../components/hours/PriorHours.js";
-import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
+import { ShiftQuestions } from "../../components/hours/ShiftQuestions.js";
 import { RecordsAhead } from "../../components/hours/RecordsAhead.js";
 import { StatusButtons } from "../../components/hours/StatusButtons.js";
 import { Card } from "../../components/ui/Card.js";
@@ -17,7 +17,7 @@ export function LogScreen() {
   const today = useDay(summary.date);
   return (
     <Screen title="Log" footer={<StatusButtons summary={summary} />}>
-      <PunchQuestions summary={summary} />
+      <ShiftQuestions summary={summary} />
       <HoursNotices notices={summary.notices} />
       <RecordsAhead ahead={summary.ahead} />
       <HoursLeft summary={summary} />

@@ -7,7 +7,7 @@ import { HoursNotices } from "../../components/hours/HoursNotices.js";
 import { MissedShiftButton } from "../../components/hours/MissedShift.js";
 import { PriorHours } from "../../components/hours/PriorHours.js";
 import { PunchButtons } from "../../components/hours/PunchButtons.js";
-import { PunchQuestions } from "../../components/hours/PunchQuestions.js";
+import { ShiftQuestions } from "../../components/hours/ShiftQuestions.js";
 import { RecordsAhead } from "../../components/hours/RecordsAhead.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card, LabelValue } from "../../components/ui/Card.js";
@@ -65,7 +65,7 @@ export function ShiftScreen() {
   const today = useDay(summary.date);
   return (
     <Screen title="Shift" footer={<PunchButtons summary={summary} />}>
-      <PunchQuestions summary={summary} />
+      <ShiftQuestions summary={summary} />
       <StatusLeftOn summary={summary} />
       <HoursNotices notices={summary.notices} />
       <RecordsAhead ahead={summary.ahead} />
