@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useLocal } from "../context/CoreContext.js";
 import { openDefects } from "../storage/openDefects.js";
 import { useSession } from "./useSession.js";
@@ -8,5 +7,5 @@ export function useOpenDefects() {
   const session = useSession();
   const records = useLocal((state) => state.records);
   const fleets = useLocal((state) => state.fleets);
-  return useMemo(() => openDefects(records, fleets, session), [records, fleets, session]);
+  return openDefects(records, fleets, session);
 }

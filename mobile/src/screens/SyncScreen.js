@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { plural } from "@tih/rules";
 import { ClockNotice } from "../components/sending/ClockNotice.js";
 import { QueueCard } from "../components/sending/QueueCard.js";
 import { Button } from "../components/ui/Button.js";
 import { EmptyState } from "../components/ui/EmptyState.js";
+import { List } from "../components/ui/List.js";
 import { Notice } from "../components/ui/Notice.js";
 import { Stack } from "../components/ui/Row.js";
 import { Screen } from "../components/ui/Screen.js";
@@ -79,7 +79,7 @@ export function SyncScreen() {
       lead="menu"
       footer={<Button label="Send now" icon="sync" busy={busy} onPress={sendNow} />}
     >
-      <FlashList
+      <List
         tabIndex={0}
         data={items}
         keyExtractor={(item) => `${item.key} ${item.id}`}

@@ -4,11 +4,11 @@ import {
   historyOf,
   isDriversFix,
   isReopening,
-  majorFirst,
   reportIdsOf,
   toIso,
   toUnit,
 } from "@tih/rules";
+import { oncePerChange } from "./oncePerChange.js";
 import { openDefects, rowsSinceDownload } from "./openDefects.js";
 import { isUnsent, rowsOf } from "./records.js";
 import { currentSession } from "./tables.js";
@@ -51,7 +51,7 @@ function historyWith(id, reports, actions) {
  * Each alert that the server holds open, major first: its defect, with its `history`. One that was
  * closed here stays until the closing is sent, since drivers see it until then.
  */
-export function openAlerts(records, fleets, session) {
+export const openAlerts = oncePerChange((records, fleets, session) => {
   const { alerts = [] } = fleetData(fleets, session);
   const details = new Map(alerts.map((alert) => [alert.id, alert]));
   const local = actionsIn(rowsSinceDownload(records, fleets, session));
@@ -62,7 +62,7 @@ export function openAlerts(records, fleets, session) {
     if (history.alert.state !== "open" && history.unsent.length === 0) return [];
     return { ...defect, history };
   });
-}
+});
 
 /** The history of one report, from the server's reply and from `openAlerts`, if either has it. */
 export function fullHistory(id, fetched, alerts, records, session) {
@@ -86,10 +86,10 @@ export function fullHistory(id, fetched, alerts, records, session) {
 export const fixToConfirm = ({ alert }) =>
   isDriversFix(alert.progress) ? alert.actions.filter(isDriversFix).pop() : undefined;
 
-/** Runs of alerts as `{kind, unit?, alerts}`: fixes to confirm, then the rest or each unit's. */
+/** Runs of `openAlerts` as `{kind, unit?, alerts}`: fixes to confirm, then the rest or each unit's. */
 export function groupAlerts(alerts, { byUnit }) {
   const [fixes, rest] = [[], []];
-  for (const alert of [...alerts].sort(majorFirst)) {
+  for (const alert of alerts) {
     (fixToConfirm(alert.history) ? fixes : rest).push(alert);
   }
   const down = new Set(alerts.flatMap((it) => (it.severity === "major" ? it.vehicleId : [])));

@@ -7,6 +7,7 @@ import {
   onRosterUnit,
   toSharedDefect,
 } from "@tih/rules";
+import { oncePerChange } from "./oncePerChange.js";
 import { isUnsent } from "./records.js";
 import { fleetOf } from "./tables.js";
 import { fleetData } from "./views.js";
@@ -24,7 +25,7 @@ export function rowsSinceDownload(records, fleets, session) {
  * One defect per open alert in the fleet: the server's list, plus what anyone signed on this phone
  * since. Of another driver's defect, only what every driver may see. Only the server clears a flag.
  */
-export function openDefects(records, fleets, session) {
+export const openDefects = oncePerChange((records, fleets, session) => {
   const { openDefects: listed, vehicles } = fleetData(fleets, session);
   const downloaded = listed.map((defect) => onRosterUnit(defect, vehicles));
   const rows = rowsSinceDownload(records, fleets, session);
@@ -44,7 +45,7 @@ export function openDefects(records, fleets, session) {
     actions,
   ).map(toOpenDefect);
   return [...downloaded.filter((it) => !touched.has(it.vehicleId)), ...alerts].sort(majorFirst);
-}
+});
 
 function toOpenDefect({ id, reports, progress }) {
   const lead = reports.find((report) => report.id === id);

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { SearchBox } from "../form/SearchBox.js";
 import { Button } from "../ui/Button.js";
 import { EmptyState } from "../ui/EmptyState.js";
+import { List } from "../ui/List.js";
 import { Stack } from "../ui/Row.js";
 import { LoadState } from "./LoadState.js";
 import { TableFrame, TableRow } from "./Table.js";
@@ -48,14 +48,7 @@ export function PagedList({ list, searchLabel, renderRow, renderAbove, table, em
       onPress={loadMore}
     />
   );
-  const rows = {
-    data: items,
-    keyExtractor: (item) => item.id,
-    keyboardShouldPersistTaps: "handled",
-    maintainVisibleContentPosition: { disabled: true },
-    onEndReached: loadMore,
-    onEndReachedThreshold: 2,
-  };
+  const rows = { data: items, onEndReached: loadMore, onEndReachedThreshold: 2 };
 
   const under = (item, row) => (
     <>
@@ -66,7 +59,7 @@ export function PagedList({ list, searchLabel, renderRow, renderAbove, table, em
 
   if (!asTable) {
     return (
-      <FlashList
+      <List
         {...rows}
         renderItem={({ item }) => under(item, renderRow(item))}
         ListHeaderComponent={head}
@@ -82,7 +75,7 @@ export function PagedList({ list, searchLabel, renderRow, renderAbove, table, em
       {nothing}
       {items?.length > 0 && (
         <TableFrame fill label={label} columns={columns}>
-          <FlashList
+          <List
             {...rows}
             renderItem={({ item }) =>
               under(item, <TableRow columns={columns} item={item} onOpen={onOpen} />)

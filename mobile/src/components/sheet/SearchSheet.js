@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { matchesWords } from "@tih/rules";
 import { useState } from "react";
 import { SearchBox } from "../form/SearchBox.js";
 import { EmptyState } from "../ui/EmptyState.js";
+import { List } from "../ui/List.js";
 import { ListRow } from "../ui/ListRow.js";
 import { Sheet } from "./Sheet.js";
 
@@ -13,33 +13,32 @@ export const SearchSheet = ({ title, onClose, footer, ...list }) => (
   </Sheet>
 );
 
-const filterOptions = (query, options) =>
-  options.filter(({ title, detail = "", keywords = "" }) =>
-    matchesWords(`${title} ${detail} ${keywords}`, query),
-  );
+const filterOptions = (query, items, optionOf) =>
+  items.filter((item) => {
+    const { title, detail = "", keywords = "" } = optionOf(item);
+    return matchesWords(`${title} ${detail} ${keywords}`, query);
+  });
 
-/** Shows `options` until something is typed, and then what `search` finds. */
-export function SearchList(props) {
-  const { options, search = filterOptions, onPick, searchLabel = "Search", emptyText } = props;
+/**
+ * Shows `options` until something is typed, and then what `search` finds. With `optionOf` they may
+ * be anything, and only the rows on screen are made into options.
+ */
+export function SearchList({ options, optionOf = (option) => option, ...props }) {
+  const { search = filterOptions, onPick, searchLabel = "Search", emptyText } = props;
   const [query, setQuery] = useState("");
-  const found = query.trim() ? search(query, options) : options;
+  const found = query.trim() ? search(query, options, optionOf) : options;
   return (
     <>
       <SearchBox label={searchLabel} value={query} onChangeText={setQuery} />
-      <FlashList
+      <List
         data={found}
-        keyExtractor={(option) => option.key}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.title}
-            detail={item.detail}
-            badges={item.badges}
-            icon={null}
-            onPress={() => onPick(item)}
-          />
-        )}
+        keyExtractor={(item) => optionOf(item).key}
+        renderItem={({ item }) => {
+          const { title, detail, badges } = optionOf(item);
+          return (
+            <ListRow {...{ title, detail, badges }} icon={null} onPress={() => onPick(item)} />
+          );
+        }}
         ListEmptyComponent={
           <EmptyState
             icon="search"

@@ -11,7 +11,7 @@ import {
   unitName,
   unitPlate,
 } from "@tih/rules";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useSync } from "../../hooks/useSync.js";
@@ -28,7 +28,11 @@ export const NO_VEHICLES = "Ask your admin to add a vehicle.";
 
 /** A function that makes a unit's line in a picker, with its flag. */
 export function useUnitOption() {
-  const isFlagged = hasAnyOf(useOpenDefects().filter((defect) => defect.severity === "major"));
+  const defects = useOpenDefects();
+  const isFlagged = useMemo(
+    () => hasAnyOf(defects.filter((defect) => defect.severity === "major")),
+    [defects],
+  );
   return (unit) => ({
     key: unit.id,
     title: unitName(unit),
@@ -38,7 +42,6 @@ export function useUnitOption() {
       badges: <DoNotOperateBadge />,
       badgeText: DO_NOT_OPERATE,
     }),
-    unit: toUnit(unit),
   });
 }
 
@@ -115,8 +118,9 @@ export function UnitSheet({ title, only, except = [], onPick, onClose }) {
       <SearchList
         searchLabel="Search by unit or plate"
         emptyText={NONE_LEFT[only] ?? NO_VEHICLES}
-        options={offered.map(unitOption)}
-        onPick={(option) => pick(option.unit)}
+        options={offered}
+        optionOf={unitOption}
+        onPick={(unit) => pick(toUnit(unit))}
       />
     </Sheet>
   );

@@ -18,7 +18,7 @@ export function useOpenAlerts() {
   const session = useSession();
   const records = useLocal((state) => state.records);
   const fleets = useLocal((state) => state.fleets);
-  return useMemo(() => openAlerts(records, fleets, session), [records, fleets, session]);
+  return openAlerts(records, fleets, session);
 }
 
 const wordsOf = (alert) =>

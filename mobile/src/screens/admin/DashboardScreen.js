@@ -1,4 +1,4 @@
-import { formatDate, majorFirst } from "@tih/rules";
+import { formatDate } from "@tih/rules";
 import { StyleSheet, View } from "react-native";
 import { AlertRow } from "../../components/admin/AlertRow.js";
 import { DeletionRequestsButton } from "../../components/admin/DeletionRequestsButton.js";
@@ -12,7 +12,7 @@ import { Screen } from "../../components/ui/Screen.js";
 import { SyncBanner } from "../../components/ui/SyncBanner.js";
 import { Text } from "../../components/ui/Text.js";
 import { useDashboard } from "../../hooks/admin/useDashboard.js";
-import { useOpenAlertList } from "../../hooks/admin/useDefects.js";
+import { useOpenAlerts } from "../../hooks/admin/useDefects.js";
 import { useExceptionCount } from "../../hooks/admin/useExceptions.js";
 import { usePendingCount, useSync } from "../../hooks/useSync.js";
 import { useVehicles } from "../../hooks/useUnits.js";
@@ -62,9 +62,8 @@ function ExceptionsTile({ onPress }) {
 }
 
 function UrgentAlerts() {
-  const { items } = useOpenAlertList({});
-  if (!items?.length) return null;
-  const urgent = [...items].sort(majorFirst).slice(0, ALERTS_SHOWN);
+  const urgent = useOpenAlerts().slice(0, ALERTS_SHOWN);
+  if (urgent.length === 0) return null;
   return (
     <>
       <Text variant="heading">Most urgent defects</Text>

@@ -1,16 +1,15 @@
-import { FlashList } from "@shopify/flash-list";
 import { LIMITS } from "@tih/rules";
 import { InspectionRow } from "../../components/record/InspectionRow.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
+import { List } from "../../components/ui/List.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { useInspections } from "../../hooks/useInspections.js";
 
 export function PastInspectionsScreen({ navigation }) {
   return (
     <Screen list title="Inspections" lead="menu">
-      <FlashList
+      <List
         data={useInspections()}
-        keyExtractor={(inspection) => inspection.id}
         renderItem={({ item }) => (
           <InspectionRow
             inspection={item}
