@@ -72,7 +72,11 @@ testAtBothSizes(
     const app = await stage.open(admin, size);
     await app.menu("Defect Alerts");
     await app.see("Repaired");
-    await seeRows(app, ALERTS, [/Truck 101[^]*Major/, /Truck 102[^]*Major/, /Truck 102[^]*Minor/]);
+    await seeRows(app, ALERTS, [
+      /Truck 101[^]*Loses 9 psi[^]*Major/,
+      /Truck 102[^]*Major/,
+      /Truck 102[^]*Minor/,
+    ]);
     await app.tap(app.page.getByRole("button", { name: /^Air is lost/ }).first());
     await app.see("Note: Loses 9 psi a minute");
     await app.page.getByRole("img", { name: "Photo 1 of 1" }).waitFor();
@@ -102,7 +106,7 @@ testAtBothSizes(
     assert.equal(await app.count(/^Mark repaired$/), 0);
     await app.tap("Back");
     await app.see("No open defects");
-    await seeRows(app, /^Air is lost/, [/Repaired/]);
+    await seeRows(app, /^Air is lost/, [/Repaired[^]*\d:\d\d: Replaced the gladhand seal/]);
     await app.see("VIN");
     await app.gone("Do not operate");
     assert.equal((await stored()).state, "repaired");
@@ -171,6 +175,7 @@ test("of two admins' repair notes both are kept, and the second admin is told", 
     state: "repaired",
     repairNote: "First",
   });
+  await app.see("Pat Roy has just closed this defect");
   await app.tap("Save repair");
   await app.see(/Marked repaired .*: First/);
   await app.see(/Pat Roy had already closed this on .* Both records are kept/);
@@ -236,6 +241,10 @@ test("a mechanic lands on the units that are down, and writes one record for two
   await app.see("Photos (1 of 5)");
   await app.tap("Save repair");
   await app.see("Enter whole km");
+  await app.fill("Odometer (km)", "41 240");
+  await app.tap("Save repair");
+  await app.see("41,240 km is below the last reading, 412,330 km.");
+  await app.tap("Change it");
   await app.fill("Odometer (km)", "412 400");
   await app.tap("Save repair");
   await app.see("412,400 km");

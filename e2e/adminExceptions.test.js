@@ -56,6 +56,8 @@ testAtBothSizes(
     await app.menu("Exceptions");
     await app.see("No exception is without a note");
     await app.tap("All");
+    await app.fill("From", "0002-01-12");
+    await app.see("Using Sun, Jul 12, 2026.");
     await seeRows(app, /^Sample Driver/, [/Noted/]);
     await app.menu("Reports");
     assertIncludes((await exportPdf(app)).text, [

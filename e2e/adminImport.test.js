@@ -59,6 +59,8 @@ test("100 units and 50 drivers are imported, and a driver signs in from a slip",
   await app.tap("Done");
   await app.see("Leave without the slips?");
   await app.tap("Stay");
+  await app.menu("Vehicles");
+  await app.tap("Stay");
   const html = await app.printed(() => app.tap("Print sign-in slips"));
   const slip = await readSlip(app, html, "Sample Côté <b>37.");
   assert.deepEqual(

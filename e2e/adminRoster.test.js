@@ -10,6 +10,7 @@ import {
   testAtBothSizes,
 } from "./support/admin.js";
 import { DESK, eventually } from "./support/app.js";
+import { isInView } from "./support/rig.js";
 import { setUpStage } from "./support/stage.js";
 
 const stage = setUpStage();
@@ -181,10 +182,27 @@ test("in a fleet of 500, lists page and search, and pickers reach the last unit"
   const app = await openAt(admin, "Vehicles", DESK);
   await app.control(/^Truck 101/).hover();
   assert.ok((await app.count(/^Truck \d+$/)) < 50);
+  let tries = 0;
+  await app.page.route(/\/vehicles.*after=/, (route) => {
+    tries += 1;
+    return route.abort();
+  });
+  await app.page.mouse.wheel(0, 4000);
+  await app.control(/^Show more ./).waitFor();
+  await app.settled();
+  assert.equal(tries, 1, "a page that failed is not asked for over and over");
+  await app.page.unrouteAll();
+  await app.tap(/^Show more/);
+  await app.page.mouse.move(700, 400);
   await eventually(async () => {
     await app.page.mouse.wheel(0, 4000);
     assert.equal(await app.count(/^Truck 600$/), 1);
   });
+  await app.tap("Truck 600");
+  await app.see("Latest reports");
+  assert.ok((await app.page.locator("[role=row]").count()) < 50, "the covered list draws no more");
+  await app.tap("Back");
+  assert.ok(await isInView(app, /^Truck 600$/), "the list keeps its place");
   await app.fill(/^Search/, "ab-444");
   await seeRows(app, UNITS, [/Truck 444/]);
 

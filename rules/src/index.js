@@ -59,16 +59,10 @@ export * from "./words.js";
 
 // These need zod or another large library. `export *` would load it as the app starts; a name is loaded when first used.
 export { checkCorrection, checkLateEntry, checkStatusChange } from "./hours/entryForms.js";
-export {
-  arrivedPhotoIds,
-  auditFormSchema,
-  auditHtml,
-  auditPhotos,
-  auditTitle,
-  clockNote,
-  partContents,
-} from "./report/audit.js";
-export { defectHistoriesHtml, historyPhotos } from "./report/defects.js";
+export { auditHtml, auditPhotos, auditTitle, partContents } from "./report/audit.js";
+export { clockNote } from "./report/clockNote.js";
+export { defectHistoriesHtml } from "./report/defects.js";
+export { arrivedPhotoIds } from "./report/photo.js";
 export { actionNoteSchema, defectActionSchema, repairFormSchema } from "./schemas/defectAction.js";
 export { SLIPS_TITLE, slipsHtml } from "./report/slips.js";
 export { ROSTER_FIELDS } from "./roster/columns.js";
@@ -102,7 +96,8 @@ export {
 export { countersignatureSchema } from "./schemas/takeOver.js";
 export { driverExceptions } from "./exceptions/drivers.js";
 export { auditPeriod } from "./exceptions/period.js";
+export { spellsOf } from "./exceptions/spells.js";
 export { unitExceptions } from "./exceptions/units.js";
 export { EXCEPTION_LABELS, exceptionDetail, exceptionSubject } from "./exceptions/wording.js";
 export { defectTable, exceptionTable, hoursTable, inspectionTable } from "./report/tables.js";
-export { declineSchema, noteFormSchema } from "./schemas/office.js";
+export { auditFormSchema, declineSchema, noteFormSchema } from "./schemas/office.js";

@@ -1,5 +1,7 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
+import { NavigationContainerRefContext } from "@react-navigation/native";
 import { can } from "@tih/rules";
+import { useContext } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SwitchDriverButton } from "../components/account/SwitchDriverButton.js";
@@ -14,6 +16,7 @@ import { routesFor } from "./routes.js";
 
 export function DrawerMenu({ state, navigation }) {
   const styles = useStyles();
+  const root = useContext(NavigationContainerRefContext);
   const { onBar } = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const { user, fleet } = useSession();
@@ -32,7 +35,8 @@ export function DrawerMenu({ state, navigation }) {
     navigation.closeDrawer();
     // Home stays underneath, for Android's back button.
     const routes = [...new Set([home, name])].map((route) => ({ name: route }));
-    navigation.navigate("Screens", { state: { index: routes.length - 1, routes } });
+    // A reset goes to the stack on show, whose screens may ask before they are left.
+    root.reset({ index: routes.length - 1, routes });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { OPEN_PUNCH_PROMPT_HOURS } from "../hours/summary.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, toMs } from "../time.js";
-import { exceptionOf, spanOfAlert } from "./units.js";
+import { exceptionOf, spanOfAlert, spellIdOf } from "./units.js";
 
 // Spans are `{start, end}` in ms. A log is kept to the minute, so other times are rounded to it in
 // the driver's favour.
@@ -130,7 +130,7 @@ export function driverExceptions({ driver, days, signatures, majors, now }) {
     const openMajors = ownMajors.filter((alert) => isSpan(shared(spanOfAlert(alert), around)));
     return [
       ...withMajor(day, covers, openMajors).map(({ alert, ...time }) =>
-        found("used_with_major", { ...exceptionOf(alert), ...time }, `${date}:${alert.id}`),
+        found("used_with_major", { ...exceptionOf(alert), ...time }, `${date}:${spellIdOf(alert)}`),
       ),
       ...withoutInspection(day, covers, now).map((work) =>
         found("worked_without_inspection", work),

@@ -11,6 +11,9 @@ export const spanOfAlert = ({ foundAt, closedAt }) => ({
   end: closedAt ? toMs(closedAt) : Infinity,
 });
 
+/** Tells an alert's exceptions from those of its other spells. */
+export const spellIdOf = ({ id, spellId = id }) => spellId;
+
 /** What an exception says of the alert that it is about. */
 export const exceptionOf = ({ id, unitIds, unit, text, foundAt, closedAt }) => ({
   vehicleId: unitIds[0],
@@ -28,7 +31,13 @@ function overdue(alert, { from, to, timezone, now }) {
   const date = dueDate < from ? from : dueDate;
   const days = Math.floor((last - start) / DAY_MS);
   return [
-    { id: `minor_overdue:${alert.id}`, kind: "minor_overdue", date, ...exceptionOf(alert), days },
+    {
+      id: `minor_overdue:${spellIdOf(alert)}`,
+      kind: "minor_overdue",
+      date,
+      ...exceptionOf(alert),
+      days,
+    },
   ];
 }
 
@@ -39,7 +48,7 @@ function odometerAdvances(alert, { from, to, timezone }) {
     const distanceKm = km - readings[before].km;
     const date = dateOf(at, timezone);
     if (distanceKm <= ROUNDING_KM || date < from || date > to) return [];
-    const id = `used_with_major:${alert.id}:${inspectionId ?? "repair"}`;
+    const id = `used_with_major:${spellIdOf(alert)}:${inspectionId ?? "repair"}`;
     return [
       {
         id,

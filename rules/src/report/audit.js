@@ -1,23 +1,17 @@
-import * as z from "zod";
 import { defectSummary, KIND_LABELS, signersOf } from "../inspection/wording.js";
-import { arrivalWords, formatGap } from "../records/arrival.js";
-import * as field from "../schemas/fields.js";
-import { formatDate, formatDateTime, formatDateTimeWithZone, MINUTE_MS, toMs } from "../time.js";
+import { formatDate, formatDateTime, formatDateTimeWithZone, toMs } from "../time.js";
 import { unitName, unitPlate } from "../units.js";
 import { plural } from "../words.js";
+import { clockNote } from "./clockNote.js";
 import { defectHistoriesHtml, historyPhotos } from "./defects.js";
 import { exceptionsHtml } from "./exceptions.js";
 import { hoursSection } from "./hours.js";
 import { html, trusted } from "./html.js";
 import { inspectionSection } from "./inspection.js";
 import { fieldTable, reportPage } from "./page.js";
+import { arrivedPhotoIds } from "./photo.js";
 
 // The audit report. `report` is the reply of GET /reports.
-
-const DAY_MIN = 24 * 60;
-const CLOCK_AHEAD_MIN = 10;
-// A shift with no signal is ordinary; a day or more is worth a look.
-const RECEIVED_LATE_MIN = DAY_MIN;
 
 const PAGING = trusted(`<style>
   @page { @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 8pt sans-serif; } }
@@ -26,45 +20,7 @@ const PAGING = trusted(`<style>
   img.photo { max-width: 3.1in; max-height: 3.1in; }
 </style>`);
 
-const day = z.string().min(1, "Choose a date.").pipe(field.date);
-const chosen = z.array(z.object({ id: field.reference }));
-
-/** What the admin picks. `table` names a CSV export, and is null for the PDF. */
-export const auditFormSchema = z
-  .object({
-    from: day,
-    to: day,
-    scope: z.enum(["fleet", "drivers", "vehicles"]),
-    table: z.string().nullish(),
-    drivers: chosen,
-    vehicles: chosen,
-  })
-  .refine(({ from, to }) => !to || from <= to, {
-    path: ["to"],
-    error: "The range ends before it starts.",
-  })
-  .superRefine((form, context) => {
-    if (form[form.scope]?.length !== 0) return;
-    context.addIssue({ code: "custom", path: [form.scope], message: "Choose at least one." });
-  });
-
-/** Words for a large gap between the phone's time of signing and the server's of receipt. */
-export function clockNote({ signedAt, receivedAt, arrival }) {
-  if (arrival) return arrivalWords({ arrival });
-  const aheadMin = Math.round((toMs(signedAt) - toMs(receivedAt)) / MINUTE_MS);
-  if (aheadMin >= CLOCK_AHEAD_MIN) {
-    return `The phone's clock was ahead: this report is dated ${formatGap(aheadMin)} after the server received it.`;
-  }
-  if (-aheadMin >= RECEIVED_LATE_MIN) {
-    return `Received ${formatGap(-aheadMin)} after its time of signing: the phone was offline, or its clock was behind.`;
-  }
-  return null;
-}
-
 const allDefects = ({ defects, laterDefects }) => [...defects, ...laterDefects];
-
-/** Those of a defect's photos that the server holds. */
-export const arrivedPhotoIds = ({ photoUris = [] }) => photoUris.map((uri) => uri.split("/").pop());
 
 /** The report's defect histories, less the photos that its inspections show already. */
 function historiesOf({ inspections, defects }) {

@@ -4,17 +4,15 @@ import { formatDateTime } from "../time.js";
 import { unitPlate } from "../units.js";
 import { plural } from "../words.js";
 import { html } from "./html.js";
-import { photoHtml } from "./photo.js";
+import { arrivedPhotoIds, photoHtml } from "./photo.js";
 
 // The audit report's repair record. A history is what GET /defects/:id gives.
-
-const lastPart = (uri) => uri.split("/").pop();
 
 /** `{defectId, photoId}` of each photo that the server holds for these histories. */
 export const historyPhotos = (histories) =>
   histories.flatMap(({ reports, actions }) =>
     [...reports.map((report) => ({ ...report, defectId: report.id })), ...actions].flatMap(
-      ({ defectId, photoUris }) => photoUris.map((uri) => ({ defectId, photoId: lastPart(uri) })),
+      (entry) => arrivedPhotoIds(entry).map((photoId) => ({ defectId: entry.defectId, photoId })),
     ),
   );
 
@@ -50,5 +48,4 @@ function historySection(history, context) {
 /** `context` is `{timezone, photos}`, where `photos` maps photo ids to data URIs. */
 export const defectHistoriesHtml = (histories, context) =>
   html`<h2>Defects and repairs</h2>
-    ${histories.length === 0 && html`<p>No defect was reported or repaired in this period.</p>`}
     ${histories.map((history) => historySection(history, context))}`;

@@ -13,7 +13,7 @@ const STYLE = `
   table { width: 100%; border-collapse: collapse; }
   th, td { border: 1px solid #bdc3c7; padding: 3pt 5pt; text-align: left; vertical-align: top; }
   th { background: #f4f6f9; }
-  tr, .together { break-inside: avoid; }
+  h1, h2, h3, tr, .together, .results { break-inside: avoid; }
   .fields th { width: 28%; }
   .fields th, .fields td { padding-block: 1.5pt; }
   .new-page { break-before: page; }

@@ -1,8 +1,9 @@
 import * as z from "zod";
-import { ACTION_KINDS } from "../defects/actions.js";
+import { ACTION_KINDS, foundTime } from "../defects/actions.js";
 import { readTime } from "../hours/formTimes.js";
 import { parseOdometer } from "../inspection/odometer.js";
 import { LIMITS } from "../limits.js";
+import { formatDateTime, formatSortable } from "../time.js";
 import * as field from "./fields.js";
 
 const ids = (what) =>
@@ -41,23 +42,37 @@ export const defectActionSchema = z.object({
 
 export const actionNoteSchema = z.object({ note: words.note, photoIds: words.photoIds });
 
+/** A slip in the date would count the defect as closed for the time that it stood open. */
+function beforeFound(at, { reports, timezone }) {
+  const [found] = reports.map(foundTime).sort();
+  const isBefore = at && formatSortable(at, "utc") < formatSortable(found, "utc");
+  return isBefore && `This is before the defect was found, on ${formatDateTime(found, timezone)}.`;
+}
+
 /** The typed time and odometer as `{doneAt, odometerKm, errors}`. A time left as offered means now. */
-function readWork({ date, time, odometer }, { timezone, now, odometerUnit, opened }) {
+function readWork({ date, time, odometer }, setting) {
+  const { timezone, now, odometerUnit, opened } = setting;
   const isNow = date === opened.date && time === opened.time;
   const { at = null, errors = {} } = isNow
     ? {}
     : readTime({ date, time }, { timezone, now: now() }, { old: true });
   const { km = null, problem } = odometer.trim() ? parseOdometer(odometer, odometerUnit) : {};
+  const tooEarly = beforeFound(at, setting);
   return {
     doneAt: at,
     odometerKm: km,
-    errors: { ...errors, ...(problem && { odometer: problem }) },
+    errors: {
+      ...errors,
+      ...(tooEarly && { date: tooEarly }),
+      ...(problem && { odometer: problem }),
+    },
   };
 }
 
 /**
  * What an admin types to close a defect, as the fields of an action and `alsoIds`. `setting` is
- * `{timezone, now(), odometerUnit, opened}`, the last being the date and time that the form offered.
+ * `{timezone, now(), odometerUnit, reports, opened}`: `reports` are those that it closes, and `opened`
+ * is the date and time that the form offered.
  */
 export const repairFormSchema = (setting) =>
   z

@@ -33,3 +33,25 @@ export const exceptionNoteSchema = noteFormSchema.extend({
       .nullish(),
   }),
 });
+
+const day = z.string().min(1, "Choose a date.").pipe(field.date);
+const chosen = z.array(z.object({ id: field.reference }));
+
+/** What the admin picks. `table` names a CSV export, and is null for the PDF. */
+export const auditFormSchema = z
+  .object({
+    from: day,
+    to: day,
+    scope: z.enum(["fleet", "drivers", "vehicles"]),
+    table: z.string().nullish(),
+    drivers: chosen,
+    vehicles: chosen,
+  })
+  .refine(({ from, to }) => !to || from <= to, {
+    path: ["to"],
+    error: "The range ends before it starts.",
+  })
+  .superRefine((form, context) => {
+    if (form[form.scope]?.length !== 0) return;
+    context.addIssue({ code: "custom", path: [form.scope], message: "Choose at least one." });
+  });

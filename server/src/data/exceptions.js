@@ -8,13 +8,25 @@ const firstReportedAt = (eb) =>
     .whereRef("report.alertId", "=", "defects.id")
     .as("foundAt");
 
+const wasReopened = (eb) =>
+  eb
+    .exists(
+      eb
+        .selectFrom("defectActionReports as link")
+        .innerJoin("defectActions as action", "action.id", "link.actionId")
+        .select("action.id")
+        .whereRef("link.defectId", "=", "defects.id")
+        .where("action.kind", "=", "reopened"),
+    )
+    .as("wasReopened");
+
 /** The alerts of these `severities` that were open at some time from `from` and up to `before`. */
 export async function listAlertsOpenIn(db, fleetId, severities, { from, before }) {
   const rows = await db
     .selectFrom("defects")
     .leftJoin("defectActions as closing", "closing.id", "defects.closingId")
     .select(["defects.id", "unitId", "vehicleId", "severity", "closedAt", firstReportedAt])
-    .select(["defects.content", "closing.content as closing"])
+    .select(["defects.content", "closing.content as closing", wasReopened])
     .where("defects.fleetId", "=", fleetId)
     .whereRef("defects.id", "=", "alertId")
     .where("severity", "in", severities)

@@ -6,8 +6,11 @@ import {
   keptUntil,
   matchesWords,
   orderingTime,
+  spellsOf,
   unitExceptions,
 } from "@tih/rules";
+import { listActionsOn } from "../data/defectActions.js";
+import { listDefectRows, toReport } from "../data/defects.js";
 import {
   listAlertsOpenIn,
   listNotesBetween,
@@ -27,6 +30,16 @@ import { periodOf } from "./inspections.js";
 const UNITS = "units";
 // Once a page has something to show, it ends after about this much of the drivers' logs.
 const DRIVER_DAYS_PER_PAGE = 1000;
+
+/** Each reopened alert becomes one for each time that it stood open. */
+async function inSpells(db, fleetId, alerts) {
+  const spells = alerts.filter(({ wasReopened }) => !wasReopened);
+  for (const alert of alerts.filter(({ wasReopened }) => wasReopened)) {
+    const reports = (await listDefectRows(db, "alertId", [alert.id])).map(toReport);
+    spells.push(...spellsOf(alert, reports, await listActionsOn(db, fleetId, [alert.id])));
+  }
+  return spells;
+}
 
 async function withReadings(db, alert, { before }) {
   if (alert.severity !== "major") return alert;
@@ -65,9 +78,10 @@ export async function* exceptionsBySubject(context, { fleetId, timezone }, query
   const start = first === UNITS ? 0 : users.findIndex(({ id }) => id === first);
   if (start < 0) throw errors.invalid("after", "Give the `next` value of the page before.");
   const withUnits = first === UNITS && !driverIds;
-  const alerts = (
+  const chosen = (
     await listAlertsOpenIn(db, fleetId, withUnits ? ["major", "minor"] : ["major"], period)
   ).filter(({ unitIds }) => !vehicleIds || unitIds.some((id) => vehicleIds.includes(id)));
+  const alerts = await inSpells(db, fleetId, chosen);
   const majors = alerts.filter(({ severity }) => severity === "major");
 
   async function group(subject, found, driverDays) {

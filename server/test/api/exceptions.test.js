@@ -121,6 +121,29 @@ describe("used_with_major", () => {
     assert.deepEqual(await found(KIND, "vehicleId", "minutes"), [[4, "customer:ON:T04", 60]]);
   });
 
+  it("is not the time between a repair and its reopening", async () => {
+    const { sign, drive, close, found } = await newFleet();
+    const flagged = await sign("02 06:00", { odometerKm: 1000, defects: [{}] });
+    await drive("02 07:00", "02 18:00");
+    await close(flagged, "02 08:00");
+    await sign("02 12:00", { odometerKm: 1400 });
+    await close(flagged, "02 17:00", { kind: "reopened" });
+    assert.deepEqual(await found(KIND, "minutes"), [
+      [2, 60],
+      [2, 45],
+    ]);
+  });
+
+  it("follows a repair record that corrects the time and odometer of an earlier one", async () => {
+    const { sign, drive, close, found } = await newFleet();
+    const flagged = await sign("02 06:00", { odometerKm: 1000, defects: [{}] });
+    await drive("02 07:00", "02 18:00");
+    await close(flagged, "02 08:00", { odometerKm: 10_000 });
+    await close(flagged, "03 09:00", { kind: "reopened" });
+    await close(flagged, "03 09:05", { doneAt: at("02 09:00"), odometerKm: 1000 });
+    assert.deepEqual(await found(KIND, "minutes"), [[2, 120]]);
+  });
+
   it("is an odometer that advanced before the repair", async () => {
     const { sign, close, found } = await newFleet();
     await sign("01 06:00", { odometerKm: 900 });

@@ -19,9 +19,12 @@ import { Badge, DoNotOperateBadge, SeverityBadge } from "../ui/Badge.js";
 import { ListRow } from "../ui/ListRow.js";
 import { Row, Stack } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
+import { CellText } from "./Table.js";
 
 // An alert in a list. An open one is from `useOpenAlerts` and has its `history`; a closed one is an
 // item of GET /defects.
+
+const WHOLE_LINE = { width: "100%" };
 
 export function useOpenAlert() {
   const navigation = useNavigation();
@@ -60,15 +63,20 @@ function useFound(alert) {
 
 const Found = ({ alert }) => <Text variant="detail">{useFound(alert).join("\n")}</Text>;
 
+/** For "Something else", this is all that says what is wrong. */
+const DriversNote = ({ alert: { note } }) =>
+  note ? <Text variant="detail" numberOfLines={2} style={WHOLE_LINE}>{`“${note}”`}</Text> : null;
+
 /** The last note on an alert, and for a driver's fix the button that confirms it. */
 function LastWord({ alert, style }) {
-  const note = progressOf(alert)?.note;
+  const timezone = useTimezone();
+  const { note, at } = progressOf(alert) ?? {};
   const fix = alert.history && fixToConfirm(alert.history);
   if (!note) return null;
   return (
     <Stack style={style}>
       <Text variant="detail" numberOfLines={fix ? undefined : 2}>
-        {fix ? `${fix.authorName}: ${note}` : note}
+        {`${fix ? fix.authorName : formatDateTime(at, timezone)}: ${note}`}
       </Text>
       {fix && (
         <CloseButton
@@ -89,9 +97,15 @@ export const ALERT_COLUMNS = [
   { title: "Unit", share: 1.3, cell: (alert) => unitName(alert.unit) },
   {
     title: "Item",
-    share: 2,
-    cell: ({ itemTitle, position }) =>
-      [itemTitle, positionWords(position)].filter(Boolean).join(", "),
+    share: 2.5,
+    cell: (alert) => (
+      <>
+        <CellText>
+          {[alert.itemTitle, positionWords(alert.position)].filter(Boolean).join(", ")}
+        </CellText>
+        <DriversNote alert={alert} />
+      </>
+    ),
   },
   { title: "Found", share: 2, cell: (alert) => <Found alert={alert} /> },
   {
@@ -100,7 +114,7 @@ export const ALERT_COLUMNS = [
     cell: (alert) => (
       <>
         <Badges alert={alert} />
-        <LastWord alert={alert} style={{ width: "100%" }} />
+        <LastWord alert={alert} style={WHOLE_LINE} />
       </>
     ),
   },
@@ -115,7 +129,12 @@ export function AlertRow({ alert, flush }) {
       <ListRow
         title={alert.text}
         detail={`${defectPlace(alert)}\n${useFound(alert).join(" · ")}`}
-        badges={<Badges alert={alert} />}
+        badges={
+          <>
+            <DriversNote alert={alert} />
+            <Badges alert={alert} />
+          </>
+        }
         style={styles.row}
         onPress={() => open(alert)}
       />

@@ -1,16 +1,14 @@
 import { CYCLE_NAMES, fateLabel, LOG_MODE_LABELS, ROSTER_FIELDS, rosterLine } from "@tih/rules";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { scalable } from "../../device/index.js";
 import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { ChoiceField } from "../form/ChoiceField.js";
+import { FieldRow } from "../form/FieldRow.js";
 import { PickerField } from "../form/PickerField.js";
 import { Badge } from "../ui/Badge.js";
 import { Button } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
 import { Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
-
 import { Table } from "./Table.js";
 import { TYPE_LABELS } from "./VehicleSheet.js";
 
@@ -28,19 +26,18 @@ export function ImportColumns({ kind, result: { headings, columns, problems }, o
   }));
   return (
     <Card title="Columns">
-      <View style={styles.columns}>
+      <FieldRow least={140}>
         {Object.entries(ROSTER_FIELDS[kind]).map(([field, { label }]) => (
-          <View key={field} style={styles.column}>
-            <PickerField
-              label={label}
-              options={[NO_COLUMN, ...options]}
-              value={String(columns[field] ?? NO_COLUMN.key)}
-              error={problems.find((problem) => problem.field === field)?.message}
-              onChange={(key) => onChoose(field, key === NO_COLUMN.key ? null : Number(key))}
-            />
-          </View>
+          <PickerField
+            key={field}
+            label={label}
+            options={[NO_COLUMN, ...options]}
+            value={String(columns[field] ?? NO_COLUMN.key)}
+            error={problems.find((problem) => problem.field === field)?.message}
+            onChange={(key) => onChoose(field, key === NO_COLUMN.key ? null : Number(key))}
+          />
         ))}
-      </View>
+      </FieldRow>
     </Card>
   );
 }
@@ -123,8 +120,3 @@ export function ImportRows({ kind, rows }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(140) },
-});

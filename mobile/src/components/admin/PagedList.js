@@ -19,7 +19,9 @@ const NO_MATCH = { icon: "search", title: "Nothing matches", text: "Try another 
 export function PagedList({ list, searchLabel, renderRow, renderAbove, table, empty, children }) {
   const { query, items, search, setSearch } = list;
   const asTable = useHasSidebar() && Boolean(table);
-  const loadMore = () => query.hasNextPage && query.fetchNextPage();
+  const loadMore = () => query.fetchNextPage();
+  // After a failure only the button tries again, or a list that is at its end would never stop.
+  const loadsAhead = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
   const head = (
     <Stack style={styles.head}>
@@ -48,7 +50,11 @@ export function PagedList({ list, searchLabel, renderRow, renderAbove, table, em
       onPress={loadMore}
     />
   );
-  const rows = { data: items, onEndReached: loadMore, onEndReachedThreshold: 2 };
+  const rows = {
+    data: items,
+    onEndReached: loadsAhead ? loadMore : undefined,
+    onEndReachedThreshold: 2,
+  };
 
   const under = (item, row) => (
     <>

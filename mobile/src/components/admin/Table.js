@@ -7,6 +7,8 @@ import { Touch } from "../ui/Touch.js";
 // A list as it is shown at a desk. A column is `{title, share, cell}`: `share` is its part of the
 // width, and `cell(item)` gives text or elements. The first column's text names the row.
 
+export const CellText = ({ children }) => <Text style={useStyles().text}>{children}</Text>;
+
 export function TableFrame({ label, columns, fill, children }) {
   const styles = useStyles();
   return (
@@ -41,7 +43,7 @@ export function TableRow({ columns, item, onOpen }) {
     }
     return (
       <Row wrap style={styles.content}>
-        {typeof content === "string" ? <Text style={styles.text}>{content}</Text> : content}
+        {typeof content === "string" ? <CellText>{content}</CellText> : content}
       </Row>
     );
   }
@@ -85,7 +87,7 @@ const useStyles = themed((colors) => ({
   },
   head: { paddingVertical: 10, backgroundColor: colors.neutral.tint },
   cell: { minWidth: 0, paddingHorizontal: 8 },
-  opener: { justifyContent: "center" },
+  opener: { justifyContent: "center", paddingVertical: 8 },
   content: { paddingVertical: 8 },
   text: font(15),
 }));

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useHasSidebar } from "../../hooks/useHasSidebar.js";
 import { RADIUS, themed } from "../../styles/theme.js";
 import { Text } from "../ui/Text.js";
 import { Touch } from "../ui/Touch.js";
@@ -6,6 +7,7 @@ import { Touch } from "../ui/Touch.js";
 /** Narrows a list. `tabs` maps each value to something with a `label`. */
 export function Tabs({ label, tabs, value, onChange }) {
   const styles = useStyles();
+  const atDesk = useHasSidebar();
   return (
     <View role="radiogroup" aria-label={label} style={styles.tabs}>
       {Object.entries(tabs).map(([key, tab]) => (
@@ -14,7 +16,7 @@ export function Tabs({ label, tabs, value, onChange }) {
           role="radio"
           aria-checked={key === value}
           onPress={() => onChange(key)}
-          style={[styles.tab, key === value && styles.chosen]}
+          style={[styles.tab, atDesk && styles.roomy, key === value && styles.chosen]}
         >
           <Text variant="label" style={key === value && styles.chosenText}>
             {tab.label}
@@ -39,6 +41,7 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: 8,
     borderRadius: RADIUS.control,
   },
+  roomy: { paddingHorizontal: 16 },
   chosen: { backgroundColor: colors.primary.fill },
   chosenText: { color: colors.primary.onFill },
 }));

@@ -1,4 +1,5 @@
 import {
+  ACCESS_LABELS,
   can,
   CYCLE_NAMES,
   LOG_MODE_LABELS,
@@ -9,7 +10,6 @@ import {
 } from "@tih/rules";
 import { useAssignableVehicles } from "../../hooks/admin/useFleetVehicles.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
-import { AccessField } from "../alert/AccessField.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { FormField } from "../form/FormField.js";
 import { PickerField } from "../form/PickerField.js";
@@ -57,6 +57,17 @@ const DrivingFields = ({ form, user }) => (
     {user.id && <WhenChangesCount form={form} user={user} />}
     <FormField form={form} as={AssignedVehicleField} name="assignedVehicleId" />
   </>
+);
+
+const AccessField = ({ form }) => (
+  <FormField
+    form={form}
+    as={ChoiceField}
+    name="access"
+    label="Access"
+    hint="Shop access is for a mechanic: defects, vehicles and inspections, with no drivers' licences, hours, audit reports or settings."
+    choices={ACCESS_LABELS}
+  />
 );
 
 const BLANK = {

@@ -11,7 +11,7 @@ import {
 import { View } from "react-native";
 import { fixToConfirm, useSecondClosings } from "../../hooks/admin/useDefects.js";
 import { useDefectActions } from "../../hooks/useDefectActions.js";
-import { useTimezone } from "../../hooks/useSession.js";
+import { useSession, useTimezone } from "../../hooks/useSession.js";
 import { Button } from "../ui/Button.js";
 import { Notice } from "../ui/Notice.js";
 import { CloseButton } from "./CloseButton.js";
@@ -58,6 +58,20 @@ export function ArrivedNotice({ news, onRead }) {
     >
       <Button label="I have read it" look="outline" tone="danger" onPress={onRead} />
     </Notice>
+  );
+}
+
+/** For a form that was opened on an open alert, which another admin has closed since. */
+export function ClosedMeanwhileNotice({ history: { alert } }) {
+  const { user } = useSession();
+  const closing = alert.state !== "open" && alert.actions.filter(isClosing).pop();
+  if (!closing || closing.authorId === user.id) return null;
+  return (
+    <Notice
+      tone="caution"
+      title={`${closing.authorName} has just closed this defect`}
+      text={`${closing.note}\nIf you save yours too, both records are kept.`}
+    />
   );
 }
 

@@ -1,6 +1,8 @@
 import {
   ACTION_KINDS,
   dateTimeFields,
+  odometerDoubt,
+  odometerReadings,
   plural,
   positionWords,
   repairFormSchema,
@@ -9,20 +11,21 @@ import {
 } from "@tih/rules";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { StyleSheet } from "react-native";
 import { answering } from "../../hooks/admin/useDefects.js";
 import { useDefectActions } from "../../hooks/useDefectActions.js";
 import { useUnitEquipment } from "../../hooks/useEquipment.js";
 import { useSchemaForm } from "../../hooks/useSchemaForm.js";
 import { useTimezone } from "../../hooks/useSession.js";
+import { useVehicles } from "../../hooks/useUnits.js";
 import { ChoiceField } from "../form/ChoiceField.js";
 import { DateTimeField } from "../form/DateTimeField.js";
 import { Field } from "../form/Field.js";
+import { FieldRow } from "../form/FieldRow.js";
 import { FormField } from "../form/FormField.js";
 import { FormSheet } from "../sheet/FormSheet.js";
 import { ListRow } from "../ui/ListRow.js";
-import { Fill, Row } from "../ui/Row.js";
 import { Text } from "../ui/Text.js";
+import { OdometerQuestion } from "../unit/OdometerQuestion.js";
 import { PhotosField } from "./NoteSheet.js";
 
 const OUTCOMES = {
@@ -50,7 +53,7 @@ const OtherDefects = ({ others, value, onChange }) => (
           title={other.text}
           detail={detailOf(other)}
           icon={chosen ? "checkbox" : "square-outline"}
-          style={styles.other}
+          style={{ paddingHorizontal: 0 }}
           onPress={() =>
             onChange(chosen ? value.filter((id) => id !== other.id) : [...value, other.id])
           }
@@ -64,14 +67,10 @@ const WorkFields = ({ form, odometerUnit }) => (
   <>
     <Text variant="detail">The rest is optional. An auditor looks for each of these.</Text>
     <FormField form={form} name="doneBy" label="Work done by" autoCapitalize="words" />
-    <Row wrap style={styles.pair}>
-      <Fill style={styles.half}>
-        <FormField form={form} as={DateTimeField} mode="date" name="date" label="Date" />
-      </Fill>
-      <Fill style={styles.half}>
-        <FormField form={form} as={DateTimeField} mode="time" name="time" label="Time" />
-      </Fill>
-    </Row>
+    <FieldRow>
+      <FormField form={form} as={DateTimeField} mode="date" name="date" label="Date" />
+      <FormField form={form} as={DateTimeField} mode="time" name="time" label="Time" />
+    </FieldRow>
     <FormField
       form={form}
       name="odometer"
@@ -91,21 +90,31 @@ const WorkFields = ({ form, odometerUnit }) => (
 /**
  * Closes the reports of `seen`, and those of the unit's `others` alerts that are ticked. Both are
  * taken as they were when the sheet opened: nothing that arrives behind it is closed.
+ * `children` go above the form.
  */
-export function RepairSheet({ defect, onClose, ...props }) {
+export function RepairSheet({ defect, onClose, children, ...props }) {
   const [{ seen, others }] = useState(props);
   const { add, now } = useDefectActions();
   const timezone = useTimezone();
   const odometerUnit = useUnitEquipment(defect.unit).equipment?.odometerUnit ?? "km";
   const [opened] = useState(() => dateTimeFields(now(), timezone));
   const blank = { note: "", doneBy: "", odometer: "", parts: "", workOrder: "" };
+  const vehicle = useVehicles().find(({ id }) => id === defect.vehicleId) ?? defect.unit;
+  const [doubted, setDoubted] = useState(null);
+
+  async function save({ alsoIds, ...record }) {
+    const also = others.filter(({ id }) => alsoIds.includes(id)).map(({ history }) => history);
+    await add(defect, { ...record, ...answering([seen, ...also]) });
+    onClose();
+  }
   const form = useSchemaForm(
-    repairFormSchema({ timezone, now, odometerUnit, opened }),
+    repairFormSchema({ timezone, now, odometerUnit, reports: seen.reports, opened }),
     { kind: "repaired", ...blank, ...opened, photoIds: [], alsoIds: [] },
-    async ({ alsoIds, ...record }) => {
-      const also = others.filter(({ id }) => alsoIds.includes(id)).map(({ history }) => history);
-      await add(defect, { ...record, ...answering([seen, ...also]) });
-      onClose();
+    (typed) => {
+      const doubt =
+        Number.isInteger(typed.odometerKm) &&
+        odometerDoubt(typed.odometerKm, odometerReadings([], vehicle), now(), odometerUnit);
+      return doubt ? setDoubted({ doubt, typed }) : save(typed);
     },
   );
   const wasRepaired = useWatch({ control: form.control, name: "kind" }) === "repaired";
@@ -119,6 +128,7 @@ export function RepairSheet({ defect, onClose, ...props }) {
       error={form.error}
       onClose={onClose}
     >
+      {children}
       <FormField form={form} as={ChoiceField} name="kind" label="Outcome" choices={OUTCOMES} />
       <FormField
         form={form}
@@ -132,12 +142,13 @@ export function RepairSheet({ defect, onClose, ...props }) {
       )}
       {wasRepaired && <WorkFields form={form} odometerUnit={odometerUnit} />}
       <PhotosField form={form} />
+      {doubted && (
+        <OdometerQuestion
+          doubt={doubted.doubt}
+          onConfirm={() => save(doubted.typed)}
+          onClose={() => setDoubted(null)}
+        />
+      )}
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  other: { paddingHorizontal: 0 },
-  pair: { alignItems: "flex-start" },
-  half: { flexBasis: 140, flexGrow: 1 },
-});

@@ -19,27 +19,30 @@ function Alerts({ label, items, empty }) {
   return items.map((alert) => <AlertRow flush key={alert.id} alert={alert} />);
 }
 
-/** One unit's open defects, and its repairs from the latest back. */
-export function UnitDefects({ vehicleId }) {
+export function UnitOpenDefects({ vehicleId }) {
   const alerts = useOpenAlerts().filter((alert) => alert.vehicleId === vehicleId);
+  return (
+    <Card title="Open defects">
+      <Alerts label="Open defects" items={alerts} empty="No open defects" />
+    </Card>
+  );
+}
+
+/** One unit's repairs, from the latest back. */
+export function UnitRepairs({ vehicleId }) {
   const { query, items } = useClosedAlertList({ vehicleId, limit: REPAIRS_AT_A_TIME });
   return (
-    <>
-      <Card title="Open defects">
-        <Alerts label="Open defects" items={alerts} empty="No open defects" />
-      </Card>
-      <Card title="Repairs">
-        <LoadState query={query} />
-        {items && <Alerts label="Repairs" items={items} empty="No repairs yet" />}
-        {query.hasNextPage && (
-          <Button
-            label="Show earlier repairs"
-            look="plain"
-            busy={query.isFetchingNextPage}
-            onPress={() => query.fetchNextPage()}
-          />
-        )}
-      </Card>
-    </>
+    <Card title="Repairs">
+      <LoadState query={query} />
+      {items && <Alerts label="Repairs" items={items} empty="No defect is closed yet" />}
+      {query.hasNextPage && (
+        <Button
+          label="Show earlier repairs"
+          look="plain"
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </Card>
   );
 }

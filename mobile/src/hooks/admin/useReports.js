@@ -1,9 +1,10 @@
 import { auditHtml, auditPhotos, auditTitle, MINUTE_MS } from "@tih/rules";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { useCore } from "../../context/CoreContext.js";
 import { shareCsv, sharePdf } from "../../device/index.js";
 import { useEditionOf } from "../useInspections.js";
 import { fetchPhoto } from "../usePhotos.js";
+import { useJob } from "./useJob.js";
 
 const RECORDS_TIMEOUT_MS = 2 * MINUTE_MS;
 const PHOTOS_AT_ONCE = 6;
@@ -19,42 +20,6 @@ export const auditQueryOf = ({ from, to, scope, drivers, vehicles }) => ({
 });
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 50));
-
-/** One job at a time. `progress` is what it is doing, in words, or null. */
-function useJob() {
-  const [progress, setProgress] = useState(null);
-  const running = useRef(null);
-
-  function cancel() {
-    running.current?.end();
-    running.current = null;
-    setProgress(null);
-  }
-  // The share sheet must not open over some other screen.
-  useEffect(() => cancel, []);
-
-  /**
-   * `work(step)` calls `step(words)` before each stage, and stops if that returns false. A job that
-   * is cancelled ends at once, whatever it still waits for.
-   */
-  async function run(work) {
-    if (running.current) return;
-    const job = {};
-    const cancelled = new Promise((resolve) => (job.end = resolve));
-    running.current = job;
-    function step(words) {
-      if (running.current === job) setProgress(words);
-      return running.current === job;
-    }
-    try {
-      await Promise.race([work(step), cancelled]);
-    } finally {
-      if (running.current === job) cancel();
-    }
-  }
-
-  return { progress, run, cancel };
-}
 
 /**
  * Makes the audit's PDFs and tables and shares them. A report that needs several PDFs is first

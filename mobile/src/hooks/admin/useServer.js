@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { hashKey, useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { MINUTE_MS } from "@tih/rules";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { ApiError } from "../../api/ApiError.js";
 import { useCore } from "../../context/CoreContext.js";
 
@@ -45,23 +45,14 @@ export function useServerList(path, filters) {
     placeholderData: (shown, last) => (last?.queryKey[1] === listKey ? shown : undefined),
     ...useLive(Boolean(path)),
   });
-  return { query, items: query.data?.pages.flatMap((page) => page.items), search, setSearch };
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  return { query, items, search, setSearch };
 }
 
 /** Reads anew what is on screen. */
 export function useInvalidate() {
   const queryClient = useQueryClient();
   return useCallback(() => queryClient.invalidateQueries({ queryKey: [SERVER] }), [queryClient]);
-}
-
-/** Reads anew both what is on screen and this device's own copy of the fleet. */
-export function useReload() {
-  const { refresh } = useCore();
-  const invalidate = useInvalidate();
-  return useCallback(() => {
-    refresh();
-    return invalidate();
-  }, [refresh, invalidate]);
 }
 
 /** A function that makes a call which cannot wait in the queue. */
@@ -79,10 +70,15 @@ export function useServerRequest() {
   };
 }
 
-/** The same, for a call that changes what is on screen. */
+/** The same, for a change: it then reads anew both the screen and this device's copy of the fleet. */
 export function useServerChange() {
   const request = useServerRequest();
-  const reload = useReload();
+  const { refresh } = useCore();
+  const invalidate = useInvalidate();
   // After a failure too: only the reply may have been lost.
-  return (...call) => request(...call).finally(() => void reload());
+  return (...call) =>
+    request(...call).finally(() => {
+      refresh();
+      invalidate();
+    });
 }

@@ -12,7 +12,7 @@ import { SecondClosingNotice } from "../../components/alert/HistoryNotices.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { useAskToNotify } from "../../hooks/admin/useAlertNews.js";
 import { useClosedAlertList, useOpenAlertList } from "../../hooks/admin/useDefects.js";
-import { useFilter } from "../../hooks/admin/useFilter.js";
+import { useTab } from "../../hooks/admin/useFilter.js";
 import { useSession } from "../../hooks/useSession.js";
 
 const TABS = {
@@ -29,7 +29,7 @@ const NOTIFY = { text: "Notify me", icon: "notifications-outline" };
 export function DefectAlertsScreen({ navigation, route: { params } }) {
   // The shop works through one unit at a time.
   const usualTab = can(useSession().user, "audit") ? "open" : "units";
-  const [tab, setTab] = useFilter("tab", usualTab, (value) => Object.keys(TABS).includes(value));
+  const [tab, setTab] = useTab(TABS, usualTab);
   const [lead] = useState(params && navigation.canGoBack() ? "back" : "menu");
   const { filters, empty } = TABS[tab];
   const openList = useOpenAlertList(filters);

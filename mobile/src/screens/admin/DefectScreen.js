@@ -5,6 +5,7 @@ import { Actions } from "../../components/admin/Actions.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import {
   ArrivedNotice,
+  ClosedMeanwhileNotice,
   OneTapNotice,
   UnsentNotice,
 } from "../../components/alert/HistoryNotices.js";
@@ -98,7 +99,11 @@ function Alert({ id, query, history, alerts }) {
           </Stack>
         )}
       </View>
-      {sheet === "closing" && <RepairSheet {...sheetProps} seen={seen} others={others} />}
+      {sheet === "closing" && (
+        <RepairSheet {...sheetProps} seen={seen} others={others}>
+          <ClosedMeanwhileNotice history={history} />
+        </RepairSheet>
+      )}
       {sheet && sheet !== "closing" && (
         <NoteSheet {...sheetProps} kind={sheet} fields={answering([history])} />
       )}

@@ -1,5 +1,5 @@
 import { EXCEPTION_LABELS, exceptionDetail, exceptionSubject, formatDate } from "@tih/rules";
-import { DateFilter } from "../../components/admin/DateRow.js";
+import { DateFilter } from "../../components/admin/DateFilter.js";
 import { PagedList } from "../../components/admin/PagedList.js";
 import { Tabs } from "../../components/admin/Tabs.js";
 import { Badge } from "../../components/ui/Badge.js";
@@ -38,15 +38,15 @@ export function ExceptionsScreen({ navigation }) {
   const timezone = useTimezone();
   const period = useAuditPeriod();
   const [tab, setTab] = useTab(TABS);
-  const [from, setFrom] = useDateFilter("from", period.from);
-  const [to, setTo] = useDateFilter("to", period.to);
+  const from = useDateFilter("from", period.from);
+  const to = useDateFilter("to", period.to);
   const { noted, empty } = TABS[tab];
   const open = ({ id, date, driverId, vehicleId }) =>
     navigation.navigate("Exception", { id, date, ...(driverId ? { driverId } : { vehicleId }) });
   return (
     <Screen list wide title="Exceptions" lead="menu">
       <PagedList
-        list={useExceptionList({ from, to, noted })}
+        list={useExceptionList({ from: from.date, to: to.date, noted })}
         searchLabel="Search by driver or unit"
         renderRow={(exception) => (
           <ListRow
@@ -64,7 +64,7 @@ export function ExceptionsScreen({ navigation }) {
         }}
       >
         <Tabs label="Exceptions to show" tabs={TABS} value={tab} onChange={setTab} />
-        <DateFilter from={from} to={to} onFrom={setFrom} onTo={setTo} />
+        <DateFilter from={from} to={to} />
       </PagedList>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { addDays, dateOf } from "@tih/rules";
-import { DateFilter } from "../../components/admin/DateRow.js";
+import { DateFilter } from "../../components/admin/DateFilter.js";
 import { FleetInspectionRow, inspectionColumns } from "../../components/admin/InspectionRows.js";
 import { PagedList } from "../../components/admin/PagedList.js";
 import { Tabs } from "../../components/admin/Tabs.js";
@@ -17,10 +17,10 @@ export function InspectionsScreen({ navigation, route: { params } }) {
   const timezone = useTimezone();
   const today = dateOf(useNow(), timezone);
   const [tab, setTab] = useTab(TABS);
-  const [from, setFrom] = useDateFilter("from", addDays(today, -6));
-  const [to, setTo] = useDateFilter("to", today);
+  const from = useDateFilter("from", addDays(today, -6));
+  const to = useDateFilter("to", today);
   const open = ({ id }) => navigation.navigate("Inspection", { id });
-  const dates = { today: { from: today, to: today }, range: { from, to } }[tab];
+  const dates = { today: { from: today, to: today }, range: { from: from.date, to: to.date } }[tab];
   return (
     <Screen
       list
@@ -42,7 +42,7 @@ export function InspectionsScreen({ navigation, route: { params } }) {
         }}
       >
         <Tabs label="Dates to show" tabs={TABS} value={tab} onChange={setTab} />
-        {tab === "range" && <DateFilter from={from} to={to} onFrom={setFrom} onTo={setTo} />}
+        {tab === "range" && <DateFilter from={from} to={to} />}
       </PagedList>
     </Screen>
   );

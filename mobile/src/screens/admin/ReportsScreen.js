@@ -2,10 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import { addDays, auditFormSchema, auditPeriod, dateOf, partContents } from "@tih/rules";
 import { useWatch } from "react-hook-form";
 import { Actions } from "../../components/admin/Actions.js";
-import { DateRow } from "../../components/admin/DateRow.js";
 import { DriversField, VehiclesField } from "../../components/admin/RosterPickers.js";
 import { ChoiceField } from "../../components/form/ChoiceField.js";
 import { DateTimeField } from "../../components/form/DateTimeField.js";
+import { FieldRow } from "../../components/form/FieldRow.js";
 import { FormField } from "../../components/form/FormField.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
@@ -112,10 +112,10 @@ export function ReportsScreen() {
   );
   return (
     <Screen title="Reports" lead="menu" footer={footer}>
-      <DateRow
-        from={<FormField form={form} as={DateTimeField} mode="date" name="from" label="From" />}
-        to={<FormField form={form} as={DateTimeField} mode="date" name="to" label="To" />}
-      />
+      <FieldRow>
+        <FormField form={form} as={DateTimeField} mode="date" name="from" label="From" />
+        <FormField form={form} as={DateTimeField} mode="date" name="to" label="To" />
+      </FieldRow>
       <Button label="Use the last 6 months" look="plain" onPress={chooseAuditPeriod} />
       <FormField
         form={form}

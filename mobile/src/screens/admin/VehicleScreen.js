@@ -6,7 +6,7 @@ import { LatestReports } from "../../components/admin/LatestReports.js";
 import { LoadState } from "../../components/admin/LoadState.js";
 import { SideBySide } from "../../components/admin/SideBySide.js";
 import { VehicleSheet } from "../../components/admin/VehicleSheet.js";
-import { UnitDefects } from "../../components/alert/UnitDefects.js";
+import { UnitOpenDefects, UnitRepairs } from "../../components/alert/UnitDefects.js";
 import { EquipmentCard } from "../../components/equipment/EquipmentCard.js";
 import { Card, LabelValue } from "../../components/ui/Card.js";
 import { Notice } from "../../components/ui/Notice.js";
@@ -46,6 +46,7 @@ function Details({ vehicle }) {
         />
       )}
       {!active && <Notice tone="neutral" title="Retired" text="Its records are kept." />}
+      <UnitOpenDefects vehicleId={id} />
       <SideBySide>
         <Card>
           <LabelValue label="Type" value={capitalize(vehicle.type)} />
@@ -58,7 +59,7 @@ function Details({ vehicle }) {
         </Card>
         <EquipmentCard vehicle={vehicle} />
       </SideBySide>
-      <UnitDefects vehicleId={id} />
+      <UnitRepairs vehicleId={id} />
       <LatestReports whose={{ vehicleId: id }} name={name} />
       <ConfirmButton
         {...(active ? retiring(name) : returning(name))}

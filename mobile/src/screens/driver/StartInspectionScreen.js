@@ -22,6 +22,7 @@ import { Card } from "../../components/ui/Card.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
+import { OdometerQuestion } from "../../components/unit/OdometerQuestion.js";
 import { PlaceField } from "../../components/unit/PlaceField.js";
 import { TrailersCard, VehicleField } from "../../components/unit/UnitsFields.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
@@ -156,11 +157,8 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
       </Card>
       {!amended && hasOdometer && <TrailersCard />}
       {asking?.doubt && (
-        <ConfirmSheet
-          title="Check the odometer"
-          text={asking.doubt}
-          cancelLabel="Change it"
-          confirmLabel="It is right"
+        <OdometerQuestion
+          doubt={asking.doubt}
           onConfirm={() => begin(asking.details)}
           onClose={() => setAsking(null)}
         />

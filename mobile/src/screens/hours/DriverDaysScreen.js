@@ -14,20 +14,17 @@ import { useDriverDays, useToday } from "../../hooks/useDriverDays.js";
 /** For an admin: a driver's day `params.date`, today by default, and the 14 days before it. */
 export function DriverDaysScreen({ route: { params } }) {
   const today = useToday();
-  const [date, setDate] = useDateFilter("date", today);
-  // While a year is being typed, the field holds a date such as 0002-01-11.
-  const to = date >= "1971" && date < today ? date : today;
+  const { date, field } = useDateFilter("date", today);
+  const to = date < today ? date : today;
   const query = useDriverDays(params.id, { from: addDays(to, -PREVIOUS_DAYS), to });
   const days = query.data?.items.filter(({ kind }) => kind !== "nothing").reverse();
   const name = useUser(params.id).data?.name;
   return (
     <Screen title="Hours" detail={name}>
       <DateTimeField
-        mode="date"
+        {...field}
         label="Day"
-        hint="The 14 days before it follow."
-        value={date}
-        onChange={setDate}
+        hint={field.hint || `Shows this day and the ${PREVIOUS_DAYS} days before it.`}
       />
       <LoadState query={query} />
       {days?.length === 0 && (

@@ -5,7 +5,8 @@ import { ErasureDates, WHAT_IS_ERASED } from "../../components/admin/Erasure.js"
 import { Card } from "../../components/ui/Card.js";
 import { Notice } from "../../components/ui/Notice.js";
 import { Text } from "../../components/ui/Text.js";
-import { isDropped, useOwnDeletionRequest } from "../../hooks/admin/useDeletionRequests.js";
+import { isDropped } from "../../hooks/admin/useDeletionRequests.js";
+import { useOwnDeletionRequest } from "../../hooks/useOwnDeletionRequest.js";
 import { useSession } from "../../hooks/useSession.js";
 
 const WAITING =
