@@ -145,13 +145,9 @@ export function sealInspection(record, { edition, units: named }) {
     }
     return sealed;
   });
-  return {
-    ...record,
-    units,
-    schedule: scheduleFor(units),
-    defects,
-    hasMajor: hasMajor(defects),
-  };
+  const derived = { units, schedule: scheduleFor(units), defects, hasMajor: hasMajor(defects) };
+  // In Node 20, adding keys to a spread copy gives each record a shape of its own, which is slow.
+  return Object.assign({}, record, derived);
 }
 
 /** The same for a defect found on the road. `units` and `edition` are those of its report. */

@@ -7,9 +7,11 @@ import { lastTookOverAt, listCountersignaturesOf } from "./countersignatures.js"
 import { listDefectsOf, toDefectRow } from "./defects.js";
 import { formerIdsOf } from "./formerUnitIds.js";
 
+const KEPT_APART = { results: undefined, signature: undefined, defects: undefined };
+
 /** The rows that hold a sealed inspection: `{inspection, trailers, defects}`. */
-export function toInspectionRows({ results, signature, defects, ...record }, contentHash) {
-  const { id, units, receivedAt } = record;
+export function toInspectionRows(record, contentHash) {
+  const { id, units, receivedAt, results, signature, defects } = record;
   const orderedAt = orderingTime(record.signedAt, receivedAt);
   return {
     inspection: {
@@ -22,7 +24,7 @@ export function toInspectionRows({ results, signature, defects, ...record }, con
       receivedAt,
       contentHash,
       search: searchText(record.driverName, ...units.map((it) => `${unitName(it)} ${it.plate}`)),
-      content: JSON.stringify(record),
+      content: JSON.stringify({ ...record, ...KEPT_APART }),
       results: JSON.stringify(results),
       signature: JSON.stringify(signature),
     },

@@ -72,9 +72,10 @@ const ofLatestReport = (column) => (eb) =>
     .limit(1)
     .as(column);
 
-/** The vehicles in service by unit number, each with its `lastOdometer`. */
-export async function listActiveVehicles(db, fleetId) {
+/** The vehicles in service, or those of them with these ids, each with its `lastOdometer`. */
+export async function listActiveVehicles(db, fleetId, ids) {
   const rows = await ofFleet(db, fleetId)
+    .$if(Boolean(ids), (query) => query.where("id", "in", ids))
     .select([ofLatestReport("odometerKm"), ofLatestReport("orderedAt")])
     .where("active", "=", 1)
     .orderBy("sortKey")

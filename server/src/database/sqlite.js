@@ -10,6 +10,8 @@ function connect(file) {
   database.pragma("fullfsync = ON");
   // A checkpoint writes each page once, however many commits touched it, so fewer cost less.
   database.pragma("wal_autocheckpoint = 8000");
+  // SQLite's own default. Each commit and each reader after it walks the cache, so a large one slows both.
+  database.pragma("cache_size = -2000");
   // Or else a large statement copies each page that it changes to a temporary file.
   database.pragma("temp_store = MEMORY");
   database.pragma("foreign_keys = ON");
