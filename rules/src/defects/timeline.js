@@ -31,6 +31,11 @@ const reportEntry = (report, index) => ({
 export const secondClosingNote = ({ closedBefore }, timezone) =>
   `${closedBefore.authorName} had already closed this on ${formatDateTime(closedBefore.at, timezone)}. Both records are kept.`;
 
+function remarkOn(action, timezone) {
+  if (action.covers.length === 0) return "This closed nothing. An active admin must close it.";
+  return action.closedBefore && secondClosingNote(action, timezone);
+}
+
 const actionEntry = (action, timezone) => ({
   id: action.id,
   kind: action.kind,
@@ -46,7 +51,7 @@ const actionEntry = (action, timezone) => ({
     ["Recorded", action.doneAt && formatDateTime(action.at, timezone)],
     ["Arrival", arrivalWords(action)],
   ].filter(([, value]) => value),
-  remark: action.closedBefore && secondClosingNote(action, timezone),
+  remark: remarkOn(action, timezone),
   ...photosOf(action.defectId, action),
 });
 

@@ -27,6 +27,8 @@ function blankDay(day, timezone, { calendar, today, settings, cycles, absences }
     cycle: cycleAt(cycles, end - 1),
     logMode: settingOn(day, "logMode", settings, calendar),
     homeTerminal: settingOn(day, "homeTerminal", settings, calendar),
+    driverName: settingOn(day, "name", settings, calendar),
+    licenceNumber: settingOn(day, "licenceNumber", settings, calendar),
     backdatings: backdatingsOn(day, settings, calendar),
     segments: [],
     totals: { off: 0, sleeper: 0, driving: 0, on_not_driving: 0 },

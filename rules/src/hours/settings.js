@@ -1,9 +1,10 @@
+import { can } from "../access.js";
 import { MINUTE_MS, toMs } from "../time.js";
 import { dayOfDate, minuteOf } from "./calendar.js";
 
 /** The fields of a user whose changes are dated. The first three can also be backdated. */
 export const DRIVER_SETTINGS = ["cycle", "logMode", "homeTerminal"];
-export const DATED_SETTINGS = [...DRIVER_SETTINGS, "role", "active"];
+export const DATED_SETTINGS = [...DRIVER_SETTINGS, "name", "licenceNumber", "role", "active"];
 
 /**
  * A person's settings through time, from their present ones and the `changes` that led there, in
@@ -11,7 +12,7 @@ export const DATED_SETTINGS = [...DRIVER_SETTINGS, "role", "active"];
  * before the first. `cycles` and `settledAt` are explained in cycleChanges.js.
  */
 export function settingsHistoryOf(user, changes = []) {
-  const initial = { homeTerminal: "", role: "driver", active: true };
+  const initial = { homeTerminal: "", licenceNumber: null, role: "driver", active: true };
   for (const setting of DATED_SETTINGS) {
     const first = changes.find((change) => change.setting === setting);
     initial[setting] = first ? first.was : (user[setting] ?? initial[setting]);
@@ -20,7 +21,7 @@ export function settingsHistoryOf(user, changes = []) {
   return { initial, changes, cycles, settledAt: null };
 }
 
-/** The log mode or home terminal of a day. A change to either counts for all of its own day. */
+/** A setting other than the cycle, as it was on a day. A change counts for all of its own day. */
 export function settingOn(day, setting, { initial, changes }, calendar) {
   const firstDay = ({ backdatedTo, madeAt }) =>
     backdatedTo ? dayOfDate(backdatedTo) : calendar.dayAt(minuteOf(toMs(madeAt)));
@@ -39,7 +40,7 @@ export const backdatingsOn = (day, { changes }, calendar) =>
 /** The periods, `{start, end}` in ms, in which the person was deactivated or had another role. */
 export function absencesOf({ initial, changes }) {
   const state = { ...initial };
-  const isAbsent = () => !state.active || state.role !== "driver";
+  const isAbsent = () => !state.active || !can(state, "drive");
   const absences = isAbsent() ? [{ start: -Infinity, end: Infinity }] : [];
   for (const { setting, value, madeAt } of changes) {
     state[setting] = value;

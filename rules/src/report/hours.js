@@ -27,8 +27,6 @@ import { formatDate, formatDateTime, formatMinutes } from "../time.js";
 import { html } from "./html.js";
 import { fieldTable } from "./page.js";
 
-const NOT_GIVEN = "Not given";
-
 function gridSvg(day) {
   const grid = logGrid(day, { width: 700, rowHeight: 20 });
   const text = (x, y, anchor, words) =>
@@ -92,9 +90,9 @@ function certificationLine({ certification: { state, certifiedAt }, timezone }) 
   return state === "changed" ? `${certified}, changed since and not certified again` : certified;
 }
 
-const logDay = (day, { user, operator }) =>
+const logDay = (day, operator) =>
   html`<div class="together">
-    <h3>${formatDate(day.date)}: ${user.name}</h3>
+    <h3>${formatDate(day.date)}: ${day.driverName}</h3>
     <p class="typed">${dayParticulars(day, operator).map(([label, value]) => html`<b>${label}:</b> ${value}. `)}</p>
     ${gridSvg(day)}
     <p>
@@ -134,20 +132,21 @@ const TIME_COLUMNS = [
   ["On duty", 10],
 ];
 
-function timeTable(days, { user }) {
+function timeTable(days) {
   const punched = days.some(({ kind }) => kind === "punches");
   return html`<h3>
-      ${punched ? "160 km record" : "Days without a log"}: ${user.name}, ${CYCLE_NAMES[days[0].cycle]}
+      ${punched ? "160 km record" : "Days without a log"}: ${days[0].driverName}, ${CYCLE_NAMES[days[0].cycle]}
     </h3>
     ${table(TIME_COLUMNS, days.map(timeRow))}`;
 }
 
-/** The days in order, with each run of days that have no log and one cycle gathered for a table. */
+/** The days in order, with each run of days that have no log, one cycle and one name gathered for a table. */
 function runsOf(days) {
   const runs = [];
   days.forEach((day, index) => {
     const before = days[index - 1];
-    if (before?.cycle !== day.cycle || day.kind === "log" || before.kind === "log") runs.push([]);
+    const isAlike = before?.cycle === day.cycle && before.driverName === day.driverName;
+    if (!isAlike || day.kind === "log" || before.kind === "log") runs.push([]);
     runs[runs.length - 1].push(day);
   });
   return runs;
@@ -164,14 +163,14 @@ const settingLines = (days, setting) =>
       }),
   );
 
-const particulars = (days, { user, operator }) => [
+const particulars = (days, operator) => [
   ["Operator", operator],
-  ["Licence number", user.licenceNumber || NOT_GIVEN],
+  ["Licence number", settingLines(days, "licenceNumber")],
   ["Home terminal", settingLines(days, "homeTerminal")],
   ["Cycle", settingLines(days, "cycle")],
 ];
 
-const daysHtml = (days, people) => [
+const daysHtml = (days, operator) => [
   lines(
     [...new Set(days.flatMap((day) => day.backdatings))].map((change) =>
       backdatingLine(change, days[0].timezone),
@@ -179,28 +178,27 @@ const daysHtml = (days, people) => [
     "alarm typed",
   ),
   html`<p class="muted">${NOT_AN_ELD}</p>`,
-  runsOf(days).map((run) =>
-    run[0].kind === "log" ? logDay(run[0], people) : timeTable(run, people),
-  ),
+  runsOf(days).map((run) => (run[0].kind === "log" ? logDay(run[0], operator) : timeTable(run))),
 ];
 
 const periodOf = (from, to, timezone) => `${formatDate(from)} to ${formatDate(to)} (${timezone})`;
 
-/** The days of Roadside View, oldest first, for its PDF. `people` is `{user, operator}`. */
-export function roadsideHoursSection(days, people) {
+/** The days of Roadside View, oldest first, for its PDF. */
+export function roadsideHoursSection(days, { user, operator }) {
   const period = periodOf(days[0].date, days[days.length - 1].date, days[0].timezone);
   return html`<section class="new-page">
-    <h2>Hours of service: ${people.user.name}</h2>
-    ${fieldTable([["Period", period], ...particulars(days, people)])}
-    ${daysHtml(days, people)}
+    <h2>Hours of service: ${user.name}</h2>
+    ${fieldTable([["Period", period], ...particulars(days, operator)])}
+    ${daysHtml(days, operator)}
   </section>`;
 }
 
 /** One driver's hours from `from` to `to` (dates), for the audit report. */
 export function hoursSection({ user, ...records }, { timezone, from, to, now, operator }) {
-  const { cycle, logMode, homeTerminal } = user;
-  const days = dailyLogs({ cycle, logMode, homeTerminal, ...records, timezone, from, to, now });
-  const heading = html`<h2>Hours of service: ${user.name}</h2>`;
+  const { name, licenceNumber, cycle, logMode, homeTerminal } = user;
+  const settings = { name, licenceNumber, cycle, logMode, homeTerminal };
+  const days = dailyLogs({ ...settings, ...records, timezone, from, to, now });
+  const heading = html`<h2>Hours of service: ${days[days.length - 1]?.driverName ?? name}</h2>`;
   const period = periodOf(from, to, timezone);
   if (days.length === 0) {
     return html`<section>${heading}<p>No day as an active driver from ${period}.</p></section>`;
@@ -210,12 +208,12 @@ export function hoursSection({ user, ...records }, { timezone, from, to, now, op
     ${heading}
     ${fieldTable([
       ["Period", period],
-      ...particulars(days, { user, operator }),
+      ...particulars(days, operator),
       [
         "Days with a violation",
         inViolation.map(({ date }) => formatDate(date)).join("; ") || "None",
       ],
     ])}
-    ${daysHtml(days, { user, operator })}
+    ${daysHtml(days, operator)}
   </section>`;
 }

@@ -68,10 +68,10 @@ export function defectTable(timezone) {
   };
 }
 
-/** A row is a day of `dailyLogs`, with its `driver`. */
+/** A row is a day of `dailyLogs`. */
 export const hoursTable = () => ({
   Date: (day) => day.date,
-  Driver: (day) => day.driver.name,
+  Driver: (day) => day.driverName,
   "Log mode": (day) => LOG_MODE_LABELS[day.logMode],
   Cycle: (day) => CYCLE_NAMES[day.cycle],
   "Home terminal": (day) => day.homeTerminal,

@@ -15,6 +15,10 @@ export function cellText(cell = "") {
   return EMPTY.test(text) ? "" : text;
 }
 
+// What accents turn into when UTF-8, or a Mac's or DOS's own encoding, is read as Windows's.
+const GARBLED =
+  /[\ufffd\p{Cc}ƒ‚†‡ˆ‰™]|Ã[\u00a0-\u00bf]|â€|[a-z][ŽŠŒÕ]|Ÿ[a-z]|Õ[A-Z][a-z]|[ao]‘|\p{L}[“”•]\p{L}/u;
+
 /** How a cell was damaged on its way here, if it was. */
 export function damageTo(text) {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) {
@@ -22,7 +26,7 @@ export function damageTo(text) {
   }
   if (/^#(N\/A|REF!|VALUE!|NAME\?|#+)$/.test(text))
     return `The spreadsheet shows the error ${text}.`;
-  if (/[\ufffd\p{Cc}™‰]|Ã[\u00a0-\u00bf]|â€|[a-z]Ž/u.test(text)) {
+  if (GARBLED.test(text)) {
     return `“${text}” has garbled letters. Correct it, and save the file as “CSV UTF-8”.`;
   }
   return null;

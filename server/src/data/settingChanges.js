@@ -1,4 +1,4 @@
-import { precompiled } from "../database/queries.js";
+import { precompiled, whereGiven } from "../database/queries.js";
 
 /** Adds to a user's changes. Call it under the fleet's lock. */
 export async function insertSettingChanges(trx, userId, changes) {
@@ -36,5 +36,6 @@ export const listSettingChanges = async (db, userId) =>
     value: JSON.parse(row.value),
   }));
 
-export const eraseSettingChanges = (db, userId) =>
-  db.deleteFrom("settingChanges").where("userId", "=", userId).execute();
+/** Erases a closed account's changes: all, or those of one `setting`. */
+export const eraseSettingChanges = (db, userId, setting) =>
+  whereGiven(db.deleteFrom("settingChanges"), { userId, setting }).execute();

@@ -58,8 +58,9 @@ export function addHoursHistory(db, engine) {
     DATE_DEACTIVATIONS,
     ...lockTable(engine, "settingChanges", {
       update: "true",
-      delete: `${stillHas("dutyEvents")} or ${stillHas("shiftPunches")}
-        or exists (select 1 from users where id = old."userId" and "closedAt" is null)`,
+      delete: `exists (select 1 from users where id = old."userId" and "closedAt" is null)
+        or (old.setting != 'licenceNumber'
+          and (${stillHas("dutyEvents")} or ${stillHas("shiftPunches")}))`,
     }),
   ]);
 }

@@ -13,8 +13,7 @@ async function* dayBatches(context, caller, query) {
   const { timezone } = caller;
   for (const { user, ...span } of await auditedDrivers(context, caller, query)) {
     for (const range of divided(span)) {
-      const days = await readDriverDays(context, user, { ...range, timezone });
-      yield days.map((day) => ({ ...day, driver: user }));
+      yield readDriverDays(context, user, { ...range, timezone });
     }
   }
 }

@@ -55,9 +55,11 @@ async function act(trx, caller, defect, fields, { receivedAt, contentHash = null
 export async function addDefectAction({ db, now }, caller, fields, contentHash, { id: defectId }) {
   const { verb } = ACTION_KINDS[fields.kind];
   if (verb && !can(caller, verb)) throw errors.forbidden();
+  // Nothing shows that a deactivated admin did not backdate a closing. It is kept, and closes nothing.
+  const kept = isClosing(fields) && !caller.active ? { ...fields, covers: [] } : fields;
   const action = await withFleetLock(db, caller.fleetId, async (trx) => {
     const defect = await getFleetDefect(trx, caller, defectId);
-    return act(trx, caller, defect, fields, { receivedAt: now(), contentHash });
+    return act(trx, caller, defect, kept, { receivedAt: now(), contentHash });
   });
   return action && { id: action.id, receivedAt: now(), closedBefore: action.closedBefore };
 }

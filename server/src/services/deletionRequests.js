@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { orderingTime } from "@tih/rules";
 import * as requests from "../data/deletionRequests.js";
 import { withFleetLock } from "../data/fleets.js";
+import { eraseSettingChanges } from "../data/settingChanges.js";
 import { endUploadTokens } from "../data/uploadTokens.js";
 import { setPassword } from "../data/users.js";
 import { errors } from "../errors.js";
@@ -64,6 +65,7 @@ async function closeAccount(trx, user, closedAt) {
   const erased = { email: null, licenceNumber: null, assignedVehicleId: null };
   const closed = { ...user, ...erased, active: false, closedAt };
   await saveUserChange(trx, user, closed, { madeAt: closedAt });
+  await eraseSettingChanges(trx, user.id, "licenceNumber");
   await setPassword(trx, user.id, { passwordHash: null, temporary: false });
   // The sessions stay only to tell the user's devices, which then erase what they hold.
   await endUploadTokens(trx, { userId: user.id }, closedAt);

@@ -76,7 +76,7 @@ export const changeUser = ({ db, now }, { fleetId, id: madeBy }, id, changes) =>
     const user = { ...before, ...changes };
     if (!user.active) await checkNotLastAdmin(trx, before, "active");
     if (!can(user, "manageUsers")) {
-      await checkNotLastAdmin(trx, before, user.role === before.role ? "access" : "role");
+      await checkNotLastAdmin(trx, before, can(user, "drive") ? "role" : "access");
     }
     await checkAssignment(trx, user);
     await saveUserChange(trx, before, user, { madeAt: now(), madeBy }).catch(explainTakenEmail);

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
+import { gunzipSync } from "node:zlib";
 import { FLEET_LISTS, replaceRows, toIso } from "@tih/rules";
 import { trimLogs } from "../../src/data/changes.js";
 import { makeJpeg } from "../support/index.js";
@@ -45,6 +46,20 @@ describe("the changes since a cursor", () => {
     assert.deepEqual(idsOf(reply.vehicles), [fleet.truck.id]);
     assert.ok(bytesOf(reply) < 2048, `${bytesOf(reply)} bytes`);
     assert.ok(!JSON.stringify(reply).includes(fleet.driver.id));
+  });
+
+  it("give a new defect in 2 KB on the wire with hand-over on, when its whole report comes too", async () => {
+    const fleet = await server.createFleet({ vehicles: [{}, { type: "trailer" }] });
+    await fleet.admin.client.must("PATCH", "/fleet", { handOver: true });
+    const { client } = fleet.drivers[1];
+    const { cursor } = await client.read("/sync/bootstrap");
+    await inspect(fleet, { trailerIds: [fleet.vehicles[1].id], defects: [{}] });
+    const { rawPayload } = await server.app.inject({
+      url: `/sync/changes?since=${cursor}`,
+      headers: { authorization: `Bearer ${client.session.accessToken}`, "accept-encoding": "gzip" },
+    });
+    assert.equal(JSON.parse(gunzipSync(rawPayload)).currentReports.length, 2);
+    assert.ok(rawPayload.length < 2048, `${rawPayload.length} bytes`);
   });
 
   it("say what has gone: a repaired defect and a retired vehicle", async () => {

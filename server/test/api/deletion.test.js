@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
 import { sampleEquipment, sampleSignature } from "@tih/rules/samples";
+import { listSettingChanges } from "../../src/data/settingChanges.js";
 import { makeJpeg } from "../support/index.js";
 import {
   assertFields,
@@ -61,7 +62,9 @@ describe("a deletion request", () => {
   it("once carried out closes the account for good, and frees its e-mail address", async () => {
     const fleet = await newFleet();
     const { admin } = fleet;
-    const driver = await fleet.addDriver({ licenceNumber: "S1234" });
+    const driver = await fleet.addDriver({ licenceNumber: "S1230" });
+    await admin.client.must("PATCH", `/users/${driver.id}`, { licenceNumber: "S1234" });
+    await upload(driver, "/duty-events", { status: "off", at: START });
     const request = await close(fleet, driver);
     assertFields(request, { completedAt: START, inspectionsErasedBy: null });
     assert.deepEqual(
@@ -74,7 +77,8 @@ describe("a deletion request", () => {
       .where("id", "=", driver.id)
       .executeTakeFirst();
     assertFields(row, { email: null, passwordHash: null, licenceNumber: null, closedAt: START });
-    assert.doesNotMatch(JSON.stringify(row), /s1234|example\.com/i);
+    const changes = await listSettingChanges(server.db, driver.id);
+    assert.doesNotMatch(JSON.stringify([row, changes]), /s123[04]|example\.com/i);
     const closed = { code: "unauthorized", accountClosed: true };
     assertReply(await driver.client.get("/fleet"), 401, closed);
     assertReply(await driver.client.post("/auth/refresh", driver.client.session), 401, closed);

@@ -82,7 +82,7 @@ describe("a driver's days", () => {
     assert.deepEqual(column(await logs(130, 130), "cycle"), [CYCLE_2]);
   });
 
-  it("export the same pages after a change of log mode and terminal, and none after a deactivation", async () => {
+  it("export the same pages after a change of log mode, terminal, name and licence, and none after a deactivation", async () => {
     const { fleet, admin, driver, goTo, edit, logs, drive } = await newFleet();
     await goTo(8, "09:00");
     await drive(0, 2);
@@ -97,6 +97,7 @@ describe("a driver's days", () => {
     }
     const before = await pages(6);
     await edit({ logMode: "exempt160", homeTerminal: "Barrie yard" });
+    await edit({ name: "Sample Again", licenceNumber: "S2" });
     await edit({ logMode: "logbook", active: false });
     await goTo(12, "09:00");
     assert.equal(await pages(6), before);
@@ -109,6 +110,17 @@ describe("a driver's days", () => {
     }
     assert.deepEqual(await driversOn(8), idsOf(fleet.drivers));
     assert.deepEqual(await driversOn(9), [fleet.drivers[1].id]);
+  });
+
+  it("keep the name and licence number that the driver had on each", async () => {
+    const { admin, driver, goTo, edit, logs } = await newFleet();
+    await goTo(1, "09:00");
+    await edit({ name: "Sample Renamed", licenceNumber: "S2" });
+    const days = await logs(0, 1);
+    assert.deepEqual(column(days, "driverName"), [driver.name, "Sample Renamed"]);
+    assert.deepEqual(column(days, "licenceNumber"), [null, "S2"]);
+    const table = await admin.client.read(`/exports/hours.csv?from=${date(0)}&to=${date(0)}`);
+    assert.ok(table.includes(driver.name));
   });
 
   it("change with a backdating, which needs a reason and is shown on them", async () => {

@@ -48,16 +48,18 @@ describe("users", () => {
     });
   });
 
-  it("are assigned only their own fleet's vehicles, until these retire", async () => {
-    const [{ admin, driver, truck }, other] = [
+  it("are assigned only their own fleet's vehicles, until these retire or become trailers", async () => {
+    const [{ admin, driver, vehicles }, other] = [
       await server.createFleet(),
       await server.createFleet(),
     ];
     const assign = ({ id }) => admin.client.patch(`/users/${driver.id}`, { assignedVehicleId: id });
     assertReply(await assign(other.truck), 422, { field: "assignedVehicleId" });
-    assertReply(await assign(truck), 200);
-    await admin.client.must("PATCH", `/vehicles/${truck.id}`, { active: false });
-    assertFields(await admin.client.read(`/users/${driver.id}`), { assignedVehicleId: null });
+    for (const [at, change] of [{ active: false }, { type: "trailer" }].entries()) {
+      assertReply(await assign(vehicles[at]), 200);
+      await admin.client.must("PATCH", `/vehicles/${vehicles[at].id}`, change);
+      assertFields(await admin.client.read(`/users/${driver.id}`), { assignedVehicleId: null });
+    }
   });
 
   it("are listed by name, and found by role, state and words", async () => {

@@ -182,6 +182,23 @@ O’Neil,Sample, ONeil@Example.com ,N/A,,,`;
     }
   });
 
+  it("refuses accents in a Mac's or DOS's own encoding, and takes them in UTF-8", async () => {
+    const fleet = await emptyFleet();
+    const accented = ["René", "Émile", "Noël", "François", "Benoît", "Müller", "Hélène", "Côté"];
+    for (const [encoding, names, fate] of [
+      ["macroman", [...accented, "Zoë", "O’Brien"], "refused"],
+      ["cp850", accented, "refused"],
+      ["utf-8", [...accented, "Žižek", "SIMÕES", "O‘Brien", "Cœur"], "new"],
+    ]) {
+      for (const name of names) {
+        const file = encode(`Name,E-mail\r\nSample ${name},a@example.com\r\n`, encoding);
+        const [row] = (await preview(fleet, "drivers", file)).rows;
+        assert.equal(row.fate, fate, `${name} in ${encoding}`);
+        if (fate === "refused") assert.match(row.remarks[0], /CSV UTF-8/);
+      }
+    }
+  });
+
   it("refuses another fleet's address, a shared one, a foreign cycle and garbled letters", async () => {
     const [fleet, other] = [await emptyFleet(), await server.createFleet()];
     const result = await imported(

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
-import { DAY_MS, HOUR_MS, kindsWith, MINUTE_MS, toIso, toMs } from "@tih/rules";
+import { DAY_MS, HOUR_MS, kindsWith, MINUTE_MS, timelineOf, toIso, toMs } from "@tih/rules";
 import { sampleInspection } from "@tih/rules/samples";
 import { createClient, makeJpeg } from "../support/index.js";
-import { assertReply, serverWithClock } from "../support/suite.js";
+import { assertReply, inspect, serverWithClock } from "../support/suite.js";
 
 const server = await serverWithClock(Date.now());
 const inMs = (ms) => toIso(toMs(server.now()) + ms);
@@ -76,6 +76,22 @@ describe("an upload token", () => {
       assertReply(await log(before), 401);
     });
   }
+
+  it("of a deactivated admin stores a backdated repair, which clears no flag", async () => {
+    const { fleet, admin, truck } = await withUploader();
+    const mechanic = await fleet.addDriver({ role: "admin", access: "shop" });
+    const [{ id }] = (await inspect(fleet, { signedAt: inMs(-HOUR_MS), defects: [{}] })).defects;
+    await ENDS.deactivation({ admin, driver: mechanic });
+    const uploader = createClient(server.url, { accessToken: mechanic.client.session.uploadToken });
+    const repair = { id: randomUUID(), kind: "repaired", at: inMs(-MINUTE_MS), note: "Done" };
+    for (const status of [201, 409]) {
+      assertReply(await uploader.post(`/defects/${id}/actions`, repair), status);
+    }
+    assert.equal((await admin.client.read(`/vehicles/${truck.id}`)).openMajorCount, 1);
+    const history = await admin.client.read(`/defects/${id}`);
+    assert.equal(history.state, "open");
+    assert.match(timelineOf(history, fleet.timezone).at(-1).remark, /closed nothing/);
+  });
 
   it("is ended by a password reset, and not revived by a reactivation", async () => {
     const { fleet, admin, driver, log } = await withUploader();

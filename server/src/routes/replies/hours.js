@@ -1,3 +1,4 @@
+import { DATED_SETTINGS } from "@tih/rules";
 import * as z from "zod";
 import { arrival, count, date, list, text, time } from "./common.js";
 import { user } from "./users.js";
@@ -35,7 +36,7 @@ export const hours = {
   ),
 };
 
-const settingValue = z.union([text, z.boolean()]);
+const settingValue = z.union([text, z.boolean()]).nullable();
 
 const settingChange = z.object({
   setting: text,
@@ -48,7 +49,7 @@ const settingChange = z.object({
 });
 
 export const settingsHistory = z.object({
-  initial: user.pick({ cycle: true, logMode: true, homeTerminal: true, role: true, active: true }),
+  initial: user.pick(Object.fromEntries(DATED_SETTINGS.map((setting) => [setting, true]))),
   changes: list(settingChange),
   cycles: list(z.object({ from: time.nullable(), cycle: text, afterRest: z.boolean() })),
   settledAt: time.nullable(),
@@ -79,6 +80,8 @@ const loggedDay = z.object({
   cycle: text,
   logMode: text,
   homeTerminal: text,
+  driverName: text,
+  licenceNumber: text.nullable(),
   backdatings: list(settingChange),
   kind: text,
   onDutyMin: count,
