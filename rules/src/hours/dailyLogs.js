@@ -71,15 +71,14 @@ function finishedDay(log, { declaredMin, certification, followsAnEntry }) {
   const keptALog = log.wasDriver && log.logMode !== "exempt160" && followsAnEntry;
   const logbookInUse = keptALog || certification.certifiedAt !== null;
   const kind = kindOf(log, declaredMin, logbookInUse);
-  return {
-    ...log,
+  return Object.assign(log, {
     kind,
     declaredMin,
     onDutyMin: log.recordedMin + (declaredMin ?? 0),
     violations: kindsOf(log.breaches),
     certification,
     needsCertifying: kind === "log" && ["uncertified", "changed"].includes(certification.state),
-  };
+  });
 }
 
 const holdsARecord = ({ entries, punches, declaredMin, certification }) =>

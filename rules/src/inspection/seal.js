@@ -20,7 +20,7 @@ const firstRepeat = (values) => values.findIndex((value, index) => values.indexO
 
 export const hasMajor = (defects) => defects.some((defect) => defect.severity === "major");
 
-export const lacksBrakes = (items, units, isAbsent) =>
+const lacksBrakes = (items, units, isAbsent) =>
   !isTrailerOnly(units) && items.every((item) => !item.brakeSystem || isAbsent(item.code));
 
 function checkUnits({ odometerKm }, units) {

@@ -2,7 +2,7 @@ import { email } from "@tih/rules";
 import { findCredentials } from "../data/users.js";
 import { SetupError } from "../errors.js";
 import { parse } from "../validation.js";
-import { resetPassword } from "../services/auth.js";
+import { resetPassword } from "../services/passwordChanges.js";
 import { withContext } from "./database.js";
 
 export async function reset(settings, typedEmail) {

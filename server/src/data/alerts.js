@@ -1,7 +1,7 @@
 import { toSharedDefect, toSharedRepair } from "@tih/rules";
 import { sql } from "kysely";
 import { readPage } from "../database/paging.js";
-import { inChunks, whereGiven } from "../database/queries.js";
+import { readWhereIn, whereGiven } from "../database/queries.js";
 import { replatedVehicles, whereWords } from "../database/search.js";
 import { toDefects, toReport } from "./defects.js";
 
@@ -43,12 +43,8 @@ export async function pageOfAlerts(db, fleetId, { state, severity, vehicleId, q,
 }
 
 /** The rows of a query, or those of them whose `column` is one of `keys`. */
-async function readKeyed(query, column, keys) {
-  if (!keys) return query.execute();
-  const rows = [];
-  for (const chunk of inChunks(keys)) rows.push(await query.where(column, "in", chunk).execute());
-  return rows.flat();
-}
+const readKeyed = (query, column, keys) =>
+  keys ? readWhereIn(query, column, keys) : query.execute();
 
 /** The row that leads each open alert of the fleet, or each of those with these ids. */
 export async function listOpenLeads(db, fleetId, ids) {

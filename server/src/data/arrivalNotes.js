@@ -1,4 +1,4 @@
-import { inChunks, insertIfNew, toFlag } from "../database/queries.js";
+import { insertIfNew, readWhereIn, toFlag } from "../database/queries.js";
 
 // Only a record that arrived in an unusual way has a note.
 
@@ -7,13 +7,17 @@ export const insertArrivalNote = (db, note) =>
 
 /** Gives `arrival` to each of these records that has a note. `idOf` names the record that was sent. */
 export async function withArrivals(db, records, idOf = (record) => record.id) {
-  const notes = new Map();
-  for (const ids of inChunks(records.map(idOf))) {
-    const query = db.selectFrom("arrivalNotes").selectAll().where("recordId", "in", ids);
-    for (const { recordId, clockAheadMin, afterDeactivation } of await query.execute()) {
-      notes.set(recordId, { clockAheadMin, afterDeactivation: afterDeactivation === 1 });
-    }
-  }
+  const rows = await readWhereIn(
+    db.selectFrom("arrivalNotes").selectAll(),
+    "recordId",
+    records.map(idOf),
+  );
+  const notes = new Map(
+    rows.map(({ recordId, clockAheadMin, afterDeactivation }) => [
+      recordId,
+      { clockAheadMin, afterDeactivation: afterDeactivation === 1 },
+    ]),
+  );
   return records.map((record) =>
     notes.has(idOf(record)) ? { ...record, arrival: notes.get(idOf(record)) } : record,
   );

@@ -1,5 +1,5 @@
 import { orderingTime, positionWords, unitName } from "@tih/rules";
-import { inChunks } from "../database/queries.js";
+import { groupedBy, inChunks, readWhereIn } from "../database/queries.js";
 import { searchText } from "../database/search.js";
 import { withArrivals } from "./arrivalNotes.js";
 import { inOrderTaken, listPhotoIds } from "./photos.js";
@@ -72,28 +72,15 @@ export async function insertDefects(db, rows) {
 export const findDefectRow = (db, id) => defects(db).where("id", "=", id).executeTakeFirst();
 
 /** The rows whose `column` is one of `values`. Those that share a value are in order of arrival. */
-export async function listDefectRows(db, column, values) {
-  const rows = [];
-  for (const chunk of inChunks(values)) {
-    rows.push(await inOrderOfArrival(defects(db).where(column, "in", chunk)).execute());
-  }
-  return rows.flat();
-}
+export const listDefectRows = (db, column, values) =>
+  readWhereIn(inOrderOfArrival(defects(db)), column, values);
 
 /** Each report's defects as signed: those on it in their order, then later ones oldest first. */
 export async function listDefectsOf(db, inspectionIds) {
-  const byInspection = new Map(inspectionIds.map((id) => [id, []]));
-  for (const ids of inChunks(inspectionIds)) {
-    const rows = await defects(db)
-      .where("inspectionId", "in", ids)
-      .orderBy("orderedAt")
-      .orderBy("position")
-      .orderBy("id")
-      .execute();
-    for (const defect of await toDefects(db, rows, (row) => JSON.parse(row.content)))
-      byInspection.get(defect.inspectionId).push(defect);
-  }
-  return byInspection;
+  const inOrder = defects(db).orderBy("orderedAt").orderBy("position").orderBy("id");
+  const rows = await readWhereIn(inOrder, "inspectionId", inspectionIds);
+  const signed = await toDefects(db, rows, (row) => JSON.parse(row.content));
+  return groupedBy("inspectionId", inspectionIds, signed);
 }
 
 /** Those of `ids` that a stored defect says it continues, or that a stored action names. */

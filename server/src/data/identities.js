@@ -1,7 +1,7 @@
 // What tells, after a restore or a move, that a unit, a user or a fleet is the same as before.
 
 /** The id of the fleet's vehicle with this plate, provided that no vehicle has the id `id`. */
-export async function findSuccessor(db, fleetId, { id, plate, jurisdiction }) {
+export async function findIdByPlate(db, fleetId, { id, plate, jurisdiction }) {
   const vehicles = db.selectFrom("vehicles").select("id");
   if (await vehicles.where("id", "=", id).executeTakeFirst()) return undefined;
   const successor = await vehicles

@@ -1,9 +1,9 @@
 import { MINUTE_MS, orderingTime, toMs, unitName } from "@tih/rules";
 import { readPage } from "../database/paging.js";
-import { inChunks, precompiled, whereGiven } from "../database/queries.js";
+import { precompiled, readWhereIn, whereGiven } from "../database/queries.js";
 import { replatedVehicles, searchText, whereWords } from "../database/search.js";
 import { withArrivals } from "./arrivalNotes.js";
-import { lastTookOverAt, listCountersignaturesOf } from "./countersignatures.js";
+import { listCountersignaturesOf } from "./countersignatures.js";
 import { listDefectsOf, toDefectRow } from "./defects.js";
 import { formerIdsOf } from "./formerUnitIds.js";
 
@@ -141,25 +141,25 @@ export async function findInspection(db, scope, id) {
 }
 
 export async function findInspections(db, fleetId, ids) {
-  const found = [];
-  for (const some of inChunks(ids)) {
-    const query = db.selectFrom("inspections").select(WHOLE).where("id", "in", some);
-    found.push(...(await toInspections(db, await query.execute())));
-  }
-  return found.filter((inspection) => inspection.fleetId === fleetId);
+  const rows = await readWhereIn(db.selectFrom("inspections").select(WHOLE), "id", ids);
+  return (await toInspections(db, rows)).filter((inspection) => inspection.fleetId === fleetId);
 }
 
-const latestRows = precompiled((db, { driverId }) =>
-  db
-    .selectFrom("inspections")
-    .select("orderedAt")
-    .where("driverId", "=", driverId)
-    .orderBy("orderedAt", "desc")
-    .limit(1),
-);
+function latestTimeIn(table) {
+  const latestRows = precompiled((db, { driverId }) =>
+    db
+      .selectFrom(table)
+      .select("orderedAt")
+      .where("driverId", "=", driverId)
+      .orderBy("orderedAt", "desc")
+      .limit(1),
+  );
+  return async (db, driverId) => (await latestRows(db, { driverId }))[0]?.orderedAt;
+}
 
-export const lastInspectedAt = async (db, driverId) =>
-  (await latestRows(db, { driverId }))[0]?.orderedAt ?? null;
+export const lastInspectedAt = latestTimeIn("inspections");
+
+const lastTookOverAt = latestTimeIn("countersignatures");
 
 /** When a driver last signed a report: their own, or one that they took over. */
 export async function lastSignedAt(db, driverId) {

@@ -1,4 +1,4 @@
-import { inChunks } from "../database/queries.js";
+import { readWhereIn } from "../database/queries.js";
 
 // A photo is filed under a defect. With an `actionId` it belongs to that action, not to the report.
 
@@ -16,9 +16,8 @@ export async function readPhoto(db, defectId, id, column) {
 
 async function idsBy(column, query, holderIds) {
   const byHolder = new Map(holderIds.map((id) => [id, []]));
-  for (const ids of inChunks(holderIds)) {
-    const photos = await query.select([column, "id"]).where(column, "in", ids).execute();
-    for (const photo of photos) byHolder.get(photo[column]).push(photo.id);
+  for (const photo of await readWhereIn(query.select([column, "id"]), column, holderIds)) {
+    byHolder.get(photo[column]).push(photo.id);
   }
   return byHolder;
 }

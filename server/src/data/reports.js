@@ -1,5 +1,5 @@
 import { readPage } from "../database/paging.js";
-import { inChunks } from "../database/queries.js";
+import { inChunks, readWhereIn } from "../database/queries.js";
 import { listAlertIdsIn } from "./alerts.js";
 import { toDefects } from "./defects.js";
 import { matching as matchingInspections, SUMMARY, toInspections } from "./inspections.js";
@@ -86,10 +86,9 @@ export async function countHistories(db, filter) {
 export async function listRigs(db, filter) {
   const rows = await matchingInspections(db, filter).select(["id", "vehicleId"]).execute();
   const rigs = new Map(rows.map(({ id, vehicleId }) => [id, [vehicleId]]));
-  for (const ids of inChunks([...rigs.keys()])) {
-    const towed = db.selectFrom("inspectionTrailers").selectAll().where("inspectionId", "in", ids);
-    for (const { inspectionId, trailerId } of await towed.execute())
-      rigs.get(inspectionId).push(trailerId);
+  const trailers = db.selectFrom("inspectionTrailers").selectAll();
+  for (const towed of await readWhereIn(trailers, "inspectionId", [...rigs.keys()])) {
+    rigs.get(towed.inspectionId).push(towed.trailerId);
   }
   return [...rigs.values()];
 }

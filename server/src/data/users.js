@@ -1,5 +1,5 @@
 import { readPage } from "../database/paging.js";
-import { toFlag, whereGiven } from "../database/queries.js";
+import { readWhereIn, toFlag, whereGiven } from "../database/queries.js";
 import { searchText, sortKey, whereWords } from "../database/search.js";
 
 const toUser = ({ passwordHash, passwordSetAt, sortKey, search, ...row }) => ({
@@ -42,6 +42,10 @@ export async function findCredentials(db, key) {
     .executeTakeFirst();
   return row && { user: toUser(row), passwordHash: row.passwordHash };
 }
+
+/** The users of any fleet who have one of these e-mail addresses. */
+export const listEmailHolders = async (db, emails) =>
+  (await readWhereIn(users(db), "email", emails)).map(toUser);
 
 /** With `replacing`, only while that hash is still the user's. Says whether it was set. */
 export async function setPassword(db, id, { passwordHash, temporary, replacing }) {

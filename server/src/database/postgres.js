@@ -1,7 +1,8 @@
 import { PostgresDialect } from "kysely";
-import pg from "pg";
 
-export function postgresDialect(connectionString, onLostConnection) {
+async function openPool(connectionString, onLostConnection) {
+  // Loaded here, so that SQLite's threads and commands start without it.
+  const { default: pg } = await import("pg");
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
@@ -14,5 +15,8 @@ export function postgresDialect(connectionString, onLostConnection) {
   // An "error" event that nobody hears ends the process. The pool repeats those of idle clients.
   pool.on("connect", (client) => client.on("error", onLostConnection));
   pool.on("error", onLostConnection);
-  return new PostgresDialect({ pool });
+  return pool;
 }
+
+export const postgresDialect = (...settings) =>
+  new PostgresDialect({ pool: () => openPool(...settings) });

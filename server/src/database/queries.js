@@ -58,3 +58,17 @@ export const inChunks = (list, size = 500) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
     list.slice(index * size, (index + 1) * size),
   );
+
+/** The rows of a query whose `column` is one of `keys`, however many those are. */
+export async function readWhereIn(query, column, keys) {
+  const rows = [];
+  for (const chunk of inChunks(keys)) rows.push(await query.where(column, "in", chunk).execute());
+  return rows.flat();
+}
+
+/** For each of `keys`, the items whose `field` is that key, in their order. */
+export function groupedBy(field, keys, items) {
+  const groups = new Map(keys.map((key) => [key, []]));
+  for (const item of items) groups.get(item[field]).push(item);
+  return groups;
+}

@@ -1,5 +1,5 @@
 import { groupCommit } from "../database/groupCommit.js";
-import { writeInspections } from "../services/inspections.js";
+import { writeInspections } from "../services/inspectionWrites.js";
 import { receiveRecord } from "../services/uploads.js";
 
 /** A yard signs its inspections in the same few minutes, so they are written in batches. */

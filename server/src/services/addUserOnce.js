@@ -1,5 +1,5 @@
 import { findUser } from "../data/users.js";
-import { resetPassword } from "./auth.js";
+import { resetPassword } from "./passwordChanges.js";
 import { addUser, changeUser } from "./users.js";
 
 /**

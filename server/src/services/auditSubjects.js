@@ -12,7 +12,7 @@ import { firstRecordAt } from "../data/auditSubjects.js";
 import { listUsers } from "../data/users.js";
 import { findVehicles } from "../data/vehicles.js";
 import { errors } from "../errors.js";
-import { periodOf } from "./inspections.js";
+import { periodOf } from "./periods.js";
 import { readAbsences } from "./userSettings.js";
 
 // Whom an audit is about. A `query` is `{from, to, driverIds?, vehicleIds?}`.

@@ -8,7 +8,8 @@ import { lastInspectedAt, listInspections } from "../data/inspections.js";
 import { findUser } from "../data/users.js";
 import { listActiveVehicles } from "../data/vehicles.js";
 import { listOpenHistories } from "./defectHistories.js";
-import { hoursWindow, readHoursRecords } from "./hours.js";
+import { readHoursRecords } from "./hours.js";
+import { hoursWindow } from "./periods.js";
 import { readCurrentReports, readOwnCountersignatures, withOwnLaterDefects } from "./takeOvers.js";
 import { readSettingsHistory } from "./userSettings.js";
 

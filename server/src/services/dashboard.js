@@ -5,7 +5,8 @@ import { countPendingDeletionRequests } from "../data/deletionRequests.js";
 import { lastSignedAt } from "../data/inspections.js";
 import { listUsers } from "../data/users.js";
 import { inChunks } from "../database/queries.js";
-import { hoursWindow, readDutyRecords } from "./hours.js";
+import { readDutyRecords } from "./hours.js";
+import { hoursWindow } from "./periods.js";
 import { listTakeOvers } from "./takeOvers.js";
 import { readSettingsHistory } from "./userSettings.js";
 

@@ -2,7 +2,8 @@ import { addDays, can, dailyLogs, dateOf, JUDGED_DAYS, JUDGED_DAYS_AHEAD } from 
 import { withArrivals } from "../data/arrivalNotes.js";
 import { listUnitsUsed } from "../data/unitsUsed.js";
 import { errors } from "../errors.js";
-import { hoursWindow, readHoursRecords } from "./hours.js";
+import { readHoursRecords } from "./hours.js";
+import { hoursWindow } from "./periods.js";
 import { getUser } from "./users.js";
 import { readSettingsHistory } from "./userSettings.js";
 

@@ -3,27 +3,18 @@ import {
   addDays,
   driverExceptions,
   exceptionSubject,
-  keptUntil,
   matchesWords,
-  orderingTime,
   spellsOf,
   unitExceptions,
 } from "@tih/rules";
 import { listActionsOn } from "../data/defectActions.js";
 import { listDefectRows, toReport } from "../data/defects.js";
-import {
-  listAlertsOpenIn,
-  listNotesBetween,
-  listNotesOn,
-  listReadings,
-  listSignatures,
-} from "../data/exceptions.js";
-import { findUser } from "../data/users.js";
-import { insertIfNew } from "../database/queries.js";
+import { listNotesBetween, listNotesOn } from "../data/exceptionNotes.js";
+import { listAlertsOpenIn, listReadings, listSignatures } from "../data/exceptions.js";
 import { errors } from "../errors.js";
 import { chosenUsers, divided, driverSpan } from "./auditSubjects.js";
 import { readDriverDays } from "./driverDays.js";
-import { periodOf } from "./inspections.js";
+import { periodOf } from "./periods.js";
 
 // Exceptions are never stored: each request finds them in the records as they are then.
 
@@ -174,25 +165,4 @@ export async function listAuditExceptions(context, caller, query) {
       byId.get(exceptionId).notes.push({ id, at, note, authorName });
   }
   return [...byId.values()];
-}
-
-export async function addExceptionNote(
-  { db, now },
-  caller,
-  { id, at, note, exception },
-  contentHash,
-) {
-  const { fleetId } = caller;
-  const { id: exceptionId, kind, date, driverId = null, vehicleId = null, unit = null } = exception;
-  if (driverId && !(await findUser(db, fleetId, driverId))) {
-    throw errors.invalid("exception.driverId", "This driver is not in your fleet.");
-  }
-  const receivedAt = now();
-  const writtenAt = orderingTime(at, receivedAt);
-  const row = {
-    ...{ id, fleetId, authorId: caller.id, at: writtenAt, note, receivedAt, contentHash },
-    ...{ exceptionId, kind, date, driverId, vehicleId, unit: JSON.stringify(unit) },
-    keptUntil: keptUntil("hours", writtenAt),
-  };
-  return (await insertIfNew(db, "exceptionNotes", row)) ? { id } : undefined;
 }

@@ -4,7 +4,6 @@ import { findDutyEvent, insertDutyEvent, listDutyEvents } from "../data/dutyEven
 import { insertPriorHours, listPriorHours } from "../data/priorHours.js";
 import { listShiftPunches } from "../data/shiftPunches.js";
 import { errors } from "../errors.js";
-import { periodOf } from "./inspections.js";
 
 // Each `add` function returns the stored record, or nothing if its id is taken.
 
@@ -49,16 +48,6 @@ const addWith =
 
 export const addDayCertification = addWith(insertDayCertification, "certifiedAt");
 export const addPriorHours = addWith(insertPriorHours, "recordedAt");
-
-/** The fleet's days from `firstDate` to `lastDate`. With no end it takes in wrong clocks too. */
-export function hoursWindow(timezone, firstDate, lastDate = "9000-01-01") {
-  return {
-    timezone,
-    firstDate,
-    lastDate,
-    ...periodOf({ from: firstDate, to: lastDate }, timezone),
-  };
-}
 
 /** What the hours rules need of a driver for a window. */
 export async function readDutyRecords(db, driverId, window) {

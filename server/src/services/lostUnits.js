@@ -1,7 +1,7 @@
 import { LIMITS } from "@tih/rules";
 import * as fields from "@tih/rules/fields";
 import * as z from "zod";
-import { findSuccessor } from "../data/identities.js";
+import { findIdByPlate } from "../data/identities.js";
 
 const carriedUnit = z.object({
   id: fields.uuid,
@@ -17,7 +17,7 @@ export async function withPresentUnits(db, fleetId, record) {
   let mended;
   for (const carried of [record?.units, record?.unit].flat().slice(0, LIMITS.trailers + 1)) {
     const { data: unit } = carriedUnit.safeParse(carried);
-    const id = unit && (await findSuccessor(db, fleetId, unit));
+    const id = unit && (await findIdByPlate(db, fleetId, unit));
     if (id) mended = (mended ?? JSON.stringify(record)).replaceAll(carried.id, id);
   }
   return mended && JSON.parse(mended);

@@ -7,7 +7,7 @@ import { auditedDrivers, chosenUsers, chosenVehicles, daysIn } from "./auditSubj
 import { listDefectHistories } from "./defectHistories.js";
 import { readDriverRecords } from "./driverDays.js";
 import { listAuditExceptions } from "./exceptions.js";
-import { periodOf } from "./inspections.js";
+import { periodOf } from "./periods.js";
 
 // A report on drivers that is too large for one document is split with `part`. An "own" part has
 // those drivers' logs, exceptions and the reports that they made. The "rest" is what belongs to no

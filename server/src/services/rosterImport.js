@@ -1,6 +1,6 @@
 import { driverFates, readRoster, RuleError, vehicleFates } from "@tih/rules";
 import { withFleetLock } from "../data/fleets.js";
-import { listEmailHolders } from "../data/rosterImport.js";
+import { listEmailHolders } from "../data/users.js";
 import { listIdentities } from "../data/vehicles.js";
 import { errors } from "../errors.js";
 import { checkSize, tableOf, textOf } from "../spreadsheets/read.js";

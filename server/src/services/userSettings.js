@@ -10,7 +10,8 @@ import {
 } from "@tih/rules";
 import { insertSettingChanges, listSettingChanges } from "../data/settingChanges.js";
 import { saveUser } from "../data/users.js";
-import { hoursWindow, readDutyRecords } from "./hours.js";
+import { readDutyRecords } from "./hours.js";
+import { hoursWindow } from "./periods.js";
 
 // The longest rest that a change of cycle waits for is 72 hours, and a day may have 23.
 const REST_DAYS = 4;

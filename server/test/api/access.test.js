@@ -5,9 +5,9 @@ import { EQUIPMENT_PICTURES, toIso } from "@tih/rules";
 import { sampleDefect, sampleInspection } from "@tih/rules/samples";
 import * as z from "zod";
 import { makeJpeg } from "../support/index.js";
-import { inspect, serverForSuite, upload } from "../support/suite.js";
+import { inspect, sharedServer, upload } from "../support/suite.js";
 
-const server = await serverForSuite();
+const server = await sharedServer();
 const openapi = await server.anonymous.read("/openapi.json");
 const jpeg = await makeJpeg();
 const now = toIso(Date.now());
@@ -160,6 +160,21 @@ function assertDocumented(method, template, { status, body }) {
   assert.ifError(schema.safeParse(body).error);
 }
 
+async function newUnpaidWorld() {
+  const world = await newWorld();
+  await world.fleet.setSubscription("past_due");
+  return world;
+}
+
+// A GET changes nothing, so those tests share their worlds.
+const read = new Map();
+
+function worldFor(method, make = newWorld) {
+  if (method !== "GET") return make();
+  if (!read.has(make)) read.set(make, make());
+  return read.get(make);
+}
+
 describe("access", () => {
   it("has a row for every route", () => {
     const routes = Object.entries(openapi.paths).flatMap(([path, methods]) =>
@@ -175,7 +190,7 @@ describe("access", () => {
       person.client.request(method, pathIn(world, template), bodyOf?.(world, person));
 
     it(`to ${route} is as the table says, and its replies are as documented`, async () => {
-      const world = await newWorld();
+      const world = await worldFor(method);
       // The admin goes last, since what they are allowed to do changes things for the others.
       for (const name of [...COLUMNS.filter((it) => it !== "admin"), "admin"]) {
         const reply = await call(world, world.people[name]);
@@ -193,7 +208,7 @@ describe("access", () => {
     });
 
     it(`to ${route} is limited for an admin with shop access`, async () => {
-      const world = await newWorld();
+      const world = await worldFor(method);
       const like = SHOP_ROUTES.test(route) ? "admin" : "colleague";
       const reply = await call(world, world.people.mechanic);
       assert.equal(reply.status, statuses[COLUMNS.indexOf(like)]);
@@ -202,8 +217,7 @@ describe("access", () => {
     });
 
     it(`to ${route} answers ${statuses.at(-1)} when the subscription is inactive`, async () => {
-      const world = await newWorld();
-      await world.fleet.setSubscription("past_due");
+      const world = await worldFor(method, newUnpaidWorld);
       const rightful = statuses[COLUMNS.indexOf("driver")] < 300 ? "driver" : "admin";
       assert.equal((await call(world, world.people[rightful])).status, statuses.at(-1));
     });

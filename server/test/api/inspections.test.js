@@ -9,11 +9,11 @@ import {
   idsOf,
   inspect,
   repair,
-  serverForSuite,
+  sharedServer,
   statusesOf,
 } from "../support/suite.js";
 
-const server = await serverForSuite();
+const server = await sharedServer();
 const withTrailer = { vehicles: [{}, { type: "trailer" }, {}] };
 
 describe("POST /inspections", () => {

@@ -8,7 +8,7 @@ import { addUser } from "../../src/services/users.js";
 import { addVehicle } from "../../src/services/vehicles.js";
 import { createClient } from "./client.js";
 
-export const PASSWORD = "sample-password-1";
+const PASSWORD = "sample-password-1";
 
 const uniqueEmail = (name) => `${name}.${randomBytes(6).toString("hex")}@example.com`;
 const listOf = (wanted) => (Array.isArray(wanted) ? wanted : Array(wanted).fill({}));

@@ -1,4 +1,3 @@
 export { createClient } from "./client.js";
-export { PASSWORD } from "./fleet.js";
 export { makeJpeg } from "./jpeg.js";
 export { startServer } from "./server.js";
