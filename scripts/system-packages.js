@@ -7,7 +7,7 @@ const runs = (command, ...args) => spawnSync(command, args).status === 0;
 
 /** What the tests need besides npm's packages, by Debian's name for it. */
 const FOR_TESTS = {
-  chromium: () => Boolean(findChromium()),
+  "chromium-headless-shell": () => Boolean(findChromium()),
   postgresql: () => Boolean(findBinaries()),
   "poppler-utils": () => runs("pdftotext", "-v"),
 };

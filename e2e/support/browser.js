@@ -8,8 +8,11 @@ export const findProgram = (...names) =>
     .flatMap((folder) => names.map((name) => join(folder, name)))
     .find((path) => existsSync(path));
 
+/** The headless shell has no window or toolbar to build, and opens a profile in half the time. */
 export const findChromium = () =>
-  process.env.CHROMIUM_PATH ?? findProgram("chromium", "chromium-browser", "google-chrome");
+  process.env.CHROMIUM_PATH ??
+  findProgram("chromium-headless-shell") ??
+  findProgram("chromium", "chromium-browser", "google-chrome");
 
 export const findFirefox = () => findProgram("firefox-esr", "firefox");
 

@@ -111,7 +111,7 @@ export async function drawSignature({ page }) {
   ];
   await page.mouse.move(...at(0));
   await page.mouse.down();
-  for (let step = 0.7; step < 26; step += 0.7) await page.mouse.move(...at(step));
+  for (let step = 1; step < 26; step += 1.1) await page.mouse.move(...at(step));
   await page.mouse.up();
 }
 

@@ -16,7 +16,7 @@ export const sortKey = (text) =>
 // How units and people are found, on the phone and in the database alike. Stored text is only
 // made `searchable`; all the tolerance is in the patterns, so it reaches rows of any age.
 
-const MARK = String.raw`[\s,;#/.:·'’‘ʼ\x60"“”()‐–—-]`;
+const MARK = `[\\s,;#/.:·'’‘ʼ\x60"“”()‐–—-]`;
 const MARKS = new RegExp(MARK, "g");
 export const VIN_CHARS = 17;
 const VIN_LOOKALIKES = { o: "[o0]", 0: "[o0]", i: "[i1]", 1: "[i1]" };

@@ -48,6 +48,7 @@ test("Roadside View's hours mark a dropped trailer, and are the record without t
   day.step("drop", FIRST);
   const days = dailyLogs({
     ...FLEET,
+    name: "Sample Driver",
     dutyEvents: [entry("10 04:00", "driving"), entry("10 19:00", "off")],
     unitsUsed: day.own.map(unitsInspected),
     from: "2027-01-10",

@@ -1,7 +1,8 @@
-// expo-crypto makes uuids in a browser only over HTTPS or on localhost.
-export { v4 as newId } from "uuid";
+import { v4 } from "uuid";
 
-// Gestures need no root in a browser, so their library waits until the signature pad opens.
+// expo-crypto makes uuids in a browser only over HTTPS or on localhost.
+export const newId = () => v4();
+
 export { View as GestureRoot } from "react-native";
 
 export const defaultServer = window.location.origin;

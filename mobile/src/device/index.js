@@ -6,6 +6,7 @@ export { watchConnection } from "./connectivity";
 export { blobToDataUri } from "./dataUri.js";
 export { DateTimeInput } from "./DateTimeInput";
 export { call, tick } from "./feedback.js";
+export { FingerTrail } from "./FingerTrail";
 export {
   canChangeServer,
   defaultServer,
@@ -21,6 +22,7 @@ export {
 export { keyValue } from "./keyValue";
 export { followNewBuilds } from "./newBuild";
 export { attention, repeat } from "./notify";
+export { PausedWhen } from "./PausedWhen";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
 export { shareCsv } from "./shareCsv";

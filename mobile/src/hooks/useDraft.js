@@ -18,7 +18,7 @@ import { useCore } from "../context/CoreContext.js";
 import { tick } from "../device/index.js";
 import { draftKey } from "../storage/drafts.js";
 import { currentSession } from "../storage/tables.js";
-import { afterPaint } from "./afterPaint.js";
+import { afterPaint } from "./useAfterPaint.js";
 
 const usePart = (store, slot, select) =>
   useStore(

@@ -5,9 +5,9 @@ import { EQUIPMENT_PICTURES, toIso } from "@tih/rules";
 import { sampleDefect, sampleInspection } from "@tih/rules/samples";
 import * as z from "zod";
 import { makeJpeg } from "../support/index.js";
-import { inspect, sharedServer, upload } from "../support/suite.js";
+import { inspect, serverForSuite, upload } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const openapi = await server.anonymous.read("/openapi.json");
 const jpeg = await makeJpeg();
 const now = toIso(Date.now());

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { DAY_MS, LATEST_EDITION } from "@tih/rules";
-import { assertFields, idsOf, inspect, repair, sharedServer } from "../support/suite.js";
+import { assertFields, idsOf, inspect, repair, serverForSuite } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const daysAgo = (days) => Date.now() - days * DAY_MS;
 
 describe("GET /sync/bootstrap", () => {

@@ -5,9 +5,9 @@ import { gunzipSync } from "node:zlib";
 import { FLEET_LISTS, replaceRows, toIso } from "@tih/rules";
 import { trimLogs } from "../../src/data/changes.js";
 import { makeJpeg } from "../support/index.js";
-import { assertReply, idsOf, inspect, repair, sharedServer, upload } from "../support/suite.js";
+import { assertReply, idsOf, inspect, repair, serverForSuite, upload } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const now = toIso(Date.now());
 const bytesOf = (body) => Buffer.byteLength(JSON.stringify(body));
 

@@ -10,11 +10,11 @@ import {
   idsOf,
   inspect,
   repair,
-  sharedServer,
+  serverForSuite,
   statusesOf,
 } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const started = Date.now();
 const hoursAgo = (hours) => toIso(started - hours * HOUR_MS);
 const HORN = { itemCode: 8, defectId: "16-minor-a" };

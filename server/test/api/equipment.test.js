@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { customerTrailerFromId, DAY_MS, HOUR_MS } from "@tih/rules";
 import { sampleDefect, sampleEquipment, sampleInspection } from "@tih/rules/samples";
-import { assertReply, inspect, sharedServer } from "../support/suite.js";
+import { assertReply, inspect, serverForSuite } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 
 const send = ({ client }, answer) => client.request("POST", "/unit-equipment", answer);
 const answer = (person, ...sample) =>

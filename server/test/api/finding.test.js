@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { it } from "node:test";
 import { matchesWords, unitKeywords } from "@tih/rules";
-import { assertReply, idsOf, inspect, sharedServer } from "../support/suite.js";
+import { assertReply, idsOf, inspect, serverForSuite } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 
 const search = ({ admin }, path, typed) =>
   admin.client.readAll(`${path}?q=${encodeURIComponent(typed)}`);

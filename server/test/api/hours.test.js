@@ -6,12 +6,12 @@ import {
   assertFields,
   assertReply,
   idsOf,
-  sharedServer,
+  serverForSuite,
   statusesOf,
   upload,
 } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const started = Date.now();
 const daysAgo = (days) => toIso(started - days * DAY_MS);
 const yesterday = daysAgo(1).slice(0, 10);

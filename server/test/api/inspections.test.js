@@ -9,11 +9,11 @@ import {
   idsOf,
   inspect,
   repair,
-  sharedServer,
+  serverForSuite,
   statusesOf,
 } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const withTrailer = { vehicles: [{}, { type: "trailer" }, {}] };
 
 describe("POST /inspections", () => {

@@ -4,9 +4,15 @@ import { describe, it } from "node:test";
 import { LIMITS } from "@tih/rules";
 import sharp from "sharp";
 import { makeJpeg } from "../support/index.js";
-import { assertFields, assertReply, inspect, sharedServer, statusesOf } from "../support/suite.js";
+import {
+  assertFields,
+  assertReply,
+  inspect,
+  serverForSuite,
+  statusesOf,
+} from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const fleet = await server.createFleet();
 const { client } = fleet.driver;
 const jpeg = await makeJpeg({ width: 1600, height: 1200, grainy: true });

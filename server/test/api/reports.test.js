@@ -9,11 +9,11 @@ import {
   assertReply,
   idsOf,
   inspect,
-  sharedServer,
+  serverForSuite,
   upload,
 } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 const WEEK = "/reports?from=2026-03-02&to=2026-03-08";
 const noon = (date) => `2026-${date}T17:00:00Z`;
 

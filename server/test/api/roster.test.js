@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
-import { assertFields, assertReply, sharedServer, statusesOf } from "../support/suite.js";
+import { assertFields, assertReply, serverForSuite, statusesOf } from "../support/suite.js";
 
-const server = await sharedServer();
+const server = await serverForSuite();
 
 describe("users", () => {
   it("are added with a temporary password that is shown once", async () => {

@@ -30,21 +30,6 @@ export async function serverForSuite(options) {
   return server;
 }
 
-let shared;
-
-/** One server for all the files whose tests touch only their own fleets. Its threads start once. */
-export function sharedServer() {
-  shared ??= { users: 0, server: (async () => startServer({ database: await newDatabase() }))() };
-  const { server } = shared;
-  shared.users += 1;
-  after(async () => {
-    if ((shared.users -= 1) > 0) return;
-    shared = undefined;
-    await (await server).close();
-  });
-  return server;
-}
-
 /** Puts a fleet in the database of a server that runs as another process. */
 export async function seedFleet(database, url, options) {
   const context = await openContext({ database, argon2: CHEAP_ARGON2 });

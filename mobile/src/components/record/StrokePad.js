@@ -1,8 +1,7 @@
 import { extendStroke } from "@tih/rules";
 import { useState } from "react";
-import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { createStore, useStore } from "zustand";
+import { FingerTrail } from "../../device/index.js";
 import { Strokes } from "./Strokes.js";
 
 /**
@@ -34,15 +33,11 @@ export function StrokePad(props) {
     onDrawing?.(false);
   }
 
-  const pan = Gesture.Pan().runOnJS(true).minDistance(0);
-  pan.onBegin(begin).onUpdate(extend).onFinalize(finish);
   const strokes = shown.length > 0 ? [...drawing.strokes, shown] : drawing.strokes;
   return (
-    <GestureDetector gesture={pan}>
-      <View accessible role="img" collapsable={false} {...view}>
-        {children}
-        <Strokes drawing={{ ...drawing, strokes }} pens={pens} />
-      </View>
-    </GestureDetector>
+    <FingerTrail accessible role="img" onBegin={begin} onMove={extend} onEnd={finish} {...view}>
+      {children}
+      <Strokes drawing={{ ...drawing, strokes }} pens={pens} />
+    </FingerTrail>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { Notices } from "../../components/defect/DefectNotices.js";
 import { RoadsideHours } from "../../components/hours/RoadsideHours.js";
 import { ReportView } from "../../components/record/ReportView.js";
@@ -8,12 +8,16 @@ import { UnitsInUse } from "../../components/record/UnitsInUse.js";
 import { Button, ButtonRow, share } from "../../components/ui/Button.js";
 import { EmptyState } from "../../components/ui/EmptyState.js";
 import { Screen } from "../../components/ui/Screen.js";
+import { useAfterPaint } from "../../hooks/useAfterPaint.js";
 import { useInspections } from "../../hooks/useInspections.js";
 import { useOpenDefects } from "../../hooks/useOpenDefects.js";
 import { useReportModel } from "../../hooks/useReportModel.js";
 import { useShareRoadside } from "../../hooks/useShare.js";
 import { useRig } from "../../hooks/useUnits.js";
 import { useWayBack } from "../../navigation/useWayBack.js";
+
+// The hours are far below the report, so they are drawn just after it.
+const HoursBelow = (props) => useAfterPaint() && <RoadsideHours {...props} />;
 
 /** Reads only what is on this device. */
 export function RoadsideScreen() {
@@ -26,8 +30,6 @@ export function RoadsideScreen() {
   });
   const sharing = useShareRoadside(model);
   const [showSchedule, setShowSchedule] = useState(false);
-  // The hours are far below the report, so they are drawn just after it.
-  const reportShown = useDeferredValue(true, false);
   const schedule = model.reports[0]?.report.schedule ?? 1;
   return (
     <Screen
@@ -51,7 +53,7 @@ export function RoadsideScreen() {
         <EmptyState icon="clipboard-outline" title="No signed inspection on this device." />
       )}
       <ReportView large localOnly foldItems model={model} />
-      {reportShown && <RoadsideHours nameOf={model.nameOf} />}
+      <HoursBelow nameOf={model.nameOf} />
       {showSchedule && <ScheduleSheet schedule={schedule} onClose={() => setShowSchedule(false)} />}
     </Screen>
   );

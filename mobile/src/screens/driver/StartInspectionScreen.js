@@ -15,7 +15,6 @@ import {
 import { ChoiceField } from "../../components/form/ChoiceField.js";
 import { FormField } from "../../components/form/FormField.js";
 import { OnDutyPrompt } from "../../components/hours/OnDutyPrompt.js";
-import { ConfirmSheet } from "../../components/sheet/ConfirmSheet.js";
 import { Sheet } from "../../components/sheet/Sheet.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
