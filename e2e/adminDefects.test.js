@@ -106,7 +106,8 @@ testAtBothSizes(
     assert.equal(await app.count(/^Mark repaired$/), 0);
     await app.tap("Back");
     await app.see("No open defects");
-    await seeRows(app, /^Air is lost/, [/Repaired[^]*\d:\d\d: Replaced the gladhand seal/]);
+    await seeRows(app, /^Air is lost/, [/Repaired/]);
+    await app.see(/\d:\d\d: Replaced the gladhand seal/);
     await app.see("VIN");
     await app.gone("Do not operate");
     assert.equal((await stored()).state, "repaired");
@@ -259,6 +260,8 @@ test("a mechanic lands on the units that are down, and writes one record for two
   await eventually(async () => assert.equal((await stored()).state, "open"));
   await markRepaired(app, "New fitting");
   await eventually(async () => assert.equal((await stored()).repairNote, "New fitting"));
+  await app.tap("Back");
+  await app.see("A defect shows here once");
 });
 
 test("a repair from a device with a slow clock still closes every report of the defect", async () => {

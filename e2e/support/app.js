@@ -34,6 +34,14 @@ export async function openApp(browser, url, { time, ...options } = {}) {
   return openAppIn(context, url);
 }
 
+/** Runs in the page. Installing the app is a quarter of a test's work, so it waits to be asked for. */
+function holdInstall() {
+  if (!navigator.serviceWorker) return;
+  const asked = new Promise((resolve) => (window.install = resolve));
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  navigator.serviceWorker.register = (script) => asked.then(() => register(script));
+}
+
 export async function openAppIn(context, url) {
   context.setDefaultTimeout(TIMEOUT_MS);
   const page = await context.newPage();
@@ -46,6 +54,7 @@ export async function openAppIn(context, url) {
   await page.addInitScript(() =>
     window.addEventListener("click", (event) => (window.lastClick = event), true),
   );
+  await page.addInitScript(holdInstall);
   await page.goto(url);
 
   const visible = (locator) => locator.filter({ visible: true });
@@ -116,7 +125,10 @@ export async function openAppIn(context, url) {
     },
 
     /** Waits until the app can start with no network. */
-    installed: () => page.waitForFunction(() => navigator.serviceWorker.controller),
+    async installed() {
+      await page.evaluate(() => window.install());
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+    },
 
     /**
      * Waits out the app's own syncing. Call it before changing the server behind the app's back, or
