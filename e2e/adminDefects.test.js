@@ -261,7 +261,7 @@ test("a mechanic lands on the units that are down, and writes one record for two
   await markRepaired(app, "New fitting");
   await eventually(async () => assert.equal((await stored()).repairNote, "New fitting"));
   await app.tap("Back");
-  await app.see("A defect shows here once");
+  await seeRows(app, ALERTS, [/Truck 102/]);
 });
 
 test("a repair from a device with a slow clock still closes every report of the defect", async () => {

@@ -9,23 +9,24 @@ const SHARE = Math.ceil(availableParallelism() / 2);
 
 const mobile = { cwd: join(ROOT, "mobile") };
 
-const nodeTests = (folder) => [
+const nodeTests = (folder, atOnce = SHARE) => [
   "node",
   [
     "--test",
     "--test-reporter=spec",
-    `--test-concurrency=${SHARE}`,
+    `--test-concurrency=${atOnce}`,
     ...filesUnder(join(ROOT, folder)).filter((file) => file.endsWith(".test.js")),
   ],
 ];
 
 /** `npm test` runs them all; `npm test -- rules browser` runs those two. The longest is first. */
 const STEPS = {
-  browser: nodeTests("e2e"),
+  // It takes as long as all the others together, and spends some of that waiting.
+  browser: nodeTests("e2e", availableParallelism()),
   lint: ["npm", ["run", "lint"]],
   rules: nodeTests("rules/test"),
   core: nodeTests("mobile/test/core"),
-  server: ["node", ["server/test/run.js", `--test-concurrency=${SHARE}`]],
+  server: ["node", ["server/test/run.js"]],
   native: ["npx", ["jest", `--maxWorkers=${SHARE}`], mobile],
   export: [
     "npx",
