@@ -198,7 +198,15 @@ test("in a fleet of 500, lists page and search, and pickers reach the last unit"
     await app.page.mouse.wheel(0, 4000);
     assert.equal(await app.count(/^Truck 600$/), 1);
   });
-  await app.tap("Truck 600");
+  // The tap lands while the list is still moving.
+  await app.control("Truck 600").scrollIntoViewIfNeeded();
+  await app.control("Truck 600").evaluate((row) => {
+    window.addEventListener("scroll", () => setTimeout(() => row.click()), {
+      capture: true,
+      once: true,
+    });
+  });
+  await app.page.mouse.wheel(0, -3);
   await app.see("Latest reports");
   assert.ok((await app.page.locator("[role=row]").count()) < 50, "the covered list draws no more");
   await app.tap("Back");

@@ -17,6 +17,8 @@
       html, body, #root { height: 100%; }
       body { overflow: hidden; overscroll-behavior: none; background: #1b1b33; }
       #root { display: flex; }
+      /* The navigator gives a covered screen no size, so a list there would draw every row and lose its place. */
+      #root [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; content-visibility: hidden; }
       #launch { margin: auto; text-align: center; color: #fff; font: 1.0625rem/1.6 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; }
     </style>
   </head>

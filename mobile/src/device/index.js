@@ -22,7 +22,6 @@ export {
 export { keyValue } from "./keyValue";
 export { followNewBuilds } from "./newBuild";
 export { attention, repeat } from "./notify";
-export { PausedWhen } from "./PausedWhen";
 export { photoFiles } from "./photoFiles";
 export { secrets } from "./secrets";
 export { shareCsv } from "./shareCsv";

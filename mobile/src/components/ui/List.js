@@ -1,7 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { startTransition, useState } from "react";
-import { PausedWhen } from "../../device/index.js";
 
 // How far past the screen's edge rows are kept ready for scrolling.
 const READY_PX = 400;
@@ -10,16 +8,14 @@ const READY_PX = 400;
 export function List(props) {
   const [isDrawn, setDrawn] = useState(false);
   return (
-    <PausedWhen covered={!useIsFocused()}>
-      <FlashList
-        keyExtractor={(item) => item.id}
-        keyboardShouldPersistTaps="handled"
-        // A new first row must come into view, and not grow above the top of the screen.
-        maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={isDrawn ? READY_PX : 0}
-        onLoad={() => startTransition(() => setDrawn(true))}
-        {...props}
-      />
-    </PausedWhen>
+    <FlashList
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      // A new first row must come into view, and not grow above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={isDrawn ? READY_PX : 0}
+      onLoad={() => startTransition(() => setDrawn(true))}
+      {...props}
+    />
   );
 }
