@@ -2,11 +2,12 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
-import { filesUnder, ROOT } from "../scripts/run.js";
+import { filesUnder } from "../scripts/run.js";
+import { DEFAULT_WEB_ROOT } from "../server/src/http/web.js";
 
 // One such character makes a browser hold the whole script at two bytes each, which slows its start.
 test("the bundle has no character outside Latin-1", () => {
-  const folder = join(process.env.TIH_WEB_ROOT ?? join(ROOT, "mobile/dist"), "_expo");
+  const folder = join(process.env.TIH_WEB_ROOT ?? DEFAULT_WEB_ROOT, "_expo");
   const scripts = filesUnder(folder).filter((file) => file.endsWith(".js"));
   assert.ok(scripts.length > 0);
   for (const script of scripts) {

@@ -5,7 +5,6 @@ import { eventually } from "./support/app.js";
 import {
   addDefect,
   beginWalkAround,
-  canGoOnward,
   finishWalkAround,
   goToStop,
   holdStill,
@@ -233,7 +232,7 @@ test('"Not fitted" is confirmed in words for what the rig has, and refused for i
   await app.tap("Air brakes hold and stop: Not fitted");
   await app.see("This is recorded as fitted on Truck 101 and Trailer 102.");
   await app.tap("It is not fitted");
-  while (await canGoOnward(app)) await tapOnward(app);
+  while (await tapOnward(app));
   await app.see("Every brake system is marked not fitted");
   assert.equal(await app.control("Sign").isDisabled(), true);
   await goToStop(app, "Brakes");

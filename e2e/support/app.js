@@ -42,6 +42,19 @@ function holdInstall() {
   navigator.serviceWorker.register = (script) => asked.then(() => register(script));
 }
 
+/**
+ * Runs in the page. A test is quicker than any thumb, so the app would take its clicks for double
+ * taps. Each is therefore dated `gapMs` further ahead, unless `doubleTap` says that it is a bounce.
+ */
+function spaceClicks(gapMs) {
+  let aheadMs = 0;
+  const redate = (event) => {
+    if (!window.isBouncing) aheadMs += gapMs;
+    Object.defineProperty(event, "timeStamp", { value: event.timeStamp + aheadMs });
+  };
+  window.addEventListener("click", redate, true);
+}
+
 export async function openAppIn(context, url) {
   context.setDefaultTimeout(TIMEOUT_MS);
   const page = await context.newPage();
@@ -51,9 +64,7 @@ export async function openAppIn(context, url) {
   page.on("request", () => (requests.begun += 1));
   page.on("requestfinished", () => (requests.ended += 1));
   page.on("requestfailed", () => (requests.ended += 1));
-  await page.addInitScript(() =>
-    window.addEventListener("click", (event) => (window.lastClick = event), true),
-  );
+  await page.addInitScript(spaceClicks, DOUBLE_TAP_MS);
   await page.addInitScript(holdInstall);
   await page.goto(url);
 
@@ -78,18 +89,10 @@ export async function openAppIn(context, url) {
     fill: (label, value) => app.field(label).fill(value),
     setOffline: (offline) => context.setOffline(offline),
 
-    /**
-     * One tap on a control's name or on a locator. A test is quicker than any thumb, so when the app
-     * takes the click for the second half of a double tap, it waits and clicks again.
-     */
+    /** One tap on a control's name or on a locator. */
     async tap(target) {
-      const locator = target.click ? target : control(target);
       app.taps += 1;
-      await locator.click();
-      if (await page.evaluate(() => window.lastClick?.defaultPrevented)) {
-        await sleep(DOUBLE_TAP_MS);
-        await locator.click();
-      }
+      await (target.click ? target : control(target)).click();
     },
 
     /** A finger that lands twice on the same spot, whatever is there the second time. */
@@ -100,6 +103,7 @@ export async function openAppIn(context, url) {
       const { x, y, width, height } = await locator.boundingBox();
       const spot = { x: x + width / 2, y: y + height / 2, button: "left", clickCount: 1 };
       const input = await context.newCDPSession(page);
+      await page.evaluate(() => (window.isBouncing = true));
       // Each touch carries its own time, as a real one does, however busy the machine is.
       const start = Date.now();
       for (const after of [0, apartMs]) {
@@ -110,6 +114,7 @@ export async function openAppIn(context, url) {
         }
       }
       await input.detach();
+      await page.evaluate(() => (window.isBouncing = false));
     },
 
     async signIn({ email, password }) {

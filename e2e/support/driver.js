@@ -43,16 +43,14 @@ export const holdStill = ({ page }) =>
     }
   });
 
-/** Whether the stop's button is there, once it has caught up with the last tap. */
-export async function canGoOnward(app) {
-  await holdStill(app);
-  return (await app.control(STOP_BUTTON).count()) > 0;
-}
-
-/** One tap toward the end of the stop: its button, or the answer that the button asks for. */
+/**
+ * One tap toward the end of the stop: its button, or the answer that the button asks for. Gives the
+ * button's words, or nothing if there is no button.
+ */
 export async function tapOnward(app, { openDefects = "Not there now" } = {}) {
   await holdStill(app);
-  const words = await app.control(STOP_BUTTON).innerText();
+  const [words] = await app.control(STOP_BUTTON).allInnerTexts();
+  if (!words) return undefined;
   if (words.startsWith("Answer the open defect")) {
     await app.tap(new RegExp(`^${openDefects}: `));
   } else if (words.startsWith("Answer if carried")) {
@@ -69,8 +67,8 @@ export async function tapOnward(app, { openDefects = "Not there now" } = {}) {
  */
 export async function finishWalkAround(app, options) {
   await describeUnits(app);
-  while (await canGoOnward(app)) {
-    if (/Then review/.test(await tapOnward(app, options))) return app.see(STATEMENT);
+  for (let words; (words = await tapOnward(app, options));) {
+    if (/Then review/.test(words)) return app.see(STATEMENT);
   }
   await app.tap("Sign");
   await app.see(STATEMENT);

@@ -17,14 +17,10 @@ const testsIn = (...folders) =>
   );
 
 async function pass(title, files, postgresUrl = "") {
-  const child = spawn(
-    process.execPath,
-    ["--max-semi-space-size=64", "--test-reporter=spec", TOGETHER, ...files],
-    {
-      env: { ...process.env, TIH_TEST_POSTGRES: postgresUrl },
-      stdio: ["ignore", "pipe", "inherit"],
-    },
-  );
+  const child = spawn(process.execPath, ["--test-reporter=spec", TOGETHER, ...files], {
+    env: { ...process.env, TIH_TEST_POSTGRES: postgresUrl },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
   const [output, [code]] = await Promise.all([text(child.stdout), once(child, "close")]);
   console.log(`\nServer tests on ${title}\n${output}`);
   if (code !== 0) process.exitCode = 1;
