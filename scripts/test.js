@@ -7,7 +7,7 @@ import { filesUnder, installPackages, ROOT, run, spawnOptions } from "./run.js";
 
 // Most jobs spend part of their time waiting, so more of them run at once than there are cores.
 const BROWSERS = availableParallelism();
-const AT_ONCE = BROWSERS + 2;
+const AT_ONCE = BROWSERS + 3;
 
 const inMobile = (...args) => [{ command: "npx", args, cwd: join(ROOT, "mobile") }];
 
@@ -29,8 +29,8 @@ function nodeTests(folder, count = 1) {
 const STEPS = {
   browser: nodeTests("e2e", BROWSERS),
   server: [{ command: "node", args: ["server/test/run.js"] }],
+  native: inMobile("jest", "--runInBand"),
   export: inMobile("expo", "export", "-p", "android", "-p", "ios", "--output-dir", ".expo/export"),
-  native: inMobile("jest", "--maxWorkers=2"),
   core: nodeTests("mobile/test/core", 2),
   lint: [{ command: "npm", args: ["run", "lint"] }],
   rules: nodeTests("rules/test"),

@@ -9,6 +9,7 @@ export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, is
 export const DESK = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
 
 const TIMEOUT_MS = 20_000;
+const AXE = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
 
 /** Polls until `check` stops throwing. */
 export async function eventually(check) {
@@ -192,10 +193,10 @@ export async function openAppIn(context, url) {
             .map((animation) => animation.finished),
         ),
       );
-      await page.evaluate(
-        await readFile(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8"),
+      if (await page.evaluate(() => !window.axe)) await page.evaluate(await readFile(AXE, "utf8"));
+      const violations = await page.evaluate(
+        async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
       );
-      const { violations } = await page.evaluate(() => window.axe.run());
       assert.deepEqual(
         violations.map(
           ({ id, nodes }) => `${id}: ${nodes.map((node) => node.html.slice(0, 200)).join("\n")}`,

@@ -109,7 +109,7 @@ export async function drawSignature({ page }) {
   ];
   await page.mouse.move(...at(0));
   await page.mouse.down();
-  for (let step = 1; step < 26; step += 1.1) await page.mouse.move(...at(step));
+  for (let step = 1; step < 26; step += 3.3) await page.mouse.move(...at(step));
   await page.mouse.up();
 }
 

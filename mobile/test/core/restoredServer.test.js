@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import path from "node:path";
 import { test } from "node:test";
 import { addDays, DAY_MS, toIso } from "@tih/rules";
+import * as commands from "../../../server/src/cli/backup.js";
 import { makeJpeg, startServer } from "../../../server/test/support/index.js";
-import { runTih, temporaryFolder } from "../../../server/test/support/process.js";
+import { temporaryFolder } from "../../../server/test/support/process.js";
 import { inspect, logHours, reportRoadDefect } from "../support/driver.js";
 import { createPhone } from "../support/phone.js";
 import { scene } from "../support/scene.js";
@@ -14,10 +15,10 @@ const today = toIso(Date.now()).slice(0, 10);
 
 /** A fleet on a server that can be backed up, and restored at the same address. */
 async function restorable(t) {
-  const TIH_DATA = temporaryFolder();
-  const database = path.join(TIH_DATA, "tih.sqlite");
-  const file = path.join(TIH_DATA, "backup.sqlite");
-  const tih = async (...args) => assert.equal((await runTih(args, { TIH_DATA })).code, 0);
+  const folder = temporaryFolder();
+  const database = path.join(folder, "tih.sqlite");
+  const file = path.join(folder, "backup.sqlite");
+  t.mock.method(console, "log", () => {});
   let server = await startServer({ database });
   const fleet = await server.createFleet();
   const phones = [];
@@ -28,11 +29,11 @@ async function restorable(t) {
   return {
     ...fleet,
     faults: () => server.faults,
-    backUp: () => tih("backup", file),
+    backUp: () => commands.backup({ database }, file, {}),
     /** A restore ends every session, so the admin signs in again, and phones must too. */
     async restore() {
       await server.close();
-      await tih("restore", file, "--force");
+      await commands.restore({ database }, file, { force: true });
       server = await startServer({ database, port: Number(new URL(server.url).port) });
       await fleet.admin.client.signIn(fleet.admin);
     },

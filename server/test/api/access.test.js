@@ -166,11 +166,11 @@ async function newUnpaidWorld() {
   return world;
 }
 
-// A GET changes nothing, so those tests share their worlds.
+// A GET or a refusal changes nothing, so those tests share their worlds.
 const read = new Map();
 
-function worldFor(method, make = newWorld) {
-  if (method !== "GET") return make();
+function worldFor(method, statuses, make = newWorld) {
+  if (method !== "GET" && statuses.some((status) => status < 400)) return make();
   if (!read.has(make)) read.set(make, make());
   return read.get(make);
 }
@@ -190,7 +190,7 @@ describe("access", () => {
       person.client.request(method, pathIn(world, template), bodyOf?.(world, person));
 
     it(`to ${route} is as the table says, and its replies are as documented`, async () => {
-      const world = await worldFor(method);
+      const world = await worldFor(method, statuses);
       // The admin goes last, since what they are allowed to do changes things for the others.
       for (const name of [...COLUMNS.filter((it) => it !== "admin"), "admin"]) {
         const reply = await call(world, world.people[name]);
@@ -208,16 +208,17 @@ describe("access", () => {
     });
 
     it(`to ${route} is limited for an admin with shop access`, async () => {
-      const world = await worldFor(method);
       const like = SHOP_ROUTES.test(route) ? "admin" : "colleague";
+      const status = statuses[COLUMNS.indexOf(like)];
+      const world = await worldFor(method, [status]);
       const reply = await call(world, world.people.mechanic);
-      assert.equal(reply.status, statuses[COLUMNS.indexOf(like)]);
+      assert.equal(reply.status, status);
       const secrets = [world.driver.email, ...(like === "admin" ? [] : [world.driver.id])];
       assert.ok(!secrets.some((secret) => JSON.stringify(reply.body).includes(secret)));
     });
 
     it(`to ${route} answers ${statuses.at(-1)} when the subscription is inactive`, async () => {
-      const world = await worldFor(method, newUnpaidWorld);
+      const world = await worldFor(method, statuses.slice(-1), newUnpaidWorld);
       const rightful = statuses[COLUMNS.indexOf("driver")] < 300 ? "driver" : "admin";
       assert.equal((await call(world, world.people[rightful])).status, statuses.at(-1));
     });

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { describe, it } from "node:test";
 import { LIMITS } from "@tih/rules";
 import { sampleDefect, sampleSignature } from "@tih/rules/samples";
+import { insertPhoto } from "../../src/data/photos.js";
 import { makeJpeg } from "../support/index.js";
 import {
   assertFields,
@@ -162,17 +163,16 @@ describe("GET /reports", () => {
 
   it("refuses too many photos", async () => {
     const fleet = await server.createFleet();
-    const jpeg = await makeJpeg({ width: 8, height: 8 });
+    const image = await makeJpeg({ width: 8, height: 8 });
+    const photo = { image, thumbnail: image, contentHash: "", receivedAt: noon("03-04") };
     for (const count of [LIMITS.reportPhotos / 5, 1]) {
       const { defects } = await inspect(fleet, {
         signedAt: noon("03-04"),
         defects: Array(count).fill({}),
       });
-      for (const { id } of defects) {
-        await Promise.all(
-          Array.from({ length: 5 }, () => fleet.driver.client.uploadPhoto(id, randomUUID(), jpeg)),
-        );
-      }
+      const fiveOf = ({ id: defectId }) =>
+        Array.from({ length: 5 }, () => ({ ...photo, defectId, id: randomUUID() }));
+      await insertPhoto(server.db, defects.flatMap(fiveOf));
     }
     await assertTooLarge(fleet, WEEK, /500 photos/);
     // One driver's one day cannot be split, so it is not refused.

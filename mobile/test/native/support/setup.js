@@ -1,6 +1,9 @@
 import { installNetwork } from "./network.js";
 import { nativeDialog, nativeModules, resetPhone } from "./phone.js";
 
+// React records a stack for each element that it makes, and jest's 100 frames make that slow.
+Error.stackTraceLimit = 10;
+
 // Each library's own JavaScript runs; only what is under it, in Kotlin or Swift, is replaced.
 Object.assign(globalThis.expo.modules, nativeModules);
 
