@@ -118,12 +118,34 @@ export function matching(db, filter) {
   return query.where(narrowed ? (eb) => eb("fleetId", "||", "") : "fleetId", "=", fleetId);
 }
 
+/** The time since which the filter's unit or driver has more than `count` reports, if it has. */
+async function startOfLatest(db, { vehicleIds, driverIds, ...period }, count) {
+  const indexes = [
+    ["inspections", "vehicleId", vehicleIds],
+    ["inspectionTrailers", "trailerId", vehicleIds],
+    ["inspections", "driverId", driverIds],
+  ];
+  for (const [table, column, ids] of indexes.filter(([, , given]) => given)) {
+    const times = between(
+      db.selectFrom(table).select("orderedAt").where(column, "in", ids),
+      period,
+    );
+    const row = await times.orderBy("orderedAt", "desc").limit(1).offset(count).executeTakeFirst();
+    if (row) return row.orderedAt;
+  }
+  return undefined;
+}
+
 export async function pageOfInspections(db, filter, { q, ...page }) {
   const byOtherPlate = (pattern) => (eb) =>
     eb("id", "in", idsWithUnit(db, replatedVehicles(db, filter.fleetId, pattern), {}));
-  const query = whereWords(matching(db, filter), q, byOtherPlate).select(SUMMARY);
   const order = { keys: ["orderedAt", "id"], direction: "desc" };
-  const { rows, next } = await readPage(query, order, page);
+  const read = (within) =>
+    readPage(whereWords(matching(db, within), q, byOtherPlate).select(SUMMARY), order, page);
+  // A unit's or a driver's reports are all read to be sorted, so a first page tries the latest alone.
+  const from = page.after ? undefined : await startOfLatest(db, filter, page.limit);
+  const latest = from && (await read({ ...filter, from }));
+  const { rows, next } = latest?.next ? latest : await read(filter);
   return { items: await toInspections(db, rows), next };
 }
 

@@ -216,6 +216,35 @@ describe("a bad inspection", async () => {
 });
 
 describe("GET /inspections", () => {
+  it("gives a unit's or a driver's reports alike in pages of any size", async () => {
+    const fleet = await server.createFleet({ vehicles: [{}, {}, { type: "trailer" }] });
+    const [first, second, trailer] = idsOf(fleet.vehicles);
+    const start = Date.now();
+    for (let count = 0; count < 9; count += 1) {
+      await inspect(fleet, {
+        driver: fleet.drivers[count < 4 ? 0 : 1],
+        vehicleId: count % 3 ? first : second,
+        trailerIds: count % 4 ? [trailer] : [],
+        // In pairs, so that a page can end between two of the same time.
+        signedAt: toIso(start - Math.floor(count / 2) * DAY_MS),
+      });
+    }
+    const other = `driverId=${fleet.drivers[1].id}`;
+    for (const [filter, count] of [
+      [`vehicleId=${first}`, 6],
+      [`vehicleId=${trailer}`, 6],
+      [other, 5],
+      [`vehicleId=${first}&${other}`, 4],
+      [`vehicleId=${trailer}&q=AB102`, 2],
+    ]) {
+      const list = async (limit) =>
+        idsOf(await fleet.admin.client.readAll(`/inspections?${filter}&limit=${limit}`));
+      const whole = await list(50);
+      assert.equal(whole.length, count, filter);
+      for (const limit of [1, 2, 5]) assert.deepEqual(await list(limit), whole, filter);
+    }
+  });
+
   it("S8: puts the latest signed first, not the latest to arrive", async () => {
     const fleet = await server.createFleet();
     const tuesday = await inspect(fleet, { signedAt: Date.now() - DAY_MS, odometerKm: 900 });
