@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { readdirSync, readFileSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { it } from "node:test";
 import { makeJpeg } from "../support/index.js";
 import { serveTih, temporaryFolder } from "../support/process.js";
@@ -21,8 +21,8 @@ it("24-megapixel uploads at once keep the server under 500 MB", linuxOnly, async
     defects.map(({ id }) => fleet.driver.client.uploadPhoto(id, randomUUID(), sideways)),
   );
   assert.deepEqual(statusesOf(replies), Array(AT_ONCE).fill(201));
-  const [, peakKb] = /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${server.child.pid}/status`));
-  assert.ok(peakKb < 500_000, `The peak was ${peakKb} kB`);
+  const peak = server.peakMemoryMb();
+  assert.ok(peak < 500, `The peak was ${peak} MB`);
   await server.stop();
   assert.deepEqual(readdirSync(TMPDIR), []);
 });

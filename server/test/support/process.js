@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import net from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -51,7 +51,7 @@ function launch(args, settings, { command = TIH, cwd } = {}) {
 /** Runs the real `tih` command to its end: `{code, stdout, stderr}`. */
 export const runTih = (args, settings, options) => launch(args, settings, options).ended;
 
-/** Starts `tih serve` as its own process: `{url, child, output, ended, stop(signal)}`. */
+/** Starts `tih serve` as its own process: `{url, child, output, ended, stop(signal), peakMemoryMb()}`. */
 export async function serveTih(settings, { args = [], ...options } = {}) {
   const { child, output, ended } = launch(["serve", ...args], settings, options);
   const failed = await Promise.race([ended, once(child.stdout, "data").then(() => null)]);
@@ -60,5 +60,8 @@ export async function serveTih(settings, { args = [], ...options } = {}) {
     child.kill(signal);
     return ended;
   }
-  return { url: /http:\S+/.exec(output.stdout)[0], child, output, ended, stop };
+  // Node's own maxRSS would not do: on Linux it starts at the size of the parent process.
+  const peakMemoryMb = () =>
+    /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, "utf8"))[1] / 1024;
+  return { url: /http:\S+/.exec(output.stdout)[0], child, output, ended, stop, peakMemoryMb };
 }
