@@ -25,6 +25,13 @@ import { OpenDefect } from "./OpenDefect.js";
 const SLOT = "inspection";
 const LEAST_WORDS_WIDTH = 132;
 
+/** Each tap compares every row's lists with the last. Most are empty, and null is quicker to compare. */
+const useDraftList = (select) =>
+  useDraft(SLOT, (draft) => {
+    const list = select(draft);
+    return list.length > 0 ? list : null;
+  }) ?? [];
+
 /** OK, or for a load Not carried. It alone redraws when it is tapped. */
 function AnswerButton({ item, answer, ...button }) {
   const actions = useDraftActions(SLOT);
@@ -64,9 +71,8 @@ export const ItemRow = memo(function ItemRow({ item, units, onChangeEquipment })
   const [expanded, setExpanded] = useState(false);
   const { code, title } = item;
   const note = useDraft(SLOT, (draft) => noteOn(item, draft.marks[code]));
-  const defects =
-    useDraft(SLOT, (draft) => draft.defects.filter(({ itemCode }) => itemCode === code)) ?? [];
-  const stillOpen = useDraft(SLOT, (draft) => defectsToContinue(draft, code)) ?? [];
+  const defects = useDraftList((draft) => draft.defects.filter((it) => it.itemCode === code));
+  const stillOpen = useDraftList((draft) => defectsToContinue(draft, code));
   const isMajor = hasMajor(defects.map((defect) => describeDefect(defect, [item], units)));
 
   return (

@@ -43,6 +43,8 @@ export function MarkButton({ label, icon, tone, chosen, suggested, disabled, ...
 const styles = StyleSheet.create({
   target: { paddingVertical: 5, paddingHorizontal: 3 },
   box: {
+    // The button takes the tap, so nothing inside it need be searched for the finger.
+    pointerEvents: "none",
     flexGrow: 1,
     minWidth: 62,
     flexDirection: "row",
