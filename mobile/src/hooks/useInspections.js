@@ -9,7 +9,7 @@ import { useSession } from "./useSession.js";
 export function useInspections() {
   const session = useSession();
   const records = useLocal((state) => state.records);
-  return useMemo(() => ownInspections(records, session), [records, session]);
+  return ownInspections(records, session);
 }
 
 /** A function that gives a unit's latest report, while that is valid. */

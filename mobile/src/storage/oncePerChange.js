@@ -1,15 +1,16 @@
-import { fleetOf } from "./tables.js";
+import { fleetOf, ownerOf } from "./tables.js";
 
 /**
- * A view of the fleet that is worked out once for all the screens that ask, and again only when a
- * table that it reads has changed. They share the result, so none of them may change it.
+ * A `view(...tables, session)` that is worked out once for all the screens that ask, and again only
+ * when a table or the user has changed. They share the result, so none of them may change it.
  */
 export function oncePerChange(view) {
-  let last = {};
-  return (records, fleets, session) => {
-    const fleet = fleetOf(session);
-    if (last.records !== records || last.fleets !== fleets || last.fleet !== fleet) {
-      last = { records, fleets, fleet, result: view(records, fleets, session) };
+  let last = { keys: [] };
+  return (...inputs) => {
+    const session = inputs[inputs.length - 1];
+    const keys = [...inputs.slice(0, -1), ownerOf(session), fleetOf(session)];
+    if (keys.some((key, index) => key !== last.keys[index])) {
+      last = { keys, result: view(...inputs) };
     }
     return last.result;
   };

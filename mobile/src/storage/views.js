@@ -1,4 +1,5 @@
 import { EDITIONS, findEdition, signedReports } from "@tih/rules";
+import { oncePerChange } from "./oncePerChange.js";
 import { isUnsent, rowsOf } from "./records.js";
 import { fleetOf } from "./tables.js";
 
@@ -19,7 +20,7 @@ export const editionOf = (record, known) =>
   findEdition(record.checklistVersion, known) ?? known[known.length - 1];
 
 /** The reports that the user made or took over, newest first, each with the defects found after it. */
-export function ownInspections(records, session) {
+export const ownInspections = oncePerChange((records, session) => {
   const rows = rowsOf(records, session);
   const ofKind = (entity) => rows.filter((row) => row.entity === entity);
   const withStatus = (row) => ({ ...row.payload, status: isUnsent(row) ? "signed" : "synced" });
@@ -28,4 +29,4 @@ export function ownInspections(records, session) {
     countersignatures: ofKind("countersignature").map(withStatus),
     roadDefects: ofKind("defect").map((row) => row.payload),
   });
-}
+});
