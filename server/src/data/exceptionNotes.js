@@ -1,4 +1,4 @@
-import { insertIfNew, readWhereIn } from "../database/queries.js";
+import { groupedBy, insertIfNew, readWhereIn } from "../database/queries.js";
 
 export const insertExceptionNote = (db, note) =>
   insertIfNew(db, "exceptionNotes", { ...note, unit: JSON.stringify(note.unit) });
@@ -14,10 +14,8 @@ const notes = (db, fleetId) =>
 
 /** The notes on each of these exceptions, oldest first. */
 export async function listNotesOn(db, fleetId, exceptionIds) {
-  const byException = new Map(exceptionIds.map((id) => [id, []]));
   const rows = await readWhereIn(notes(db, fleetId), "exceptionId", exceptionIds);
-  for (const { exceptionId, ...note } of rows) byException.get(exceptionId).push(note);
-  return byException;
+  return groupedBy("exceptionId", exceptionIds, rows, ({ exceptionId, ...note }) => note);
 }
 
 /** The notes on exceptions of the days from `from` to `to`, with what each says of its exception. */

@@ -1,4 +1,4 @@
-import { readWhereIn } from "../database/queries.js";
+import { groupedBy, readWhereIn } from "../database/queries.js";
 
 // A photo is filed under a defect. With an `actionId` it belongs to that action, not to the report.
 
@@ -15,11 +15,8 @@ export async function readPhoto(db, defectId, id, column) {
 }
 
 async function idsBy(column, query, holderIds) {
-  const byHolder = new Map(holderIds.map((id) => [id, []]));
-  for (const photo of await readWhereIn(query.select([column, "id"]), column, holderIds)) {
-    byHolder.get(photo[column]).push(photo.id);
-  }
-  return byHolder;
+  const photos = await readWhereIn(query.select([column, "id"]), column, holderIds);
+  return groupedBy(column, holderIds, photos, ({ id }) => id);
 }
 
 /** The ids of the photos that have arrived, for each defect. */

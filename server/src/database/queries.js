@@ -66,9 +66,9 @@ export async function readWhereIn(query, column, keys) {
   return rows.flat();
 }
 
-/** For each of `keys`, the items whose `field` is that key, in their order. */
-export function groupedBy(field, keys, items) {
+/** For each of `keys`, the items whose `field` is that key, in their order, or `partOf` each. */
+export function groupedBy(field, keys, items, partOf = (item) => item) {
   const groups = new Map(keys.map((key) => [key, []]));
-  for (const item of items) groups.get(item[field]).push(item);
+  for (const item of items) groups.get(item[field]).push(partOf(item));
   return groups;
 }
