@@ -22,7 +22,7 @@ afterEach(() => jest.restoreAllMocks());
 /** A touch as React Native reports it. */
 function touchAt(timeStamp, pageY) {
   const nativeEvent = { pageX: 200, pageY, timestamp: timeStamp };
-  return { timeStamp, nativeEvent, preventDefault() {} };
+  return { timeStamp, nativeEvent };
 }
 
 /** A fleet whose truck has an open defect of its horn. */

@@ -22,7 +22,7 @@ const isBounce = (first, second) =>
  */
 export const onceOnly = (onPress, inPlace) => (event) => {
   const tap = tapOf(event);
-  if (tap && lastTap && isBounce(lastTap, tap)) return event.preventDefault();
+  if (tap && lastTap && isBounce(lastTap, tap)) return undefined;
   lastTap = inPlace ? null : tap;
   return onPress?.(event);
 };
