@@ -1,5 +1,5 @@
 import { act, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Modal, Platform } from "react-native";
 import sharp from "sharp";
 import { makeJpeg } from "../../../server/test/support/jpeg.js";
 import * as device from "../../src/device/index.js";
@@ -8,6 +8,7 @@ import { DrawerMenu } from "../../src/navigation/DrawerMenu.js";
 import { routesFor } from "../../src/navigation/routes.js";
 import {
   expectNoBareText,
+  fill,
   finishAndSign,
   launch,
   openPhoto,
@@ -109,6 +110,31 @@ test("each screen in the driver's menu and the admin's opens", async () => {
   await signInAs(fleet.adminSignIn);
   await see("Dashboard");
   await tour();
+});
+
+test("a repair's odd odometer reading is confirmed in the same sheet, and then saved", async () => {
+  const fleet = await newFleet();
+  const core = await startDefect(fleet);
+  await finishAndSign();
+  await settled(core);
+  await act(core.account.signOut);
+  await signInAs(fleet.adminSignIn);
+  await fireEventAsync.press(await see(/Seen at the gate/));
+  await tap("Mark repaired");
+  await fill("Repair note", "Freed the latch");
+  await fill("Odometer (km)", "41 240");
+  await tap("Save repair");
+  await see("41,240 km is below the last reading, 412,330 km.");
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  await fill("Odometer (km)", "41 250");
+  await tap("It is right");
+  await see("41,250 km is below the last reading, 412,330 km.");
+  await tap("It is right");
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
+  await settled(core);
+  const { items } = await fleet.asAdmin({ url: "/defects", params: { state: "repaired" } });
+  const { actions } = await fleet.asAdmin({ url: `/defects/${items[0].id}` });
+  expect(actions).toMatchObject([{ note: "Freed the latch", odometerKm: 41_250 }]);
 });
 
 test("an exempt driver punches in, and the sheet for a missed shift opens and checks its times", async () => {

@@ -9,7 +9,7 @@ import {
   SEVERITY_LABELS,
   spotWords,
 } from "@tih/rules";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { answering } from "../../hooks/admin/useDefects.js";
 import { useDefectActions } from "../../hooks/useDefectActions.js";
@@ -22,10 +22,10 @@ import { DateTimeField } from "../form/DateTimeField.js";
 import { Field } from "../form/Field.js";
 import { FieldRow } from "../form/FieldRow.js";
 import { FormField } from "../form/FormField.js";
+import { Question } from "../form/Question.js";
 import { FormSheet } from "../sheet/FormSheet.js";
 import { ListRow } from "../ui/ListRow.js";
 import { Text } from "../ui/Text.js";
-import { OdometerQuestion } from "../unit/OdometerQuestion.js";
 import { PhotosField } from "./NoteSheet.js";
 
 const OUTCOMES = {
@@ -101,6 +101,7 @@ export function RepairSheet({ defect, onClose, children, ...props }) {
   const blank = { note: "", doneBy: "", odometer: "", parts: "", workOrder: "" };
   const vehicle = useVehicles().find(({ id }) => id === defect.vehicleId) ?? defect.unit;
   const [doubted, setDoubted] = useState(null);
+  const confirmedKm = useRef(null);
 
   async function save({ alsoIds, ...record }) {
     const also = others.filter(({ id }) => alsoIds.includes(id)).map(({ history }) => history);
@@ -113,9 +114,25 @@ export function RepairSheet({ defect, onClose, children, ...props }) {
     (typed) => {
       const doubt =
         Number.isInteger(typed.odometerKm) &&
+        typed.odometerKm !== confirmedKm.current &&
         odometerDoubt(typed.odometerKm, odometerReadings([], vehicle), now(), odometerUnit);
-      return doubt ? setDoubted({ doubt, typed }) : save(typed);
+      return doubt ? setDoubted({ doubt, km: typed.odometerKm }) : save(typed);
     },
+  );
+  function confirmReading() {
+    confirmedKm.current = doubted.km;
+    setDoubted(null);
+    form.submit();
+  }
+  const question = doubted && (
+    <Question
+      text={doubted.doubt}
+      keepLabel="Change it"
+      confirmLabel="It is right"
+      tone="primary"
+      onKeep={() => setDoubted(null)}
+      onConfirm={confirmReading}
+    />
   );
   const wasRepaired = useWatch({ control: form.control, name: "kind" }) === "repaired";
   return (
@@ -126,6 +143,7 @@ export function RepairSheet({ defect, onClose, children, ...props }) {
       saveLabel={wasRepaired ? "Save repair" : "Close defect"}
       form={form}
       error={form.error}
+      question={question}
       onClose={onClose}
     >
       {children}
@@ -142,13 +160,6 @@ export function RepairSheet({ defect, onClose, children, ...props }) {
       )}
       {wasRepaired && <WorkFields form={form} odometerUnit={odometerUnit} />}
       <PhotosField form={form} />
-      {doubted && (
-        <OdometerQuestion
-          doubt={doubted.doubt}
-          onConfirm={() => save(doubted.typed)}
-          onClose={() => setDoubted(null)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { Text } from "../ui/Text.js";
 import { FormFooter } from "./FormFooter.js";
 
-/** Takes the place of a footer's buttons, to ask before something is thrown away. */
-export const Question = ({ text, keepLabel, confirmLabel, onKeep, onConfirm }) => (
+/** Takes the place of a footer's buttons, to ask before something is thrown away or saved. */
+export const Question = ({ text, keepLabel, confirmLabel, tone = "danger", onKeep, onConfirm }) => (
   <>
     <Text role="alert" variant="strong">
       {text}
@@ -10,7 +10,7 @@ export const Question = ({ text, keepLabel, confirmLabel, onKeep, onConfirm }) =
     <FormFooter
       cancelLabel={keepLabel}
       saveLabel={confirmLabel}
-      tone="danger"
+      tone={tone}
       onCancel={onKeep}
       onSave={onConfirm}
     />

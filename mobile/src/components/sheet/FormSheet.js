@@ -8,9 +8,11 @@ import { ErrorNotice, Notice } from "../ui/Notice.js";
 
 /**
  * A form of `useSchemaForm` that asks before it drops what was typed. It says that saving needs a
- * connection, unless the save is `queued`. `error` is shown beside the Save button.
+ * connection, unless the save is `queued`. `error` is shown beside the Save button. A `question`
+ * takes that button's place: iOS cannot close a second sheet and this one at once.
  */
-export function FormSheet({ form, saveLabel, queued, error, onClose, children, ...sheet }) {
+export function FormSheet(props) {
+  const { form, saveLabel, queued, error, question, onClose, children, ...sheet } = props;
   const { online } = useSync();
   const [asking, setAsking] = useState(false);
   usePreventRemove(form.isDirty, () => setAsking(true));
@@ -25,10 +27,12 @@ export function FormSheet({ form, saveLabel, queued, error, onClose, children, .
       onConfirm={onClose}
     />
   ) : (
-    <>
-      <ErrorNotice error={error} />
-      <FormFooter saveLabel={saveLabel} busy={form.busy} onCancel={close} onSave={form.submit} />
-    </>
+    question || (
+      <>
+        <ErrorNotice error={error} />
+        <FormFooter saveLabel={saveLabel} busy={form.busy} onCancel={close} onSave={form.submit} />
+      </>
+    )
   );
   return (
     <Sheet {...sheet} onClose={close} footer={footer}>

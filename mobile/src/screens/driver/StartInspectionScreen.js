@@ -15,13 +15,13 @@ import {
 import { ChoiceField } from "../../components/form/ChoiceField.js";
 import { FormField } from "../../components/form/FormField.js";
 import { OnDutyPrompt } from "../../components/hours/OnDutyPrompt.js";
+import { ConfirmSheet } from "../../components/sheet/ConfirmSheet.js";
 import { Sheet } from "../../components/sheet/Sheet.js";
 import { Button } from "../../components/ui/Button.js";
 import { Card } from "../../components/ui/Card.js";
 import { ErrorNotice } from "../../components/ui/Notice.js";
 import { Screen } from "../../components/ui/Screen.js";
 import { NoVehicles } from "../../components/unit/NoVehicles.js";
-import { OdometerQuestion } from "../../components/unit/OdometerQuestion.js";
 import { PlaceField } from "../../components/unit/PlaceField.js";
 import { TrailersCard, VehicleField } from "../../components/unit/UnitsFields.js";
 import { useDraft, useDraftActions, useDraftLifecycle } from "../../hooks/useDraft.js";
@@ -156,8 +156,11 @@ export function StartInspectionScreen({ navigation, route: { params } }) {
       </Card>
       {!amended && hasOdometer && <TrailersCard />}
       {asking?.doubt && (
-        <OdometerQuestion
-          doubt={asking.doubt}
+        <ConfirmSheet
+          title="Check the odometer"
+          text={asking.doubt}
+          cancelLabel="Change it"
+          confirmLabel="It is right"
           onConfirm={() => begin(asking.details)}
           onClose={() => setAsking(null)}
         />
